@@ -1,0 +1,11 @@
+/** An audience names who may see a record. Every record has one. */
+export const audiences = {
+    /** Staff and guests alike. */
+    everyone: (workspaceId) => `everyone:${workspaceId}`,
+    staff: (workspaceId) => `staff:${workspaceId}`,
+    member: (memberId) => `member:${memberId}`,
+    project: (projectId) => `project:${projectId}`,
+    thread: (threadId) => `thread:${threadId}`,
+};
+
+export const audienceKind = (audience) => audience.slice(0, audience.indexOf(':'));

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { id, memberIds, name, text } from './fields.js';
+
+const projectName = name('Enter a name for the project');
+const description = text(LIMITS.messageLength);
+
+export const newProjectSchema = z.object({
+    id: id.optional(),
+    name: projectName,
+    description: description.default(''),
+    memberIds: memberIds.default([]),
+});
+
+/** Members change by difference, so two editors never undo each other. */
+export const projectEditSchema = z.object({
+    name: projectName.optional(),
+    description: description.optional(),
+    addMemberIds: memberIds.default([]),
+    removeMemberIds: memberIds.default([]),
+});

@@ -1,0 +1,77 @@
+import { mkdir } from 'node:fs/promises';
+import pino from 'pino';
+import { auth } from './features/auth/index.js';
+import { chat } from './features/chat/index.js';
+import { invites } from './features/invites/index.js';
+import { members } from './features/members/index.js';
+import { projects } from './features/projects/index.js';
+import { search } from './features/search/index.js';
+import { sync } from './features/sync/index.js';
+import { workspaces } from './features/workspaces/index.js';
+import { migrations } from './migrations/index.js';
+import { openDatabase } from './platform/database/index.js';
+import { createHttpServer } from './platform/http/server.js';
+import { createMailer } from './platform/mail.js';
+import { createRateLimits } from './platform/rateLimits.js';
+import { createRecords } from './platform/records.js';
+import { createSearchIndex } from './platform/search/index.js';
+import { createHub } from './platform/sockets/hub.js';
+import { createTokens, loadSecret } from './platform/tokens.js';
+import { createViewers } from './platform/viewers.js';
+import { createWriter } from './platform/writing/writer.js';
+
+/** A feature may bring `recordTypes`, `routes` and socket `frames`. */
+const FEATURES = [auth, workspaces, members, invites, projects, chat, search, sync];
+
+const allOf = (part) => FEATURES.flatMap((feature) => feature[part] ?? []);
+
+// Database errors carry the offending values in other properties, and those may be secret.
+const describeError = ({ message, code, stack }) => ({ message, code, stack });
+
+export async function openServices(config, logStream) {
+    await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
+    const log = pino({ level: config.logLevel, serializers: { err: describeError } }, logStream);
+    const database = await openDatabase(config, migrations, log);
+    const services = {
+        config,
+        log,
+        db: database.reader,
+        tokens: createTokens(await loadSecret(config.dataDir), config),
+        mailer: createMailer(config, log),
+        rateLimits: createRateLimits(config),
+        records: createRecords(allOf('recordTypes'), config),
+        viewers: createViewers(),
+        searchIndex: createSearchIndex(database.dialect),
+    };
+    services.hub = createHub(services);
+    const writer = createWriter(database.writer, services);
+    services.write = writer.write;
+    services.close = async () => {
+        await writer.drain();
+        await services.hub.drain();
+        await services.mailer.close();
+        await database.close();
+    };
+    return services;
+}
+
+export async function startServer(config, logStream) {
+    const services = await openServices({ ...config }, logStream);
+    try {
+        const http = await createHttpServer(services, { routes: allOf('routes'), frames: allOf('frames') });
+        const address = await http.listen({ host: config.host, port: config.port });
+        services.config.publicUrl ??= address;
+        return {
+            url: services.config.publicUrl,
+            port: http.server.address().port,
+            services,
+            async close() {
+                await http.close();
+                await services.close();
+            },
+        };
+    } catch (error) {
+        await services.close();
+        throw error;
+    }
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { isAdmin, LEVELS } from '@tcb/domain/access';
+import { audiences } from '@tcb/domain/audiences';
+import { invalid, Refusal } from '../../platform/errors.js';
+import { findUser } from '../auth/users.js';
+import { revokeInvitesBy } from '../invites/revoking.js';
+
+export const findMemberOfUser = (tx, userId) =>
+    tx.db
+        .selectFrom('members')
+        .selectAll()
+        .where('userId', '=', userId)
+        .where('workspaceId', '=', tx.workspaceId)
+        .executeTakeFirst();
+
+export async function addMember(tx, { id = randomUUID(), userId, level, isGuest = false }) {
+    const { workspaceId } = tx;
+    const { displayName, email } = await findUser(tx.db, userId);
+    const member = { id, workspaceId, userId, displayName, email, level, isGuest, active: true, createdAt: tx.now };
+    await tx.db.insertInto('members').values(member).execute();
+    const audience = audiences.staff(workspaceId);
+    tx.accessGained([id]);
+    tx.changed('member', id, audience);
+    tx.index('member', { ...member, audience });
+    return id;
+}
+
+/** Refuses ids that are not active staff of this workspace. */
+export async function demandStaff(tx, field, memberIds) {
+    const { count } = await tx.db
+        .selectFrom('members')
+        .select((eb) => eb.fn.countAll().as('count'))
+        .where('id', 'in', memberIds)
+        .where((eb) => eb.and({ workspaceId: tx.workspaceId, active: true, isGuest: false }))
+        .executeTakeFirstOrThrow();
+    if (count < memberIds.length) throw invalid(field, 'Choose only active staff of this workspace');
+}
+
+// Commands of one workspace run one after another, so two at once cannot both pass this.
+async function demandAnotherAdmin(tx, memberId) {
+    const other = await tx.db
+        .selectFrom('members')
+        .select('id')
+        .where((eb) => eb.and({ workspaceId: tx.workspaceId, active: true, isGuest: false, level: LEVELS.admin }))
+        .where('id', '!=', memberId)
+        .executeTakeFirst();
+    if (!other) throw new Refusal(400, 'last_admin', 'A workspace needs an admin. Make someone else level 10 first.');
+}
+
+async function changeStanding(tx, member, { level = member.level, active = member.active }) {
+    if (level === member.level && active === member.active) return;
+    if (member.active && isAdmin(member) && !(active && level === LEVELS.admin)) {
+        await demandAnotherAdmin(tx, member.id);
+        await revokeInvitesBy(tx, member.id);
+    }
+    await tx.update('members', 'member', member, { level, active });
+    if (!active || level < member.level) tx.accessLost([member.id]);
+    else tx.accessGained([member.id]);
+}
+
+export async function editMember(tx, { params, body }) {
+    await changeStanding(tx, await tx.row('member', params.id), body);
+    return params.id;
+}
+
+export async function leaveWorkspace(tx) {
+    await changeStanding(tx, await tx.row('member', tx.viewer.id), { active: false });
+}

@@ -1,0 +1,59 @@
+import { paging } from '@tcb/domain/schemas/fields';
+import { newProjectSchema, projectEditSchema } from '@tcb/domain/schemas/projects';
+import { createProject, editProject, joinProject } from './commands.js';
+import { listJoinableProjects, listProjects, projectType } from './record.js';
+
+export const projects = {
+    recordTypes: [projectType],
+    routes: [
+        {
+            method: 'POST',
+            path: '/projects',
+            summary: 'Create a project and its chat thread',
+            access: 'staff',
+            body: newProjectSchema,
+            creates: 'project',
+            write: createProject,
+        },
+        {
+            method: 'GET',
+            path: '/projects',
+            summary: 'List my projects, newest first',
+            access: 'staff',
+            query: paging,
+            read: listProjects,
+        },
+        {
+            method: 'GET',
+            path: '/projects/joinable',
+            summary: 'List the names of the projects that I am not in',
+            access: 'admin',
+            query: paging,
+            read: listJoinableProjects,
+        },
+        {
+            method: 'GET',
+            path: '/projects/:id',
+            summary: 'Read a project',
+            access: 'staff',
+            read: (scope, { params }) => scope.record('project', params.id),
+        },
+        {
+            method: 'PATCH',
+            path: '/projects/:id',
+            summary: 'Edit a project or its members',
+            access: 'staff',
+            body: projectEditSchema,
+            answers: 'project',
+            write: editProject,
+        },
+        {
+            method: 'POST',
+            path: '/projects/:id/join',
+            summary: 'Join a project as an admin',
+            access: 'admin',
+            answers: 'project',
+            write: joinProject,
+        },
+    ],
+};

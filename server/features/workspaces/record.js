@@ -1,0 +1,11 @@
+import { audiences } from '@tcb/domain/audiences';
+import { pick, rowsById } from '../../platform/database/rows.js';
+
+export const workspaceType = {
+    name: 'workspace',
+    async load(db, ids) {
+        const rows = await rowsById(db, 'workspaces', ids);
+        return rows.map((row) => ({ ...row, audience: audiences.everyone(row.id) }));
+    },
+    present: (row) => pick(row, ['id', 'name', 'timeZone', 'ownerId', 'permissions', 'createdAt', 'version']),
+};

@@ -1,0 +1,25 @@
+import { Migrator } from 'kysely';
+
+/**
+ * Opens and migrates the database. `reader` sees committed data only; `writer` is for the write path.
+ * Both take and return booleans and JSON values. Instants and dates are ISO text.
+ */
+export async function openDatabase(config, migrations, log) {
+    // Loaded on demand, so that a server carries only the driver that it uses.
+    const { connect } = await (config.databaseUrl ? import('./postgres.js') : import('./sqlite.js'));
+    const database = connect(config, log);
+    try {
+        await migrate(database, migrations);
+    } catch (error) {
+        await database.close();
+        throw error;
+    }
+    return database;
+}
+
+async function migrate({ writer, dialect }, migrations) {
+    const forDialect = Object.entries(migrations).map(([name, up]) => [name, { up: (db) => up(db, dialect) }]);
+    const provider = { getMigrations: async () => Object.fromEntries(forDialect) };
+    const { error } = await new Migrator({ db: writer, provider }).migrateToLatest();
+    if (error) throw error;
+}

@@ -1,0 +1,18 @@
+export const rowsById = (db, table, ids) => db.selectFrom(table).selectAll().where('id', 'in', ids).execute();
+
+/** Rows grouped by one column. A key with no rows gives an empty list. */
+export function groupRows(rows, column) {
+    const groups = new Map();
+    for (const row of rows) {
+        if (!groups.has(row[column])) groups.set(row[column], []);
+        groups.get(row[column]).push(row);
+    }
+    return (key) => groups.get(key) ?? [];
+}
+
+export const pick = (row, fields) => Object.fromEntries(fields.map((field) => [field, row[field]]));
+
+/** Both databases limit the values in one statement, so long inserts go in parts. */
+export function* inChunks(items, size = 500) {
+    for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
