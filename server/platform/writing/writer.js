@@ -6,7 +6,8 @@ import { Transaction } from './transaction.js';
 /** The queue for writes that belong to no workspace: accounts, devices and codes. */
 export const ACCOUNTS = 'accounts';
 
-const LARGEST_BATCH = 200;
+// Large enough to share the cost of a commit, small enough that answers leave while the rest of a burst is stored.
+const LARGEST_BATCH = 32;
 
 const SAVEPOINT = CompiledQuery.raw('savepoint command');
 const ROLL_BACK = CompiledQuery.raw('rollback to savepoint command');

@@ -1,0 +1,34 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { smallTeam } from '../../testing/client.js';
+import { useServer } from '../../testing/server.js';
+
+const server = useServer();
+
+const search = (person, query) => person.get(`/search?q=${encodeURIComponent(query)}`);
+const messagesFor = async (person, query) => (await search(person, query)).messages.map(({ text }) => text);
+
+test('case 16: two Korean characters are found inside a word', async () => {
+    const { admin, sam, jo, threadId } = await smallTeam(server);
+    await admin.post(`/threads/${threadId}/messages`, { text: '주간회의를 시작합니다' });
+    assert.deepEqual(await messagesFor(sam, '회의'), ['주간회의를 시작합니다']);
+    assert.deepEqual(await messagesFor(jo, '회의'), []);
+});
+
+test('hidden hits do not crowd out visible ones, and a type gives its newest 50', async () => {
+    const { admin, jo, threadId } = await smallTeam(server);
+    const direct = await admin.post('/threads', { type: 'direct', memberIds: [jo.id] });
+    const socket = await admin.connect();
+    await socket.sendMessage(direct.id, 'Invoice for Jo');
+    await Promise.all(Array.from({ length: 150 }, (_, n) => socket.sendMessage(threadId, `invoice ${n}`)));
+    assert.deepEqual(await messagesFor(jo, 'INVO'), ['Invoice for Jo']);
+    const newest = await messagesFor(admin, 'invoice');
+    assert.deepEqual([newest.length, newest[0], newest[49]], [50, 'invoice 149', 'invoice 100']);
+});
+
+test('query syntax is text, and one character is too few', async () => {
+    const { admin, sam } = await smallTeam(server);
+    assert.deepEqual((await search(admin, '"sam" (lee*')).members.map(({ id }) => id), [sam.id]);
+    assert.deepEqual((await search(admin, 'sam OR jo')).members, []);
+    assert.equal(await admin.status('GET', '/search?q=s'), 400);
+});
