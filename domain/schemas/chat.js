@@ -4,7 +4,11 @@ import { id, instant, memberIds, name, paging, position, requiredText } from './
 
 export const newThreadSchema = z
     .object({ id: id.optional(), type: z.enum(['group', 'direct']), name: name().optional(), memberIds })
-    .refine((thread) => thread.type === 'direct' || thread.name, { path: ['name'], error: 'Enter a name' });
+    .refine((thread) => thread.type === 'direct' || thread.name, { path: ['name'], error: 'Enter a name' })
+    .refine((thread) => thread.type === 'group' || thread.memberIds.length > 0, {
+        path: ['memberIds'],
+        error: 'Choose someone to write to',
+    });
 
 export const newMessageSchema = z.object({
     id: id.optional(),

@@ -12,7 +12,12 @@ test('an email address ignores case, width and outer spaces', () => {
 });
 
 test('a code ignores case, spaces and dashes, and may be a pasted link', () => {
-    for (const typed of ['abcd-2345', ' ABCD 2345 ', 'ａｂｃｄ–2345', 'Join: https://team.example/join/abcd-2345 today']) {
+    for (const typed of [
+        'abcd-2345',
+        ' ABCD 2345 ',
+        'ａｂｃｄ–2345',
+        'Join: https://team.example/join/abcd-2345 today',
+    ]) {
         assert.equal(code.parse(typed), 'ABCD2345');
     }
 });

@@ -24,7 +24,7 @@ export const inviteCodeSchema = z.object({ code });
 
 export const newInviteSchema = z.object({
     id: id.optional(),
-    email: email.optional(),
+    email: email.nullish(),
     level: level.default(LEVELS.newcomer),
     maxUses: z.int().min(1).max(LIMITS.inviteUses, 'An invite admits at most 10,000 people').optional(),
     validDays: z.int().min(1).max(90).default(7),

@@ -105,9 +105,13 @@ describe('accounts', () => {
     test("the operator's code resets a password and ends the other sign-ins", async () => {
         const mina = await signUp(server);
         const cli = new URL('../../cli.js', import.meta.url).pathname;
-        const { stdout } = await promisify(execFile)(process.execPath, [cli, 'sign-in-code', mina.email.toUpperCase()], {
-            env: server.settings,
-        });
+        const { stdout } = await promisify(execFile)(
+            process.execPath,
+            [cli, 'sign-in-code', mina.email.toUpperCase()],
+            {
+                env: server.settings,
+            },
+        );
         const reset = { email: mina.email, code: stdout.slice(0, 9), newPassword: 'a new password' };
         assert.equal((await post('/auth/code', reset)).status, 200);
         assert.equal(await mina.status('GET', '/me'), 401);
@@ -151,7 +155,10 @@ describe('accounts', () => {
 
         const cookie = headers['set-cookie'].map((line) => line.split(';')[0]).join('; ');
         assert.equal((await post('/auth/refresh', {}, { ...fromApp, cookie })).status, 200);
-        assert.equal((await post('/auth/refresh', {}, { ...fromApp, cookie, origin: 'http://other.test' })).status, 403);
+        assert.equal(
+            (await post('/auth/refresh', {}, { ...fromApp, cookie, origin: 'http://other.test' })).status,
+            403,
+        );
         assert.equal((await new Client(server.url).request('GET', '/me', undefined, { cookie })).status, 401);
     });
 

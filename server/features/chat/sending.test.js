@@ -32,7 +32,10 @@ test('someone who is removed stops receiving and sending at once', async () => {
     await admin.patch(`/projects/${project.id}`, { removeMemberIds: [sam.id] });
     await admin.post(`/threads/${threadId}/messages`, { text: 'After Sam' });
     assert.equal((await socket.sendMessage(threadId, 'Still here?')).error.code, 'not_found');
-    assert.deepEqual(socket.frames.map(({ type }) => type), ['ready', 'access', 'error']);
+    assert.deepEqual(
+        socket.frames.map(({ type }) => type),
+        ['ready', 'access', 'error'],
+    );
 });
 
 test('a repeat after a restart, by either route, stores one message', async () => {
@@ -53,8 +56,14 @@ test('a burst keeps its order and has no gaps, though some of it is refused', as
         Array.from({ length: 300 }, (_, n) => socket.sendMessage(n % 3 === 0 ? randomUUID() : threadId, `n${n}`)),
     );
     const stored = await admin.all(`/threads/${threadId}/messages?after=0`);
-    assert.deepEqual(stored, answers.filter(({ type }) => type === 'ack').map(({ message }) => message));
-    assert.deepEqual(stored.map(({ seq }) => seq), Array.from({ length: 200 }, (_, n) => n + 1));
+    assert.deepEqual(
+        stored,
+        answers.filter(({ type }) => type === 'ack').map(({ message }) => message),
+    );
+    assert.deepEqual(
+        stored.map(({ seq }) => seq),
+        Array.from({ length: 200 }, (_, n) => n + 1),
+    );
 });
 
 test('pages go back from the newest, and forward from `since` inclusive', async (t) => {
@@ -62,7 +71,13 @@ test('pages go back from the newest, and forward from `since` inclusive', async 
     const path = `/threads/${threadId}/messages`;
     t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
     const sent = [];
-    for (const [text, elapsed] of [['a', 5], ['b', 5], ['c', 0], ['d', 5], ['e', 5]]) {
+    for (const [text, elapsed] of [
+        ['a', 5],
+        ['b', 5],
+        ['c', 0],
+        ['d', 5],
+        ['e', 5],
+    ]) {
         t.mock.timers.tick(elapsed);
         sent.push(await admin.post(path, { text }));
     }

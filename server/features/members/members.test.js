@@ -20,13 +20,19 @@ test('an account with several workspaces names the one that it means', async () 
     assert.equal((await readAs(second.id)).body.name, 'Second');
     assert.equal((await readAs(undefined)).status, 400);
     assert.equal((await readAs(other.workspaceId)).status, 404);
-    assert.deepEqual((await mina.get('/me')).workspaces.map(({ name }) => name), ['Acme', 'Second']);
+    assert.deepEqual(
+        (await mina.get('/me')).workspaces.map(({ name }) => name),
+        ['Acme', 'Second'],
+    );
 });
 
 test('members come in pages and never from another workspace', async () => {
     const { admin, sam, jo } = await smallTeam(server);
     const stranger = await signUpAdmin(server);
-    assert.deepEqual((await sam.all('/members?limit=2')).map(({ id }) => id), [admin.id, sam.id, jo.id]);
+    assert.deepEqual(
+        (await sam.all('/members?limit=2')).map(({ id }) => id),
+        [admin.id, sam.id, jo.id],
+    );
     assert.equal(await stranger.status('GET', `/members/${sam.id}`), 404);
     assert.equal(await stranger.status('PATCH', `/members/${sam.id}`, { level: 1 }), 404);
 });

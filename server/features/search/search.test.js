@@ -28,7 +28,10 @@ test('hidden hits do not crowd out visible ones, and a type gives its newest 50'
 
 test('query syntax is text, and one character is too few', async () => {
     const { admin, sam } = await smallTeam(server);
-    assert.deepEqual((await search(admin, '"sam" (lee*')).members.map(({ id }) => id), [sam.id]);
+    assert.deepEqual(
+        (await search(admin, '"sam" (lee*')).members.map(({ id }) => id),
+        [sam.id],
+    );
     assert.deepEqual((await search(admin, 'sam OR jo')).members, []);
     assert.equal(await admin.status('GET', '/search?q=s'), 400);
 });

@@ -41,7 +41,8 @@ test('gaining an audience asks for a refetch, and losing one for a reset', async
 
 test('a cursor that this feed never gave gets a reset', async () => {
     const { sam } = await smallTeam(server);
-    for (const cursor of ['nonsense', '1', '9'.repeat(30)]) assert.ok((await sam.get(`/changes?cursor=${cursor}`)).reset);
+    for (const cursor of ['nonsense', '1', '9'.repeat(30)])
+        assert.ok((await sam.get(`/changes?cursor=${cursor}`)).reset);
 });
 
 test('a change is pushed to open sockets as the reader may see it', async () => {

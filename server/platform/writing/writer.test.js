@@ -7,7 +7,12 @@ import { useServer } from '../../testing/server.js';
 const server = useServer();
 
 const rename = (tx, name) =>
-    tx.update('workspaces', 'workspace', { id: tx.workspaceId, audience: audiences.everyone(tx.workspaceId) }, { name });
+    tx.update(
+        'workspaces',
+        'workspace',
+        { id: tx.workspaceId, audience: audiences.everyone(tx.workspaceId) },
+        { name },
+    );
 
 test('a command that fails leaves no row and no event, and spares its neighbours', async () => {
     const admin = await signUpAdmin(server);
@@ -22,10 +27,16 @@ test('a command that fails leaves no row and no event, and spares its neighbours
         }),
         write((tx) => tx.db.selectFrom('workspaces').select('name').where('id', '=', tx.workspaceId).execute()),
     ]);
-    assert.deepEqual(outcomes.map(({ status }) => status), ['fulfilled', 'rejected', 'fulfilled']);
+    assert.deepEqual(
+        outcomes.map(({ status }) => status),
+        ['fulfilled', 'rejected', 'fulfilled'],
+    );
     assert.equal(outcomes[2].value.result[0].name, 'Kept');
     await socket.next((frame) => frame.type === 'changes');
-    assert.deepEqual(socket.frames.map(({ type }) => type), ['ready', 'changes']);
+    assert.deepEqual(
+        socket.frames.map(({ type }) => type),
+        ['ready', 'changes'],
+    );
 });
 
 test('nothing is readable before it commits', async () => {

@@ -1,0 +1,68 @@
+import { signUpAdmin } from '../server/testing/client.js';
+import { expect, test } from './support/fixtures.js';
+
+test('a member confirms their address with a mailed code', async ({ open, team, mailbox }) => {
+    const sam = await open(team.sam);
+    await sam.button('Mail me a code').click();
+    await sam.fill({ Code: await mailbox.takeCode(team.sam.email) });
+    await sam.button('Confirm').click();
+    await expect(sam.text('Confirm your address')).toHaveCount(0);
+    expect((await team.sam.get('/me')).user.emailProved).toBe(true);
+});
+
+test('a forgotten password is reset by mail, which signs out the other device @phone', async ({
+    open,
+    team,
+    mailbox,
+}) => {
+    const [lost, found] = [await open(team.sam), await open()];
+    await found.page.goto('/');
+    await found.button('I forgot my password').click();
+    await found.fill({ Email: team.sam.email });
+    await found.button('Mail me a code').click();
+    await found.fill({ Code: await mailbox.takeCode(team.sam.email), 'New password': 'a fresh password' });
+    await found.button('Reset and sign in').click();
+    await expect(found.role('heading', 'Sam Lee')).toBeVisible();
+    await expect(lost.text(/^You were signed out/)).toBeVisible();
+});
+
+test('a signed-in device gives a code for another @phone', async ({ open, team }) => {
+    const [desk, phone] = [await open(team.sam, '/profile'), await open()];
+    await desk.button(/Sign in on another device/).click();
+    await phone.page.goto('/sign-in/code');
+    await phone.fill({ Email: team.sam.email, Code: (await desk.text(/^\w{4}-\w{4}$/).innerText()).toLowerCase() });
+    await phone.button('Sign in').click();
+    await expect(phone.role('heading', 'Sam Lee')).toBeVisible();
+});
+
+test('an account follows an invite into a second workspace and switches back @phone', async ({
+    open,
+    team,
+    server,
+}) => {
+    const other = await signUpAdmin(server, 'Ana Ruiz', { name: 'Harbour Cafe' });
+    const sam = await open();
+    await sam.page.goto((await other.post('/invites')).url);
+    await sam.button('I already have an account').click();
+    await sam.fill({ Email: team.sam.email, Password: team.sam.password });
+    await sam.button('Sign in').click();
+    await sam.button('Join workspace').click();
+    await expect(sam.text('No projects yet')).toBeVisible();
+
+    await sam.button('Profile').click();
+    await sam.button(/Acme/).click();
+    await expect(sam.text('Riverside fit-out')).toBeVisible();
+});
+
+test('a deactivated member is put out at once, and the last admin is kept @phone', async ({ open, team }) => {
+    const [mina, sam] = [await open(team.admin, '/members'), await open(team.sam)];
+    await expect(sam.text('Riverside fit-out')).toBeVisible();
+    for (const name of ['Sam Lee', 'Mina Park']) {
+        await mina.button(new RegExp(name)).click();
+        await mina.role('radio', 'Deactivated').click();
+        await mina.button('Save').click();
+        await expect(sam.button('Create workspace')).toBeVisible();
+    }
+    await expect(mina.role('alert')).toHaveText(/needs an admin/);
+    await expect.poll(() => sam.page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Riverside');
+});

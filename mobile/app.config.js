@@ -1,0 +1,35 @@
+const firebaseFiles = require('./firebaseFiles');
+const { version } = require('./package.json');
+
+const appId = process.env.APP_ID ?? 'org.teamcollaborationbuilder.app';
+const primary = '#0E509E';
+
+const crashlyticsPlugins = [
+    '@react-native-firebase/app',
+    '@react-native-firebase/crashlytics',
+    ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+];
+
+module.exports = {
+    name: 'Team Collaboration Builder',
+    slug: 'team-collaboration-builder',
+    scheme: 'tcb',
+    version,
+    icon: './assets/icon.png',
+    userInterfaceStyle: 'light',
+    ios: { bundleIdentifier: appId, supportsTablet: true, googleServicesFile: firebaseFiles.ios },
+    android: {
+        package: appId,
+        googleServicesFile: firebaseFiles.android,
+        adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: primary },
+        // Cached messages must not end up in a cloud backup.
+        allowBackup: false,
+        blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    },
+    web: { output: 'single', favicon: './assets/icon.png', themeColor: primary },
+    plugins: [
+        ['expo-secure-store', { faceIDPermission: false }],
+        ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: primary }],
+        ...(firebaseFiles.android || firebaseFiles.ios ? crashlyticsPlugins : []),
+    ],
+};

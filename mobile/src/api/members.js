@@ -1,0 +1,6 @@
+import { allQuery } from './queries';
+
+export const membersApi = {
+    all: () => allQuery('member', '/members'),
+    edit: (id, body) => ({ method: 'PATCH', path: `/members/${id}`, body, type: 'member' }),
+};

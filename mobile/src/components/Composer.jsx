@@ -1,0 +1,89 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LIMITS } from '@tcb/domain/limits';
+import { text as textSchema } from '@tcb/domain/schemas/fields';
+import { colors, radii, shadows, sizes, space } from '../constants/theme';
+import { textStyles } from '../constants/typography';
+import { feelTap } from '../device/haptics';
+import { fitToContent, sendOnEnter } from '../device/inputs';
+import { useWorkspace, useWorkspaceState } from '../hooks/useWorkspace';
+import { FieldError } from './forms/Labelled';
+import { RoundButton } from './RoundButton';
+
+const schema = textSchema(LIMITS.messageLength);
+
+/** The box at the foot of a conversation. Its text is a draft under `draftId` until `onSend` has kept it. */
+export function Composer({ draftId, placeholder, onSend }) {
+    const { t } = useTranslation();
+    const { drafts } = useWorkspace();
+    const draft = useWorkspaceState((state) => state.drafts[draftId] ?? '');
+    const [error, setError] = useState(null);
+    const input = useRef(null);
+    useLayoutEffect(() => fitToContent(input.current), [draft]);
+
+    function change(text) {
+        setError(null);
+        drafts.set(draftId, text);
+    }
+
+    async function send() {
+        const parsed = schema.safeParse(draft);
+        if (!parsed.success) return setError(parsed.error.issues[0].message);
+        if (!parsed.data) return;
+        feelTap();
+        const keeping = onSend(parsed.data);
+        change('');
+        await keeping.catch(() => {
+            change(draft);
+            setError(t('errors.deviceFull'));
+        });
+    }
+
+    return (
+        <View style={[styles.composer, { paddingBottom: useSafeAreaInsets().bottom + space.md }]}>
+            <FieldError message={error} />
+            <View style={styles.line}>
+                <TextInput
+                    ref={input}
+                    multiline
+                    aria-label={placeholder}
+                    placeholder={placeholder}
+                    placeholderTextColor={colors.muted}
+                    value={draft}
+                    onChangeText={change}
+                    style={styles.input}
+                    {...sendOnEnter(send)}
+                />
+                <RoundButton look="solid" icon="send" label={t('common.send')} onPress={send} />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    composer: {
+        paddingHorizontal: space.lg,
+        paddingTop: space.md,
+        gap: space.sm,
+        backgroundColor: colors.card,
+        borderTopLeftRadius: radii.header,
+        borderTopRightRadius: radii.header,
+        boxShadow: shadows.upward,
+    },
+    line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+    input: {
+        ...textStyles.input,
+        flex: 1,
+        minHeight: sizes.touch,
+        maxHeight: 3 * sizes.touch,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.sm + space.xxs,
+        borderWidth: 1,
+        borderColor: colors.outline,
+        borderRadius: sizes.touch / 2,
+        backgroundColor: colors.page,
+        color: colors.text,
+    },
+});

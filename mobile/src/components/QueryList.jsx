@@ -1,0 +1,41 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '../constants/theme';
+import { useAction } from '../hooks/useAction';
+import { useFootRoom } from '../hooks/useFootRoom';
+import { Awaiting } from './Awaiting';
+
+const keyOf = (item) => item.id;
+
+const CardGap = () => <View style={styles.gap} />;
+
+/** Shows the result of `useList`: loading, failed or `empty` states, pull to refresh, and more at the end. */
+export function QueryList({ list, renderRow, empty, header, footer, isCards, hasAddButton, ...props }) {
+    const refresh = useAction(list.reload);
+    const paddingBottom = useFootRoom(hasAddButton);
+    return (
+        <View style={styles.column}>
+            <FlashList
+                data={list.items}
+                keyExtractor={keyOf}
+                renderItem={({ item }) => renderRow(item)}
+                ItemSeparatorComponent={isCards ? CardGap : undefined}
+                ListHeaderComponent={header}
+                ListFooterComponent={footer}
+                ListEmptyComponent={list.isLoaded ? empty : <Awaiting query={list} />}
+                onEndReached={list.loadMore}
+                onRefresh={refresh.onPress}
+                refreshing={refresh.isBusy}
+                keyboardShouldPersistTaps="handled"
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={{ padding: isCards ? space.lg : space.sm, paddingBottom }}
+                {...props}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    column: { flex: 1, width: '100%', maxWidth: sizes.content, alignSelf: 'center' },
+    gap: { height: space.md },
+});

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../constants/theme';
+import { useWorkspace } from '../hooks/useWorkspace';
+import { showError } from '../utils/feedback';
+import { Caption } from './AppText';
+import { Button } from './Button';
+import { Glyph } from './Glyph';
+
+/** Says that a queued write is pending, or why it was refused, with retry and discard. */
+export function UnsentState({ write: { key, failure } }) {
+    const { t } = useTranslation();
+    const { outbox } = useWorkspace();
+    if (!failure) {
+        return (
+            <View style={styles.line}>
+                <Glyph name="clock" size={12} color={colors.muted} />
+                <Caption>{t('common.pending')}</Caption>
+            </View>
+        );
+    }
+    return (
+        <View style={styles.failed}>
+            <Caption color={colors.errorText}>{t('common.failed', { reason: failure.message })}</Caption>
+            <View style={styles.line}>
+                <Button look="plain" title={t('common.discard')} onPress={() => outbox.discard(key).catch(showError)} />
+                <Button look="tinted" title={t('common.retry')} onPress={() => outbox.retry(key).catch(showError)} />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    failed: { alignItems: 'flex-end', gap: space.xs },
+});

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../constants/theme';
+import { filterPeople } from '../../utils/people';
+import { Caption } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Chip, chipRow } from '../Chip';
+import { Glyph } from '../Glyph';
+import { Row } from '../Row';
+import { useField } from './Form';
+import { Labelled } from './Labelled';
+import { SearchBox } from './TextBox';
+
+const MOST_ROWS = 5;
+const MOST_CHIPS = 20;
+
+/** Picks member ids from `people`. A long list is narrowed by typing rather than scrolled. */
+export function PeopleField({ name, label, hint, people, emptyHint }) {
+    const { t } = useTranslation();
+    const { value: chosenIds, onChange, error } = useField(name);
+    const [query, setQuery] = useState('');
+    const isLong = people.length > MOST_ROWS;
+    const chosen = people.filter(({ id }) => chosenIds.includes(id));
+    const matches = filterPeople(people, query);
+
+    const toggle = (id) =>
+        onChange(chosenIds.includes(id) ? chosenIds.filter((each) => each !== id) : [...chosenIds, id]);
+
+    return (
+        <Labelled label={label} hint={people.length > 0 ? hint : emptyHint} error={error}>
+            {isLong && chosen.length > 0 && (
+                <View style={[chipRow, styles.chosen]}>
+                    {chosen.slice(0, MOST_CHIPS).map(({ id, displayName }) => (
+                        <Chip
+                            key={id}
+                            isOn
+                            title={displayName}
+                            endIcon="x"
+                            label={t('common.remove', { name: displayName })}
+                            onPress={() => toggle(id)}
+                        />
+                    ))}
+                    {chosen.length > MOST_CHIPS && (
+                        <Caption>{t('common.andMore', { count: chosen.length - MOST_CHIPS })}</Caption>
+                    )}
+                </View>
+            )}
+            {isLong && <SearchBox label={t('common.findPeople')} value={query} onChangeText={setQuery} />}
+            <View style={styles.rows}>
+                {matches.slice(0, MOST_ROWS).map(({ id, displayName, email }) => {
+                    const isChosen = chosenIds.includes(id);
+                    return (
+                        <Row
+                            key={id}
+                            role="checkbox"
+                            aria-checked={isChosen}
+                            label={displayName}
+                            start={<Avatar name={displayName} size={36} />}
+                            title={displayName}
+                            detail={email}
+                            end={
+                                <Glyph
+                                    name={isChosen ? 'check-circle' : 'circle'}
+                                    color={isChosen ? colors.primary : colors.muted}
+                                />
+                            }
+                            onPress={() => toggle(id)}
+                        />
+                    );
+                })}
+            </View>
+            {matches.length > MOST_ROWS && (
+                <Caption>{t('common.typeForMore', { count: matches.length - MOST_ROWS })}</Caption>
+            )}
+            {isLong && matches.length === 0 && <Caption>{t('common.nobodyMatches')}</Caption>}
+        </Labelled>
+    );
+}
+
+const styles = StyleSheet.create({
+    chosen: { alignItems: 'center', marginBottom: space.xs },
+    rows: { marginHorizontal: -space.md },
+});

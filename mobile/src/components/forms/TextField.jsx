@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RoundButton } from '../RoundButton';
+import { useField } from './Form';
+import { Labelled } from './Labelled';
+import { TextBox } from './TextBox';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+
+/** The keyboard and autofill for each kind of text. */
+const KINDS = {
+    text: {},
+    name: { autoComplete: 'name', autoCapitalize: 'words' },
+    email: { ...VERBATIM, autoComplete: 'email', inputMode: 'email' },
+    url: { ...VERBATIM, inputMode: 'url' },
+    code: { ...VERBATIM, autoComplete: 'one-time-code' },
+    password: { ...VERBATIM, autoComplete: 'current-password', isSecret: true },
+    newPassword: { ...VERBATIM, autoComplete: 'new-password', isSecret: true },
+};
+
+/** `isLast` makes the return key submit the form. An emptied `isOptional` field has no value. */
+export function TextField({ name, label, hint, kind = 'text', isLast, isOptional, ...props }) {
+    const { t } = useTranslation();
+    const { value, onChange, focusRef, error, submit } = useField(name);
+    const { isSecret, ...keyboard } = KINDS[kind];
+    const [isRevealed, setIsRevealed] = useState(false);
+    const reveal = isSecret && (
+        <RoundButton
+            look="quiet"
+            icon={isRevealed ? 'eye-off' : 'eye'}
+            label={t(isRevealed ? 'common.hideSecret' : 'common.showSecret')}
+            onPress={() => setIsRevealed(!isRevealed)}
+        />
+    );
+    return (
+        <Labelled label={label} hint={hint} error={error}>
+            <TextBox
+                ref={focusRef}
+                label={label}
+                value={value ?? ''}
+                onChangeText={(text) => onChange(isOptional && !text.trim() ? null : text)}
+                onSubmitEditing={isLast ? submit : undefined}
+                isInvalid={Boolean(error)}
+                secureTextEntry={isSecret && !isRevealed}
+                end={reveal}
+                {...keyboard}
+                {...props}
+            />
+        </Labelled>
+    );
+}

@@ -1,0 +1,42 @@
+import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
+import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
+import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
+import Feather from '@expo/vector-icons/Feather';
+import { Platform } from 'react-native';
+
+export const fontFiles = {
+    Poppins_400Regular,
+    Poppins_500Medium,
+    Poppins_600SemiBold,
+    Poppins_700Bold,
+    ...Feather.font,
+};
+
+// Phones fall back to the system font for other scripts by themselves; a browser has to be told.
+const family = (name) => Platform.select({ web: `${name}, system-ui, sans-serif`, default: name });
+
+export const weights = {
+    regular: { fontFamily: family('Poppins_400Regular') },
+    medium: { fontFamily: family('Poppins_500Medium') },
+    semibold: { fontFamily: family('Poppins_600SemiBold') },
+    bold: { fontFamily: family('Poppins_700Bold') },
+};
+
+const style = (fontSize, lineHeight, weight) => ({ fontSize, lineHeight, ...weights[weight] });
+
+export const textStyles = {
+    display: style(28, 36, 'bold'),
+    title: style(24, 32, 'semibold'),
+    figure: style(20, 28, 'semibold'),
+    heading: style(18, 26, 'semibold'),
+    subheading: style(16, 24, 'semibold'),
+    // Below 16, a phone's browser zooms in on a focused field.
+    input: style(16, 22, 'regular'),
+    strong: style(14, 21, 'semibold'),
+    item: style(14, 21, 'medium'),
+    body: style(14, 21, 'regular'),
+    label: style(12, 18, 'semibold'),
+    caption: style(12, 18, 'regular'),
+    tiny: style(10, 14, 'medium'),
+};

@@ -1,0 +1,3 @@
+export function feelTap() {}
+
+export function feelSuccess() {}

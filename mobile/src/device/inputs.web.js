@@ -1,0 +1,23 @@
+// The sheet's own input relies on an API that react-native-web lacks.
+export { TextInput as SheetTextInput } from 'react-native';
+
+const INPUT_METHOD_KEY = 229;
+
+/** Enter sends and Shift+Enter breaks the line. The Enter that ends a composition only does that. */
+export const sendOnEnter = (send) => ({
+    rows: 1,
+    onKeyPress(event) {
+        const { key, shiftKey, isComposing, keyCode } = event.nativeEvent;
+        if (key !== 'Enter' || shiftKey || isComposing || keyCode === INPUT_METHOD_KEY) return;
+        event.preventDefault();
+        send();
+    },
+});
+
+export function fitToContent(textarea) {
+    textarea.style.height = 'auto';
+    textarea.style.height = `${textarea.scrollHeight + textarea.offsetHeight - textarea.clientHeight}px`;
+}
+
+/** For a field that shows focus by its own border. */
+export const noFocusRing = { outlineStyle: 'none' };

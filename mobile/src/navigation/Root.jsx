@@ -1,0 +1,20 @@
+import { ServerScreen } from '../screens/entry/ServerScreen';
+import { ParkedScreen } from '../screens/system/ParkedScreen';
+import { useSession } from '../store/session';
+import { createLinking } from './linking';
+import { NO_WORKSPACE_SCREENS, SIGNED_OUT_SCREENS } from './routes';
+import { ScreenStack } from './ScreenStack';
+import { WorkspaceStack } from './WorkspaceStack';
+
+const signedOutLinking = createLinking(SIGNED_OUT_SCREENS);
+const noWorkspaceLinking = createLinking(NO_WORKSPACE_SCREENS);
+
+export function Root() {
+    const { isParked, serverUrl, account, workspace } = useSession();
+    if (isParked) return <ParkedScreen />;
+    if (!serverUrl) return <ServerScreen />;
+    if (!account) return <ScreenStack key="signedOut" screens={SIGNED_OUT_SCREENS} linking={signedOutLinking} />;
+    if (account.workspaces.length === 0)
+        return <ScreenStack key="noWorkspace" screens={NO_WORKSPACE_SCREENS} linking={noWorkspaceLinking} />;
+    return workspace && <WorkspaceStack key={workspace.memberId} workspace={workspace} />;
+}

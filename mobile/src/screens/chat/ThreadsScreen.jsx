@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../../components/Page';
+import { Prompt } from '../../components/Prompt';
+import { QueryList } from '../../components/QueryList';
+import { RoundButton } from '../../components/RoundButton';
+import { Segments } from '../../components/Segments';
+import { useThreads } from '../../hooks/useThreads';
+import { NewThreadSheet } from './NewThreadSheet';
+import { ThreadRow } from './ThreadRow';
+
+const FILTERS = ['all', 'project', 'group', 'direct'];
+
+export function ThreadsScreen() {
+    const { t } = useTranslation();
+    const [filter, setFilter] = useState('all');
+    const [isStarting, setIsStarting] = useState(false);
+    const threads = useThreads(filter);
+    const start = () => setIsStarting(true);
+    const filters = FILTERS.map((value) => ({ value, label: t(`chat.types.${value}`) }));
+    return (
+        <Page
+            title={t('chat.title')}
+            actions={<RoundButton icon="edit" label={t('chat.newThread')} onPress={start} />}
+            below={<Segments options={filters} value={filter} onChange={setFilter} />}
+        >
+            <QueryList
+                list={threads}
+                renderRow={(thread) => <ThreadRow thread={thread} />}
+                empty={
+                    <Prompt
+                        icon="message-circle"
+                        title={t('chat.noThreadsTitle')}
+                        message={t('chat.noThreads')}
+                        action={t('chat.start')}
+                        onAction={start}
+                    />
+                }
+            />
+            {isStarting && <NewThreadSheet onClose={() => setIsStarting(false)} />}
+        </Page>
+    );
+}

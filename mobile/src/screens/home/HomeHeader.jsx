@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { HeaderBackdrop } from '../../components/HeaderBackdrop';
+import { Tappable } from '../../components/Tappable';
+import { colors, sizes, space } from '../../constants/theme';
+import { useOpenScreen } from '../../hooks/useLayout';
+import { useSession } from '../../store/session';
+
+const ON_HEADER = { ground: colors.card, ink: colors.primary };
+
+function partOfDay(hour = new Date().getHours()) {
+    if (hour < 12) return 'morning';
+    return hour < 18 ? 'afternoon' : 'evening';
+}
+
+/** `children` overlap its lower edge. */
+export function HomeHeader({ children }) {
+    const { t } = useTranslation();
+    const openScreen = useOpenScreen();
+    const name = useSession((session) => session.account?.user.displayName);
+    return (
+        <View style={{ paddingTop: useSafeAreaInsets().top + space.xl }}>
+            <HeaderBackdrop style={styles.backdrop} />
+            <View style={styles.column}>
+                <View style={styles.bar}>
+                    <View style={styles.greeting}>
+                        <AppText color={colors.onDark}>{t(`home.${partOfDay()}`)}</AppText>
+                        <AppText variant="title" color={colors.onDark} role="heading" numberOfLines={1}>
+                            {name}
+                        </AppText>
+                    </View>
+                    <Tappable label={t('account.profile')} onPress={() => openScreen('Profile')}>
+                        <Avatar name={name} tone={ON_HEADER} />
+                    </Tappable>
+                </View>
+                {children}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    backdrop: { bottom: space.xl },
+    column: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', paddingHorizontal: space.lg, gap: space.xl },
+    bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.xs },
+    greeting: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { colors, sizes, space } from '../../constants/theme';
+import { useFootRoom } from '../../hooks/useFootRoom';
+import { AddressReminder } from './AddressReminder';
+import { Figures } from './Figures';
+import { HomeHeader } from './HomeHeader';
+import { RecentChats } from './RecentChats';
+import { RecentProjects } from './RecentProjects';
+import { Shortcuts } from './Shortcuts';
+
+export function HomeScreen() {
+    return (
+        <ScrollView style={styles.page} contentContainerStyle={{ paddingBottom: useFootRoom() }}>
+            <HomeHeader>
+                <Figures />
+            </HomeHeader>
+            <View style={styles.sections}>
+                <OfflineBanner style={styles.banner} />
+                <Shortcuts />
+                <AddressReminder />
+                <RecentProjects />
+                <RecentChats />
+            </View>
+        </ScrollView>
+    );
+}
+
+const styles = StyleSheet.create({
+    page: { flex: 1, backgroundColor: colors.page },
+    sections: {
+        width: '100%',
+        maxWidth: sizes.content,
+        alignSelf: 'center',
+        paddingHorizontal: space.lg,
+        paddingTop: space.md,
+        gap: space.md,
+    },
+    banner: { marginHorizontal: 0, marginTop: 0 },
+});

@@ -1,0 +1,49 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { membersApi } from '../../api/members';
+import { AddButton } from '../../components/AddButton';
+import { SearchBox } from '../../components/forms/TextBox';
+import { Page } from '../../components/Page';
+import { Prompt } from '../../components/Prompt';
+import { QueryList } from '../../components/QueryList';
+import { useList } from '../../hooks/useQuery';
+import { useIsAdmin } from '../../hooks/useViewer';
+import { byName, filterPeople } from '../../utils/people';
+import { InviteSheet } from './InviteSheet';
+import { MemberRow } from './MemberRow';
+import { MemberSheet } from './MemberSheet';
+import { OpenInvites } from './OpenInvites';
+
+export function MembersScreen() {
+    const { t } = useTranslation();
+    const isAdmin = useIsAdmin();
+    const members = useList(membersApi.all());
+    const [query, setQuery] = useState('');
+    const [edited, setEdited] = useState(null);
+    const [isInviting, setIsInviting] = useState(false);
+    const listed = useMemo(
+        () => members.items.filter(({ active }) => active || isAdmin).sort(byName),
+        [members.items, isAdmin],
+    );
+    return (
+        <Page
+            title={t('members.title')}
+            below={<SearchBox label={t('common.findPeople')} value={query} onChangeText={setQuery} />}
+        >
+            <QueryList
+                hasAddButton={isAdmin}
+                list={{ ...members, items: filterPeople(listed, query) }}
+                header={isAdmin && !query ? <OpenInvites /> : null}
+                renderRow={(member) => (
+                    <MemberRow member={member} onPress={isAdmin ? () => setEdited(member) : undefined} />
+                )}
+                empty={<Prompt icon="search" title={t('common.nobodyMatches')} />}
+            />
+            {isAdmin && (
+                <AddButton icon="user-plus" label={t('members.inviteTitle')} onPress={() => setIsInviting(true)} />
+            )}
+            {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
+            {edited && <MemberSheet member={edited} onClose={() => setEdited(null)} />}
+        </Page>
+    );
+}

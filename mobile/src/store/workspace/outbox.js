@@ -1,0 +1,121 @@
+import { newId } from '../../device/ids';
+import { storage } from '../../device/storage';
+import { backoffMs } from '../../utils/backoff';
+import { prefixOf } from '../storageKeys';
+import { kindOf } from './writeKinds';
+
+const dependsOn = (write, earlier) => earlier.creates && (write.id === earlier.id || write.needs?.includes(earlier.id));
+
+/**
+ * Writes that wait for the server, stored one to a key and sent in order. A write is a call from `api/`
+ * with the `type` and `id` of its record, and optionally `creates`, `patch`, `kind` (see writeKinds.js)
+ * and `needs`, the ids of queued records that it refers to.
+ */
+export function createOutbox(workspace) {
+    const { store, signal } = workspace;
+    const prefix = prefixOf('outbox', workspace);
+    const beingStored = new Set();
+    let isSending = false;
+    let failures = 0;
+    let retryTimer;
+    let lastOrder = 0;
+    workspace.onClose(() => clearTimeout(retryTimer));
+
+    const writes = () => store.getState().writes;
+    const without = (gone) => ({ writes: writes().filter(({ key }) => !gone.some((each) => each.key === key)) });
+    const unstore = (gone) => storage.remove(gone.map(({ key }) => prefix + key));
+
+    function withDependents(write) {
+        const family = [write];
+        for (const later of writes()) {
+            if (later.order > write.order && family.some((earlier) => dependsOn(later, earlier))) family.push(later);
+        }
+        return family;
+    }
+
+    function save(changed) {
+        store.setState({ writes: [...without(changed).writes, ...changed].sort((a, b) => a.order - b.order) });
+        return Promise.all(changed.map((write) => storage.keep(prefix + write.key, write)));
+    }
+
+    function remove(gone) {
+        store.setState(without(gone));
+        return unstore(gone);
+    }
+
+    async function deliver(write) {
+        const kind = kindOf(write);
+        try {
+            const { data, at } = await kind.send(workspace, write);
+            workspace.sync.applyAnswer(write, data, at, without([write]));
+            await unstore([write]);
+        } catch (error) {
+            if (!error.isRefusal) throw error;
+            if (kind.isBookkeeping) return remove([write]);
+            if (!writes().some(({ key }) => key === write.key)) return;
+            const failure = { code: error.code, message: error.message };
+            await save(withDependents(write).map((each) => ({ ...each, failure })));
+        }
+    }
+
+    function nextToSend() {
+        if (signal.aborted || store.getState().connection !== 'online') return null;
+        const write = writes().find((each) => !each.failure);
+        return write && !beingStored.has(write.key) ? write : null;
+    }
+
+    async function flush() {
+        if (isSending) return;
+        clearTimeout(retryTimer);
+        isSending = true;
+        try {
+            for (let write = nextToSend(); write; write = nextToSend()) {
+                await deliver(write);
+                failures = 0;
+            }
+        } catch (error) {
+            if (!signal.aborted) retryTimer = setTimeout(flush, error.retryAfter * 1000 || backoffMs(failures++));
+        } finally {
+            isSending = false;
+        }
+    }
+
+    const find = (key) => writes().find((write) => write.key === key);
+
+    return {
+        flush,
+
+        async restore() {
+            const stored = [...(await storage.readUnder(prefix)).values()].sort((a, b) => a.order - b.order);
+            lastOrder = stored.at(-1)?.order ?? 0;
+            store.setState({ writes: stored });
+        },
+
+        /** Shows the write at once, and resolves when it is safe on the device. Rejects if it cannot be kept. */
+        async add(call) {
+            const madeAt = workspace.connection.now();
+            const write = { ...call, key: newId(), order: ++lastOrder, madeAt, authorId: workspace.memberId };
+            const replaced = kindOf(write).isBookkeeping ? writes().filter(({ path }) => path === write.path) : [];
+            beingStored.add(write.key);
+            try {
+                await save([write]);
+                await remove(replaced);
+            } catch (error) {
+                store.setState(without([write]));
+                throw error;
+            } finally {
+                beingStored.delete(write.key);
+                flush();
+            }
+        },
+
+        async retry(key) {
+            await save(
+                withDependents(find(key)).map((write) => ({ ...write, failure: undefined, order: ++lastOrder })),
+            );
+            flush();
+        },
+
+        discard: (key) => remove(withDependents(find(key))),
+    };
+}

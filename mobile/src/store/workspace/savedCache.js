@@ -1,0 +1,95 @@
+import { shallow } from 'zustand/shallow';
+import { storage } from '../../device/storage';
+import { prefixOf } from '../storageKeys';
+import { shardsOf } from './shards';
+
+// Android allows 6 MB in all and about 2 MB in one value, and a character can take three bytes.
+const MOST_CHARACTERS = 1_500_000;
+const LARGEST_SHARD = 800_000;
+const SAVE_DELAY_MS = 1000;
+const MANIFEST = 'manifest';
+
+/** A cache in another format is ignored and read again from the server. */
+const FORMAT = 1;
+
+const isSame = (a, b) => shallow(a.entries, b.entries) && shallow(a.result, b.result);
+
+/** The copy of the cache that a cold or offline start opens. */
+export function createSavedCache(workspace) {
+    const { store, signal } = workspace;
+    const prefix = prefixOf('cache', workspace);
+    let written = new Map();
+    let saving = Promise.resolve();
+    let timer = null;
+    workspace.onClose(() => clearTimeout(timer));
+
+    function shardsThatFit(state, storedKeys) {
+        const fitting = new Map();
+        let room = MOST_CHARACTERS;
+        for (const shard of shardsOf(state, workspace.queries.isWatched)) {
+            const before = storedKeys.includes(prefix + shard.name) && written.get(shard.name);
+            const json = before && isSame(before.shard, shard) ? null : JSON.stringify(shard);
+            const size = json?.length ?? before.size;
+            if (size > Math.min(room, LARGEST_SHARD)) continue;
+            room -= size;
+            fitting.set(shard.name, { shard, size, json });
+        }
+        return fitting;
+    }
+
+    /** The cursor is stored last, so that the records are never older than it claims. */
+    async function save() {
+        const storedKeys = await storage.keysUnder(prefix);
+        const state = store.getState();
+        if (signal.aborted || state.cursor === null) return;
+        const fitting = shardsThatFit(state, storedKeys);
+        await storage.remove(
+            storedKeys.filter((key) => key !== prefix + MANIFEST && !fitting.has(key.slice(prefix.length))),
+        );
+        for (const [name, piece] of fitting) {
+            if (piece.json) await storage.writeJson(prefix + name, piece.json);
+            piece.json = null;
+        }
+        written = fitting;
+        const { cursor, resetAt, refetchAt, changedAt } = state;
+        const manifest = {
+            format: FORMAT,
+            names: [...fitting.keys()],
+            marks: { cursor, resetAt, refetchAt, changedAt },
+        };
+        await storage.writeJson(prefix + MANIFEST, JSON.stringify(manifest));
+    }
+
+    function saveNow() {
+        clearTimeout(timer);
+        timer = null;
+        saving = saving.then(save).catch(discard);
+        return saving;
+    }
+
+    const discard = () => storage.removeUnder(prefix).catch(() => {});
+
+    async function load() {
+        const stored = await storage.readUnder(prefix);
+        const manifest = stored.get(MANIFEST);
+        if (manifest?.format !== FORMAT) return;
+        const shards = manifest.names.map((name) => stored.get(name)).filter(Boolean);
+        const items = shards.flatMap(({ type, entries }) =>
+            entries.map((entry) => ({ type, id: entry.record.id, ...entry })),
+        );
+        const queries = Object.fromEntries(shards.filter(({ key }) => key).map(({ key, result }) => [key, result]));
+        workspace.records.put(items, { ...manifest.marks, queries });
+    }
+
+    return {
+        saveNow,
+        finished: () => saving,
+        async restore() {
+            await load().catch(discard);
+            store.subscribe((state, before) => {
+                const moved = ['records', 'queries', 'cursor'].some((part) => state[part] !== before[part]);
+                if (moved && !signal.aborted) timer ??= setTimeout(saveNow, SAVE_DELAY_MS);
+            });
+        },
+    };
+}
