@@ -6,6 +6,10 @@ export const audiences = {
     member: (memberId) => `member:${memberId}`,
     project: (projectId) => `project:${projectId}`,
     thread: (threadId) => `thread:${threadId}`,
+    group: (groupId) => `group:${groupId}`,
+    /** A space's staff and guests. */
+    space: (spaceId) => `space:${spaceId}`,
+    spaceStaff: (spaceId) => `spaceStaff:${spaceId}`,
 };
 
 export const audienceKind = (audience) => audience.slice(0, audience.indexOf(':'));

@@ -29,6 +29,15 @@ module.exports = {
     web: { output: 'single', favicon: './assets/icon.png', themeColor: primary },
     plugins: [
         ['expo-secure-store', { faceIDPermission: false }],
+        [
+            'expo-image-picker',
+            {
+                photosPermission: 'Choose photos to send to your team.',
+                cameraPermission: 'Take photos to send to your team.',
+                microphonePermission: false,
+            },
+        ],
+        'expo-background-task',
         ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: primary }],
         ...(firebaseFiles.android || firebaseFiles.ios ? crashlyticsPlugins : []),
     ],

@@ -1,3 +1,9 @@
+const { readdirSync } = require('node:fs');
+
+const NATIVE_STAND_INS = readdirSync(`${__dirname}/testing/support/native`).map(
+    (file) => `<rootDir>/testing/support/native/${file}`,
+);
+
 const UNTRANSPILED = [
     '(jest-)?react-native',
     '@react-native',
@@ -17,7 +23,7 @@ function project(displayName, platform, folders) {
         displayName,
 
         testMatch: folders.map((folder) => `<rootDir>/${folder}/**/*.test.{js,jsx}`),
-        setupFilesAfterEnv: ['<rootDir>/testing/support/setUp.js'],
+        setupFilesAfterEnv: ['<rootDir>/testing/support/setUp.js', ...NATIVE_STAND_INS],
         transform: {
             ...preset.transform,
             '\\.[jt]sx?$': [

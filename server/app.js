@@ -1,27 +1,66 @@
 import { mkdir } from 'node:fs/promises';
 import pino from 'pino';
+import { attendance } from './features/attendance/index.js';
 import { auth } from './features/auth/index.js';
+import { calendar } from './features/calendar/index.js';
 import { chat } from './features/chat/index.js';
+import { files } from './features/files/index.js';
+import { forms } from './features/forms/index.js';
+import { groups } from './features/groups/index.js';
 import { invites } from './features/invites/index.js';
+import { meetings } from './features/meetings/index.js';
 import { members } from './features/members/index.js';
+import { notifications } from './features/notifications/index.js';
+import { organisation } from './features/organisation/index.js';
+import { progress } from './features/progress/index.js';
 import { projects } from './features/projects/index.js';
 import { search } from './features/search/index.js';
+import { spaces } from './features/spaces/index.js';
+import { status } from './features/status/index.js';
 import { sync } from './features/sync/index.js';
+import { tasks } from './features/tasks/index.js';
+import { topics } from './features/topics/index.js';
+import { website } from './features/website/index.js';
 import { workspaces } from './features/workspaces/index.js';
 import { migrations } from './migrations/index.js';
 import { openDatabase } from './platform/database/index.js';
 import { createHttpServer } from './platform/http/server.js';
+import { startJobs } from './platform/jobs.js';
 import { createMailer } from './platform/mail.js';
 import { createRateLimits } from './platform/rateLimits.js';
 import { createRecords } from './platform/records.js';
 import { createSearchIndex } from './platform/search/index.js';
 import { createHub } from './platform/sockets/hub.js';
+import { createFileStore } from './platform/fileStore.js';
 import { createTokens, loadSecret } from './platform/tokens.js';
 import { createViewers } from './platform/viewers.js';
 import { createWriter } from './platform/writing/writer.js';
 
-/** A feature may bring `recordTypes`, `routes` and socket `frames`. */
-const FEATURES = [auth, workspaces, members, invites, projects, chat, search, sync];
+/** A feature may bring `recordTypes`, `routes`, socket `frames` and timed `jobs`. */
+const FEATURES = [
+    auth,
+    workspaces,
+    members,
+    invites,
+    organisation,
+    groups,
+    projects,
+    chat,
+    meetings,
+    files,
+    notifications,
+    status,
+    topics,
+    tasks,
+    spaces,
+    progress,
+    calendar,
+    attendance,
+    forms,
+    website,
+    search,
+    sync,
+];
 
 const allOf = (part) => FEATURES.flatMap((feature) => feature[part] ?? []);
 
@@ -38,6 +77,7 @@ export async function openServices(config, logStream) {
         db: database.reader,
         tokens: createTokens(await loadSecret(config.dataDir), config),
         mailer: createMailer(config, log),
+        fileStore: await createFileStore(config),
         rateLimits: createRateLimits(config),
         records: createRecords(allOf('recordTypes'), config),
         viewers: createViewers(),
@@ -61,12 +101,13 @@ export async function startServer(config, logStream) {
         const http = await createHttpServer(services, { routes: allOf('routes'), frames: allOf('frames') });
         const address = await http.listen({ host: config.host, port: config.port });
         services.config.publicUrl ??= address;
+        const stopJobs = startJobs(services, allOf('jobs'));
         return {
             url: services.config.publicUrl,
             port: http.server.address().port,
             services,
             async close() {
-                await http.close();
+                await Promise.all([http.close(), stopJobs()]);
                 await services.close();
             },
         };

@@ -38,6 +38,10 @@ export const instant = z.iso.datetime({ offset: true }).overwrite((value) => {
     return Number.isNaN(date.getTime()) ? value : date.toISOString();
 });
 
+export const date = z.iso.date('Enter a date like 2027-06-03');
+
+export const attachmentIds = ids(LIMITS.attachments);
+
 export const email = text(254, 'Enter your email address')
     .normalize('NFKC')
     .toLowerCase()

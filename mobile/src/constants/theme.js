@@ -27,6 +27,10 @@ export const tones = {
     red: { ground: '#FEE2E2', ink: '#991B1B' },
     teal: { ground: '#CFFAFE', ink: '#155E75' },
     pink: { ground: '#FCE7F3', ink: '#9D174D' },
+    /** Only for what guests can see. */
+    violet: { ground: '#EDE9FE', ink: '#5B21B6' },
+    /** Only for what guests cannot see, with a dashed edge. */
+    internal: { ground: '#FFFBEB', ink: '#92400E', edge: '#D97706' },
     grey: { ground: '#F1F5F9', ink: '#475569' },
 };
 

@@ -1,4 +1,4 @@
-import { getFocusedRouteNameFromRoute, NavigationContext } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../constants/theme';
@@ -37,11 +37,9 @@ export function TabletFrame({ state, navigation, children }) {
                 <View
                     style={[styles.list, { width: width < 3 * sizes.listPane ? sizes.narrowListPane : sizes.listPane }]}
                 >
-                    <NavigationContext value={navigation}>
-                        <ListPaneContext value={opened?.params ?? NOTHING_OPEN}>
-                            <active.component />
-                        </ListPaneContext>
-                    </NavigationContext>
+                    <ListPaneContext value={opened?.params ?? NOTHING_OPEN}>
+                        <active.component />
+                    </ListPaneContext>
                 </View>
             )}
             <View style={styles.detail}>{children}</View>

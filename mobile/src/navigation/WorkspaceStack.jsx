@@ -1,9 +1,10 @@
+import { NavigationContext } from '@react-navigation/native';
 import { GoBackContext } from '../components/Page';
 import { useIsWide } from '../hooks/useLayout';
 import { WorkspaceContext } from '../hooks/useWorkspace';
 import { useSession } from '../store/session';
 import { createLinking } from './linking';
-import { sectionOfScreen, SECTIONS, WORKSPACE_SCREENS } from './routes';
+import { LISTENERS, sectionOfScreen, SECTIONS, WORKSPACE_SCREENS } from './routes';
 import { ScreenStack } from './ScreenStack';
 import { SectionTabs } from './SectionTabs';
 import { sectionRouter } from './sectionRouter';
@@ -19,6 +20,16 @@ function WithWayBack({ route, navigation, children }) {
     return <GoBackContext value={goBack}>{children}</GoBackContext>;
 }
 
+/** What stands outside the screens navigates with the stack itself. */
+const Frame = (props) => (
+    <NavigationContext value={props.navigation}>
+        <TabletFrame {...props} />
+        {LISTENERS.map((Listener, index) => (
+            <Listener key={index} />
+        ))}
+    </NavigationContext>
+);
+
 export function WorkspaceStack({ workspace }) {
     return (
         <WorkspaceContext value={workspace}>
@@ -27,7 +38,7 @@ export function WorkspaceStack({ workspace }) {
                 linking={linking}
                 onReady={() => useSession.setState({ startPath: null })}
                 UNSTABLE_router={sectionRouter}
-                layout={(props) => <TabletFrame {...props} />}
+                layout={(props) => <Frame {...props} />}
                 screenLayout={(props) => <WithWayBack {...props} />}
             />
         </WorkspaceContext>

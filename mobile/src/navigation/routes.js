@@ -1,41 +1,55 @@
-import { useUnreadMessages } from '../hooks/useThreads';
-import { ThreadScreen } from '../screens/chat/ThreadScreen';
-import { ThreadsScreen } from '../screens/chat/ThreadsScreen';
 import { CodeScreen } from '../screens/entry/CodeScreen';
 import { JoinScreen } from '../screens/entry/JoinScreen';
 import { NewWorkspaceScreen } from '../screens/entry/NewWorkspaceScreen';
 import { SignInScreen } from '../screens/entry/SignInScreen';
 import { SignUpScreen } from '../screens/entry/SignUpScreen';
-import { HomeScreen } from '../screens/home/HomeScreen';
-import { MembersScreen } from '../screens/members/MembersScreen';
-import { ProfileScreen } from '../screens/profile/ProfileScreen';
-import { ProjectScreen } from '../screens/projects/ProjectScreen';
-import { ProjectsScreen } from '../screens/projects/ProjectsScreen';
+import { admin } from './features/admin';
+import { attendance } from './features/attendance';
+import { calendar } from './features/calendar';
+import { chat } from './features/chat';
+import { files } from './features/files';
+import { forms } from './features/forms';
+import { home } from './features/home';
+import { notifications } from './features/notifications';
+import { progress } from './features/progress';
+import { projects } from './features/projects';
+import { search } from './features/search';
+import { spaces } from './features/spaces';
+import { status } from './features/status';
+import { tasks } from './features/tasks';
+import { topics } from './features/topics';
+import { website } from './features/website';
+
+/** A feature may bring `sections`, `screens` and `listeners`. Sections appear in this order. */
+const FEATURES = [
+    home,
+    projects,
+    attendance,
+    chat,
+    calendar,
+    spaces,
+    forms,
+    website,
+    topics,
+    status,
+    tasks,
+    files,
+    progress,
+    notifications,
+    search,
+    admin,
+];
+
+const allOf = (part) => FEATURES.flatMap((feature) => feature[part] ?? []);
 
 /**
  * The tabs of a phone and the rail of a tablet. One with `pickOne` is a list: a tablet shows it in a
  * pane, beside the screen that names it as its `section`, or beside that line when none is open.
  */
-export const SECTIONS = [
-    { name: 'Home', path: '', title: 'home.title', icon: 'home', component: HomeScreen },
-    {
-        name: 'Projects',
-        path: 'projects',
-        title: 'projects.title',
-        icon: 'briefcase',
-        component: ProjectsScreen,
-        pickOne: 'projects.pickOne',
-    },
-    {
-        name: 'Chat',
-        path: 'chat',
-        title: 'chat.title',
-        icon: 'message-circle',
-        component: ThreadsScreen,
-        pickOne: 'chat.pickOne',
-        useCount: useUnreadMessages,
-    },
-];
+export const SECTIONS = allOf('sections');
+
+/** Components that draw nothing and run for as long as a workspace is open. */
+export const LISTENERS = allOf('listeners');
 
 const JOIN = { name: 'Join', path: 'join/:code', component: JoinScreen };
 const NEW_WORKSPACE = { name: 'NewWorkspace', path: 'workspaces/new', component: NewWorkspaceScreen };
@@ -51,13 +65,6 @@ export const SIGNED_OUT_SCREENS = [
 export const NO_WORKSPACE_SCREENS = [NEW_WORKSPACE, JOIN];
 
 /** What opens above the sections. */
-export const WORKSPACE_SCREENS = [
-    { name: 'Project', path: 'projects/:id', component: ProjectScreen, section: 'Projects' },
-    { name: 'Thread', path: 'chat/:id', component: ThreadScreen, section: 'Chat' },
-    { name: 'Members', path: 'members', component: MembersScreen },
-    { name: 'Profile', path: 'profile', component: ProfileScreen },
-    NEW_WORKSPACE,
-    JOIN,
-];
+export const WORKSPACE_SCREENS = [...allOf('screens'), NEW_WORKSPACE, JOIN];
 
 export const sectionOfScreen = (name) => WORKSPACE_SCREENS.find((screen) => screen.name === name)?.section;

@@ -24,8 +24,7 @@ let complaints;
 
 beforeEach(() => {
     complaints = [];
-    // Libraries warn of deprecations, and of native views that a test renderer lacks.
-    jest.spyOn(console, 'warn').mockImplementation(() => {});
+
     // A real server answers when it likes, so updates cannot all happen inside `act`.
     jest.spyOn(console, 'error').mockImplementation(
         (...words) => /not wrapped in act|support act/.test(words[0]) || complaints.push(words),

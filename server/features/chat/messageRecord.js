@@ -16,6 +16,7 @@ export const messageType = {
             .where('messages.id', 'in', ids)
             .execute(),
     present: presentMessage,
+    searchGroup: 'messages',
     searchText: (row) => row.text,
 };
 

@@ -23,10 +23,10 @@ export const inviteType = {
         return rows.map((row) => ({ ...row, audience: audiences.staff(row.workspaceId) }));
     },
     canView: isAdmin,
-    present: (row, viewer, { publicUrl }) => ({
+    present: (row, viewer, { config }) => ({
         ...pick(row, FIELDS),
         code: formatCode(row.code),
-        url: inviteUrl(publicUrl, formatCode(row.code)),
+        url: inviteUrl(config.publicUrl, formatCode(row.code)),
     }),
 };
 

@@ -22,6 +22,7 @@ export const memberType = {
     },
     reaches: (viewer, row) => row.id === viewer.id,
     present: (row) => pick(row, FIELDS),
+    searchGroup: 'members',
     searchText: (row) => `${row.displayName} ${row.email}`,
 };
 

@@ -3,16 +3,13 @@ import { LIMITS } from '@tcb/domain/limits';
 import { text } from '@tcb/domain/schemas/fields';
 import { MIN_QUERY_LENGTH } from '@tcb/domain/search';
 
-/** The groups of an answer, and the record type that fills each. */
-const GROUPS = { messages: 'message', members: 'member' };
-
 const querySchema = z.object({
     q: text(LIMITS.nameLength).min(MIN_QUERY_LENGTH, `Type at least ${MIN_QUERY_LENGTH} characters`),
 });
 
 async function searchEverything(scope, { query }) {
     const answer = {};
-    for (const [group, type] of Object.entries(GROUPS)) {
+    for (const { name: type, searchGroup: group } of scope.services.records.types.filter((each) => each.searchGroup)) {
         const rows = await scope.services.searchIndex.find(scope, type, query.q);
         answer[group] = rows.map((row) => scope.present(type, row));
     }

@@ -8,7 +8,7 @@ const dependsOn = (write, earlier) => earlier.creates && (write.id === earlier.i
 
 /**
  * Writes that wait for the server, stored one to a key and sent in order. A write is a call from `api/`
- * with the `type` and `id` of its record, and optionally `creates`, `patch`, `kind` (see writeKinds.js)
+ * with the `type` and `id` of its record, and optionally `creates`, `patch`, `kind` (see writeKinds/)
  * and `needs`, the ids of queued records that it refers to.
  */
 export function createOutbox(workspace) {
@@ -23,7 +23,6 @@ export function createOutbox(workspace) {
 
     const writes = () => store.getState().writes;
     const without = (gone) => ({ writes: writes().filter(({ key }) => !gone.some((each) => each.key === key)) });
-    const unstore = (gone) => storage.remove(gone.map(({ key }) => prefix + key));
 
     function withDependents(write) {
         const family = [write];
@@ -38,9 +37,19 @@ export function createOutbox(workspace) {
         return Promise.all(changed.map((write) => storage.keep(prefix + write.key, write)));
     }
 
-    function remove(gone) {
+    async function remove(gone) {
         store.setState(without(gone));
-        return unstore(gone);
+        await storage.remove(gone.map(({ key }) => prefix + key));
+        for (const write of gone) kindOf(write).cleanUp(write);
+    }
+
+    /** Later writes to a record were made on top of this one, so they must not conflict with it. */
+    function rebaseOn(acknowledged, record) {
+        const later = writes().filter(
+            ({ type, id, failure }) => type === acknowledged.type && id === record?.id && !failure,
+        );
+        const rebased = later.map((write) => kindOf(write).rebase(write, record, acknowledged));
+        return save(rebased.filter((write, index) => write !== later[index]));
     }
 
     async function deliver(write) {
@@ -48,7 +57,8 @@ export function createOutbox(workspace) {
         try {
             const { data, at } = await kind.send(workspace, write);
             workspace.sync.applyAnswer(write, data, at, without([write]));
-            await unstore([write]);
+            await rebaseOn(write, data);
+            await remove([write]);
         } catch (error) {
             if (!error.isRefusal) throw error;
             if (kind.isBookkeeping) return remove([write]);
@@ -116,6 +126,6 @@ export function createOutbox(workspace) {
             flush();
         },
 
-        discard: (key) => remove(withDependents(find(key))),
+        discard: (key) => remove(withDependents(find(key))).then(flush),
     };
 }

@@ -1,0 +1,14 @@
+const DAY_MS = 86_400_000;
+
+// A calendar date is `YYYY-MM-DD`, the same in every zone, so its arithmetic is done in UTC.
+
+/** The calendar date that an instant falls on in a time zone. */
+export function dateIn(timeZone, instant = Date.now()) {
+    const format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    const [month, day, year] = format.format(new Date(instant)).match(/\d+/g);
+    return `${year}-${month}-${day}`;
+}
+
+export const addDays = (date, days) => new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (from, to) => Math.round((Date.parse(to) - Date.parse(from)) / DAY_MS);

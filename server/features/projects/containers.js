@@ -1,0 +1,14 @@
+import { forbidden } from '../../platform/errors.js';
+
+/** Topics, tasks and files live in a project or in an extranet space. */
+const RECORD_TYPES = { project: 'project', extranet: 'space' };
+
+/** The container's row, with its `audience`, `name` and `statusSetId`. A 404 if the viewer is not in it. */
+export const findContainer = (scope, containerType, containerId) => scope.row(RECORD_TYPES[containerType], containerId);
+
+/** The same, for a write: an archived container is read-only. */
+export async function findOpenContainer(tx, containerType, containerId) {
+    const container = await findContainer(tx, containerType, containerId);
+    if (container.archived) throw forbidden(`${container.name} is archived, so it cannot be changed`);
+    return container;
+}
