@@ -40,6 +40,15 @@ export const instant = z.iso.datetime({ offset: true }).overwrite((value) => {
 
 export const date = z.iso.date('Enter a date like 2027-06-03');
 
+const HTTPS_ONLY = 'Enter a link that starts with https://';
+
+/** Typed without a scheme, it is taken to be https. */
+export const httpsUrl = requiredText(2000, HTTPS_ONLY)
+    .overwrite((value) =>
+        /^[\w-]+(\.[\w-]+)+(:\d+)?(\/|$)/.test(value) ? `https://${value}` : value.replace(/^https:/i, 'https:'),
+    )
+    .regex(/^https:\/\/[^\s/@\\?#]+([/?#]\S*)?$/, HTTPS_ONLY);
+
 export const attachmentIds = ids(LIMITS.attachments);
 
 export const email = text(254, 'Enter your email address')

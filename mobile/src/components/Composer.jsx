@@ -8,14 +8,16 @@ import { colors, radii, shadows, sizes, space } from '../constants/theme';
 import { textStyles } from '../constants/typography';
 import { feelTap } from '../device/haptics';
 import { fitToContent, sendOnEnter } from '../device/inputs';
+import { useMentionPicker } from '../hooks/useMentions';
 import { useWorkspace, useWorkspaceState } from '../hooks/useWorkspace';
 import { FieldError } from './forms/Labelled';
+import { MentionSuggestions } from './MentionSuggestions';
 import { RoundButton } from './RoundButton';
 
 const schema = textSchema(LIMITS.messageLength);
 
 /** The box at the foot of a conversation. Its text is a draft under `draftId` until `onSend` has kept it. */
-export function Composer({ draftId, placeholder, onSend }) {
+export function Composer({ draftId, placeholder, people, above, onSend }) {
     const { t } = useTranslation();
     const { drafts } = useWorkspace();
     const draft = useWorkspaceState((state) => state.drafts[draftId] ?? '');
@@ -28,12 +30,19 @@ export function Composer({ draftId, placeholder, onSend }) {
         drafts.set(draftId, text);
     }
 
+    const mentions = useMentionPicker(draft, change, people);
+
+    function pickMention(person) {
+        mentions.pick(person);
+        input.current.focus();
+    }
+
     async function send() {
         const parsed = schema.safeParse(draft);
         if (!parsed.success) return setError(parsed.error.issues[0].message);
         if (!parsed.data) return;
         feelTap();
-        const keeping = onSend(parsed.data);
+        const keeping = onSend({ text: parsed.data, attachments: [] });
         change('');
         await keeping.catch(() => {
             change(draft);
@@ -43,6 +52,8 @@ export function Composer({ draftId, placeholder, onSend }) {
 
     return (
         <View style={[styles.composer, { paddingBottom: useSafeAreaInsets().bottom + space.md }]}>
+            <MentionSuggestions suggestions={mentions.suggestions} onPick={pickMention} />
+            {above}
             <FieldError message={error} />
             <View style={styles.line}>
                 <TextInput
@@ -52,9 +63,9 @@ export function Composer({ draftId, placeholder, onSend }) {
                     placeholder={placeholder}
                     placeholderTextColor={colors.muted}
                     value={draft}
-                    onChangeText={change}
+                    onChangeText={mentions.onChangeText}
                     style={styles.input}
-                    {...sendOnEnter(send)}
+                    {...sendOnEnter(() => (mentions.suggestions[0] ? pickMention(mentions.suggestions[0]) : send()))}
                 />
                 <RoundButton look="solid" icon="send" label={t('common.send')} onPress={send} />
             </View>

@@ -17,6 +17,8 @@ export const colors = {
     glass: 'rgba(255, 255, 255, 0.16)',
     glassFaint: 'rgba(255, 255, 255, 0.08)',
     shade: 'rgba(14, 80, 158, 0.45)',
+    /** Sets something off on any ground. */
+    wash: 'rgba(100, 116, 139, 0.16)',
 };
 
 /** A pastel ground with dark text of the same hue. */

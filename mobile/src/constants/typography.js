@@ -40,3 +40,5 @@ export const textStyles = {
     caption: style(12, 18, 'regular'),
     tiny: style(10, 14, 'medium'),
 };
+
+export const monospace = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };

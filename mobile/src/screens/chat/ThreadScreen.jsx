@@ -38,7 +38,7 @@ export function ThreadScreen({ route }) {
                 <Composer
                     draftId={thread.id}
                     placeholder={t('chat.message')}
-                    onSend={(text) => outbox.add(messagesApi.send(newId(), thread.id, { text }))}
+                    onSend={({ text }) => outbox.add(messagesApi.send(newId(), thread.id, { text }))}
                 />
             </Page>
         </KeyboardAvoidingView>
