@@ -12,3 +12,13 @@ export async function findOpenContainer(tx, containerType, containerId) {
     if (container.archived) throw forbidden(`${container.name} is archived, so it cannot be changed`);
     return container;
 }
+
+const tellRecordTypes = (hook) => async (tx, container) => {
+    for (const type of tx.services.records.types) await type[hook]?.(tx, container);
+};
+
+/** For record types that show their container's name, or whether it is archived. */
+export const containerChanged = tellRecordTypes('containerChanged');
+
+/** Each record type removes what it kept in the container. */
+export const containerDeleted = tellRecordTypes('containerDeleted');
