@@ -1,1 +1,62 @@
-export const status = {};
+import { paging } from '@tcb/domain/schemas/fields';
+import * as schemas from '@tcb/domain/schemas/status';
+import { changeType } from './changeRecord.js';
+import { dropContainerStatus } from './items.js';
+import { listSets, setType } from './setRecord.js';
+import { createSet, deleteSet, editSet, keepSet } from './sets.js';
+
+export const status = {
+    recordTypes: [{ ...setType, containerDeleted: dropContainerStatus }, changeType],
+    routes: [
+        {
+            method: 'GET',
+            path: '/status-sets',
+            summary: "List the workspace's status sets; for a guest, those that their spaces use",
+            access: 'member',
+            query: paging,
+            read: listSets,
+        },
+        {
+            method: 'POST',
+            path: '/status-sets',
+            summary: 'Create a status set',
+            access: 'admin',
+            body: schemas.newSetSchema,
+            creates: 'statusSet',
+            write: createSet,
+        },
+        {
+            method: 'GET',
+            path: '/status-sets/:id',
+            summary: "Read a status set, or one topic's own buttons",
+            access: 'member',
+            read: (scope, { params }) => scope.record('statusSet', params.id),
+        },
+        {
+            method: 'PATCH',
+            path: '/status-sets/:id',
+            summary: 'Edit a set; 409 `in_use` with the counts if a dropped button still has items',
+            access: 'staff',
+            body: schemas.setEditSchema,
+            answers: 'statusSet',
+            write: editSet,
+        },
+        {
+            method: 'DELETE',
+            path: '/status-sets/:id',
+            summary: 'Delete a set, moving whatever uses it to a replacement',
+            access: 'admin',
+            body: schemas.setRemovalSchema,
+            write: deleteSet,
+        },
+        {
+            method: 'POST',
+            path: '/status-sets/:id/keep',
+            summary: "Save one topic's buttons as a set",
+            access: 'admin',
+            body: schemas.keptSetSchema,
+            answers: 'statusSet',
+            write: keepSet,
+        },
+    ],
+};

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_PERMISSIONS, LEVELS } from '@tcb/domain/access';
 import { once } from '../../platform/writing/once.js';
 import { addMember, findMemberOfUser } from '../members/commands.js';
+import { addStartingSets } from '../status/startingSets.js';
 
 export async function createWorkspace(services, { caller: { userId }, body }) {
     const { id = randomUUID(), name, timeZone } = body;
@@ -13,6 +14,7 @@ export async function createWorkspace(services, { caller: { userId }, body }) {
                 .values({ id, name, timeZone, ownerId, permissions: DEFAULT_PERMISSIONS, createdAt: tx.now })
                 .execute();
             await addMember(tx, { id: ownerId, userId, level: LEVELS.admin });
+            await addStartingSets(tx);
             return id;
         });
         await tx.actAs((await findMemberOfUser(tx, userId)).id);

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { findButton, refusePress, UNDO_MS, whoseTurn } from '@tcb/domain/status';
+import { conflict, forbidden, invalid } from '../../platform/errors.js';
+import { notify, retract } from '../notifications/notify.js';
+import { moveItems, statusOfType } from './moving.js';
+import { loadSet } from './setRecord.js';
+
+const FIELD_OF_RULE = { note: 'note', photo: 'attachmentIds' };
+
+/** Throws unless the domain's rules allow this press. */
+export function demandPress(context, press) {
+    const refusal = refusePress(context, press);
+    if (refusal?.rule === 'who') throw forbidden(refusal.message);
+    if (refusal) throw invalid(FIELD_OF_RULE[refusal.rule] ?? 'statusId', refusal.message);
+}
+
+/** `current` gives the caller's copy of the item. */
+export async function demandUnmoved(item, { fromStatusId, statusVersion = item.statusVersion }, current) {
+    if (fromStatusId === item.statusId && statusVersion === item.statusVersion) return;
+    throw conflict('Its status has changed since you saw it', await current());
+}
+
+const lastEntryOf = (tx, item) =>
+    tx.db
+        .selectFrom('statusChanges')
+        .selectAll()
+        .where('itemId', '=', item.id)
+        .where('seq', '=', item.statusVersion)
+        .executeTakeFirst();
+
+async function tell(tx, type, item, button, { id, overruledId }) {
+    const notice = { about: { type: 'statusChange', id }, group: `status:${item.id}` };
+    const waitedOn = whoseTurn(item, button);
+    const followers = (await statusOfType(tx, type).followerIds?.(tx, item)) ?? [];
+    const others = [...new Set([...followers, overruledId])].filter((each) => each && !waitedOn.includes(each));
+    await notify(tx, { ...notice, kind: 'turn', to: waitedOn });
+    await notify(tx, { ...notice, kind: 'status', to: others });
+}
+
+/** Presses a button on a loaded row, as the transaction's viewer. Pressing the current one does nothing. */
+export async function pressStatus(tx, type, item, press) {
+    const { statusId, note = '', attachmentIds = [], pressId: id = randomUUID(), pressedAt = tx.now } = press;
+    if (statusId === item.statusId) return;
+    const set = await loadSet(tx.db, item.statusSetId);
+    if (attachmentIds.length > 0) throw invalid('attachmentIds', 'A press takes no attachments');
+    const attachments = [];
+    demandPress({ viewer: tx.viewer, type, item, set }, { statusId, note, attachments });
+
+    const overruledId = (press.overrules && (await lastEntryOf(tx, item))?.byId) || null;
+    const entry = { id, kind: 'press', note, attachments, overruledId };
+    const [from, to] = [findButton(set, item.statusId), findButton(set, statusId)];
+    await moveItems(tx, type, [item], { from, to, entry, pressedAt: pressedAt < tx.now ? pressedAt : tx.now });
+    await tell(tx, type, item, to, entry);
+}
+
+function whyNoUndo(tx, last, pressId) {
+    const isMine = last?.kind === 'press' && last.byId === tx.viewer.id && last.id === (pressId ?? last.id);
+    if (!isMine) return 'Only your own press can be undone, and only while nothing has followed it';
+    return Date.parse(tx.now) - Date.parse(last.at) > UNDO_MS.accepted ? 'It is too late to undo this press' : null;
+}
+
+/** Restores the status before the viewer's press, and how long it had stood there. */
+export async function undoPress(tx, type, item, { pressId, undoId = randomUUID() }, current) {
+    const last = await lastEntryOf(tx, item);
+    const reason = whyNoUndo(tx, last, pressId);
+    if (reason) throw conflict(reason, await current());
+    const set = await loadSet(tx.db, item.statusSetId);
+    const [from, to] = [findButton(set, item.statusId), findButton(set, last.fromButton.id)];
+    if (!to) throw conflict('The status before this press has been deleted', await current());
+
+    const entry = { id: undoId, kind: 'undo' };
+    await moveItems(tx, type, [item], { from, to, entry, statusAt: last.enteredAt });
+    await retract(tx, { type: 'statusChange', id: last.id });
+    await tell(tx, type, item, to, entry);
+}
