@@ -26,6 +26,7 @@ export async function createNotifications(db) {
                 ['group', 'unread', 'memberId'],
                 ['aboutId'],
                 ['mailDueAt'],
+                ['createdAt'],
             ],
         },
     );

@@ -141,6 +141,16 @@ export async function restoreSession() {
     if (saved?.account) refreshAccount().catch(() => {});
 }
 
+/** For a task that the system starts without the app's screens. Resolves with the account, if one is signed in. */
+export async function resumeInBackground() {
+    const saved = await storage.read(STORAGE_KEY);
+    if (saved?.account && !getState().account && !getState().isRestored) {
+        setState(saved);
+        startSignIn(saved.account.user.id);
+    }
+    return getState().account;
+}
+
 /** Signs in by any call that answers with tokens, and follows the invite if there is one. */
 export async function signInBy(call, inviteCode) {
     const { data: tokens } = await send(call);
@@ -159,8 +169,8 @@ export async function signOut() {
     await tellServerOfSignOut();
 }
 
-export async function chooseWorkspace(workspaceId) {
-    await updateSession({ workspaceId, startPath: null });
+export async function chooseWorkspace(workspaceId, startPath = null) {
+    await updateSession({ workspaceId, startPath });
     await enterChosenWorkspace();
 }
 

@@ -1,10 +1,15 @@
 import * as schemas from '@tcb/domain/schemas/notifications';
-import { readAll, readOne } from './reading.js';
+import { mailUnread } from './mailing.js';
+import { forgetOld, markRead } from './reading.js';
 import { countUnread, listNotifications, notificationType } from './record.js';
 import { editSettings, settingsType } from './settings.js';
 
 export const notifications = {
     recordTypes: [notificationType, settingsType],
+    jobs: [
+        { name: 'mail unread notifications', everyMs: 60_000, run: mailUnread },
+        { name: 'forget old notifications', everyMs: 6 * 3_600_000, run: forgetOld },
+    ],
     routes: [
         {
             method: 'GET',
@@ -22,20 +27,20 @@ export const notifications = {
             read: countUnread,
         },
         {
-            method: 'POST',
-            path: '/notifications/read',
-            summary: 'Mark all my notifications as read',
+            method: 'GET',
+            path: '/notifications/:id',
+            summary: 'Read a notification',
             access: 'member',
-            body: schemas.readAllSchema,
-            write: readAll,
+            read: (scope, { params }) => scope.record('notification', params.id),
         },
         {
             method: 'POST',
-            path: '/notifications/:id/read',
-            summary: 'Mark a notification as read',
+            path: '/notifications/read',
+            summary: 'Mark one of my notifications, or all, as read',
             access: 'member',
+            body: schemas.markReadSchema,
             answers: 'notification',
-            write: readOne,
+            write: markRead,
         },
         {
             method: 'GET',

@@ -71,6 +71,8 @@ export async function notify(tx, { kind, to, about, group = null }) {
     });
     for (const chunk of inChunks(rows)) await tx.db.insertInto('notifications').values(chunk).execute();
     tellOwners(tx, [...replaced, ...rows]);
+    // The record follows as a change. This tells a new one, which deserves an alert, from one that was edited.
+    for (const { id, memberId } of rows) tx.announce(audiences.member(memberId), { type: 'notification.new', id });
 }
 
 const isAbout =

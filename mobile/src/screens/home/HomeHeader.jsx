@@ -8,6 +8,7 @@ import { Tappable } from '../../components/Tappable';
 import { colors, sizes, space } from '../../constants/theme';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useSession } from '../../store/session';
+import { InboxBell } from '../notifications/InboxBell';
 
 const ON_HEADER = { ground: colors.card, ink: colors.primary };
 
@@ -32,6 +33,7 @@ export function HomeHeader({ children }) {
                             {name}
                         </AppText>
                     </View>
+                    <InboxBell />
                     <Tappable label={t('account.profile')} onPress={() => openScreen('Profile')}>
                         <Avatar name={name} tone={ON_HEADER} />
                     </Tappable>

@@ -1,0 +1,50 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { notificationsApi } from '../api/notifications';
+import { systemAlerts } from '../device/alerts';
+import { createLocalPushChannel } from '../store/alerts/pushChannel';
+import { showError } from '../utils/feedback';
+import { useIsInFront } from './useIsInFront';
+import { useAnswer, useOne } from './useQuery';
+import { useWorkspace } from './useWorkspace';
+
+export const useInboxCount = () => useAnswer(notificationsApi.count()).answer?.unread ?? 0;
+
+/** Returns a function that marks a notification as read and opens what it is about. It works offline. */
+export function useOpenNotification() {
+    const { outbox } = useWorkspace();
+    const linkTo = useLinkTo();
+    return (notification) => {
+        if (notification.unread !== false) outbox.add(notificationsApi.markRead(notification)).catch(showError);
+        linkTo(notification.link);
+    };
+}
+
+export function useNotificationSettings() {
+    const { outbox, memberId } = useWorkspace();
+    const settings = useOne(notificationsApi.settings(memberId));
+    const edit = (body, patch) => outbox.add(notificationsApi.editSettings(memberId, body, patch)).catch(showError);
+    return {
+        ...settings,
+        setMail: (mail) => edit({ mail }, { mail }),
+        setMuted(kind, isMuted) {
+            const others = settings.record.mutedKinds.filter((each) => each !== kind);
+            edit({ [isMuted ? 'mute' : 'unmute']: [kind] }, { mutedKinds: isMuted ? [...others, kind] : others });
+        },
+    };
+}
+
+/** Whether the system may show alerts. It is read again on return from the system's settings. */
+export function useAlertPermission() {
+    const workspace = useWorkspace();
+    const isInFront = useIsInFront();
+    const [permission, setPermission] = useState(null);
+    useEffect(() => {
+        if (isInFront) systemAlerts.permission().then(setPermission);
+    }, [isInFront]);
+    async function ask() {
+        await createLocalPushChannel(workspace).register();
+        setPermission(await systemAlerts.permission());
+    }
+    return { permission, ask };
+}

@@ -1,0 +1,21 @@
+import { tones } from '../../constants/theme';
+
+export const KIND_LOOKS = {
+    direct: { icon: 'message-circle', tone: tones.blue },
+    mention: { icon: 'at-sign', tone: tones.blue },
+    notice: { icon: 'flag', tone: tones.red },
+    reminder: { icon: 'clock', tone: tones.amber },
+    assignment: { icon: 'check-square', tone: tones.green },
+    approval: { icon: 'thumbs-up', tone: tones.amber },
+    turn: { icon: 'corner-down-right', tone: tones.amber },
+    status: { icon: 'git-commit', tone: tones.teal },
+    comment: { icon: 'message-square', tone: tones.blue },
+    fileRequest: { icon: 'upload', tone: tones.pink },
+    fileVersion: { icon: 'file', tone: tones.pink },
+    report: { icon: 'trending-up', tone: tones.green },
+    update: { icon: 'refresh-cw', tone: tones.teal },
+    siteRequest: { icon: 'shopping-bag', tone: tones.green },
+};
+
+/** Guests have no chat and no website desk. */
+export const STAFF_KINDS = ['direct', 'notice', 'siteRequest'];
