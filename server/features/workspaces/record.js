@@ -7,5 +7,8 @@ export const workspaceType = {
         const rows = await rowsById(db, 'workspaces', ids);
         return rows.map((row) => ({ ...row, audience: audiences.everyone(row.id) }));
     },
-    present: (row) => pick(row, ['id', 'name', 'timeZone', 'ownerId', 'permissions', 'createdAt', 'version']),
+    present: (row, viewer, records) => ({
+        ...pick(row, ['id', 'name', 'timeZone', 'ownerId', 'permissions', 'createdAt', 'version']),
+        maxFileBytes: records.config.maxFileBytes,
+    }),
 };
