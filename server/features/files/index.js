@@ -1,1 +1,54 @@
-export const files = {};
+import * as schemas from '@tcb/domain/schemas/files';
+import { downloadContent, downloadThumbnail } from './downloading.js';
+import { listFiles } from './listing.js';
+import { receiveUpload } from './receiving.js';
+import { fileType } from './record.js';
+import { sweepFiles } from './sweeping.js';
+
+export const files = {
+    recordTypes: [fileType],
+    jobs: [{ name: 'Erase expired files', everyMs: 10 * 60 * 1000, run: sweepFiles }],
+    routes: [
+        {
+            method: 'POST',
+            path: '/files',
+            summary: 'Upload a file, a new version or an attachment',
+            access: 'member',
+            form: schemas.uploadSchema,
+            handle: receiveUpload,
+        },
+        {
+            method: 'GET',
+            path: '/files',
+            summary: 'List the files of a container, a thread or a project, or all that I may see',
+            access: 'member',
+            query: schemas.fileListSchema,
+            read: listFiles,
+        },
+        {
+            method: 'GET',
+            path: '/files/:id',
+            summary: 'Read a file',
+            access: 'member',
+            read: (scope, { params }) => scope.record('file', params.id),
+        },
+        {
+            method: 'GET',
+            path: '/files/:id/content',
+            summary: 'Download a file, whole or by `Range`',
+            access: 'member',
+            download: true,
+            query: schemas.contentSchema,
+            read: downloadContent,
+        },
+        {
+            method: 'GET',
+            path: '/files/:id/thumbnail',
+            summary: "Download a picture's thumbnail",
+            access: 'member',
+            download: true,
+            query: schemas.thumbnailSchema,
+            read: downloadThumbnail,
+        },
+    ],
+};
