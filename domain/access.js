@@ -18,7 +18,10 @@ export const DEFAULT_PERMISSIONS = {
 export const RESOURCES = Object.keys(DEFAULT_PERMISSIONS);
 
 /** Belonging to these audiences counts only while the member may also view the resource. */
-const RESOURCE_BEHIND = { project: 'project' };
+const RESOURCE_BEHIND = { project: 'project', space: 'extranet', spaceStaff: 'extranet' };
+
+/** What a space can hold. Guests see it whatever the matrix says. */
+const RESOURCES_IN_A_SPACE = ['topic', 'task', 'file', 'form'];
 
 // A `viewer` is a member with the workspace's matrix: { id, level, isGuest, permissions }.
 
@@ -27,9 +30,13 @@ export const isAdmin = (member) => !member.isGuest && member.level === LEVELS.ad
 /** Whether the matrix gives this right. Guests ignore the matrix, so it gives them nothing. */
 export const can = (viewer, right, resource) => !viewer.isGuest && viewer.level >= viewer.permissions[resource][right];
 
+/** A guest's view must not show staff something that their own level hides. */
+export const canViewAsGuest = (viewer) => RESOURCES_IN_A_SPACE.every((resource) => can(viewer, 'view', resource));
+
 /** Every audience that a member is in, given the ones that they were added to. */
 export function audiencesOf(viewer, joined) {
     const counts = (audience) => {
+        if (viewer.isGuest) return audienceKind(audience) === 'space';
         const resource = RESOURCE_BEHIND[audienceKind(audience)];
         return !resource || can(viewer, 'view', resource);
     };

@@ -1,4 +1,5 @@
 import { isAdmin } from '@tcb/domain/access';
+import { dateIn } from '@tcb/domain/dates';
 import { prepared } from './database/prepared.js';
 import { forbidden, invalid, notAMember, notFound, notSignedIn } from './errors.js';
 
@@ -7,7 +8,8 @@ const selectMemberships = prepared((db, p) =>
         .selectFrom('devices')
         .leftJoin('members', (join) => join.onRef('members.userId', '=', 'devices.userId').on('active', '=', true))
         .leftJoin('feeds', 'feeds.workspaceId', 'members.workspaceId')
-        .select(['members.id as memberId', 'feeds.workspaceId', 'feeds.position', 'feeds.accessChangedAt'])
+        .select(['members.id as memberId', 'members.accessEndsOn'])
+        .select(['feeds.workspaceId', 'feeds.position', 'feeds.accessChangedAt'])
         .where('devices.id', '=', p.deviceId),
 );
 
@@ -37,13 +39,28 @@ export function findMembership({ memberships }, workspaceId) {
     return memberships.length === 1 ? memberships[0] : undefined;
 }
 
+async function enter({ db, viewers }, feed, memberId) {
+    const viewer = await viewers.get(db, feed, memberId);
+    if (!viewer) throw notAMember();
+    return { viewer, feed };
+}
+
+async function endLapsedAccess(tx) {
+    for (const type of tx.services.records.types) await type.endLapsedAccess?.(tx);
+}
+
 /** The caller as a member of the workspace that they named, with the feed row that was read beforehand. */
-export async function enterWorkspace({ db, viewers }, caller, workspaceId) {
+export async function enterWorkspace(services, caller, workspaceId) {
     const membership = findMembership(caller, workspaceId);
     if (!membership && !workspaceId && caller.memberships.length > 1) {
         throw invalid('workspaceId', 'This account has several workspaces. Name one in X-Workspace-Id.');
     }
-    const viewer = membership && (await viewers.get(db, membership, membership.memberId));
-    if (!viewer) throw notAMember();
-    return { viewer, feed: membership };
+    if (!membership) throw notAMember();
+    const { memberId, accessEndsOn } = membership;
+    const entered = await enter(services, membership, memberId);
+    if (!accessEndsOn || accessEndsOn >= dateIn(entered.viewer.timeZone)) return entered;
+
+    // An end date holds from its first instant, without waiting for a timed job.
+    const { feed } = await services.write(membership.workspaceId, endLapsedAccess);
+    return enter(services, feed, memberId);
 }

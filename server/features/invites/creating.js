@@ -1,38 +1,41 @@
+import { addDays } from '@tcb/domain/dates';
 import { randomCode } from '../../platform/randomCode.js';
 
-const DAY_MS = 86_400_000;
 const USES_OF_A_SHARED_LINK = 25;
 
-async function mailInvite(tx, invite) {
-    const { name } = await tx.row('workspace', tx.workspaceId);
+/** The same time of day, that many days on. */
+export const daysAfter = (instant, days) => addDays(instant.slice(0, 10), days) + instant.slice(10);
+
+export async function mailInvite(tx, id) {
+    await tx.services.rateLimits.spend('inviteMails', tx.viewer.userId);
+    const workspace = await tx.row('workspace', tx.workspaceId);
     const { displayName } = await tx.row('member', tx.viewer.id);
-    const { url, code, email, expiresAt } = tx.present('invite', invite);
+    const { url, code, email, expiresAt, spaceId } = await tx.record('invite', id);
+    const place = spaceId ? `${(await tx.row('space', spaceId)).name} at ${workspace.name}` : workspace.name;
     const text = [
-        `${displayName} invited you to ${name} on Team Collaboration Builder. Open this link to join:`,
+        `${displayName} invited you to ${place} on Team Collaboration Builder. Open this link to join:`,
         url,
-        `In the phone app, paste the link or enter the code ${code}. It works until ${expiresAt.slice(0, 10)}.`,
+        `It opens in any browser. In the phone app, paste the link or enter the code ${code}. It works until ${expiresAt.slice(0, 10)}.`,
     ].join('\n\n');
-    tx.afterCommit(() => tx.services.mailer.send({ to: email, subject: `Join ${name}`, text }));
+    tx.afterCommit(() => tx.services.mailer.send({ to: email, subject: `Join ${place}`, text }));
 }
 
-export async function createInvite(tx, { body: { id, email, level, maxUses, validDays } }) {
-    if (email) await tx.services.rateLimits.spend('inviteMails', tx.viewer.userId);
+export async function insertInvite(tx, { validDays, ...fields }) {
     await tx.db
         .insertInto('invites')
         .values({
-            id,
+            ...fields,
             workspaceId: tx.workspaceId,
             code: randomCode(12),
-            email,
-            level,
-            maxUses: maxUses ?? (email ? 1 : USES_OF_A_SHARED_LINK),
             createdBy: tx.viewer.id,
             createdAt: tx.now,
-            expiresAt: new Date(Date.parse(tx.now) + validDays * DAY_MS).toISOString(),
+            expiresAt: daysAfter(tx.now, validDays),
         })
         .execute();
-    const invite = await tx.row('invite', id);
-    tx.changed('invite', id, invite.audience);
-    if (email) await mailInvite(tx, invite);
-    return id;
+    tx.changed('invite', fields.id, (await tx.row('invite', fields.id)).audience);
+    if (fields.email) await mailInvite(tx, fields.id);
+    return fields.id;
 }
+
+export const createInvite = (tx, { body }) =>
+    insertInvite(tx, { ...body, maxUses: body.maxUses ?? (body.email ? 1 : USES_OF_A_SHARED_LINK) });

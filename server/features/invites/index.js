@@ -1,6 +1,8 @@
 import { paging } from '@tcb/domain/schemas/fields';
+import { guestInviteSchema, guestListSchema } from '@tcb/domain/schemas/spaces';
 import { inviteCodeSchema, newInviteSchema } from '@tcb/domain/schemas/workspaces';
 import { createInvite } from './creating.js';
+import { inviteGuest, inviteGuests, listGuestInvites, resendInvite } from './guestInvites.js';
 import { joinWorkspace, previewInvite } from './joining.js';
 import { inviteType, listInvites } from './record.js';
 import { revokeInvite } from './revoking.js';
@@ -20,7 +22,7 @@ export const invites = {
         {
             method: 'GET',
             path: '/invites',
-            summary: 'List the invites that are neither revoked nor used up',
+            summary: 'List the invites to colleagues that are neither revoked nor used up',
             access: 'admin',
             query: paging,
             read: listInvites,
@@ -35,8 +37,41 @@ export const invites = {
         },
         {
             method: 'POST',
+            path: '/spaces/:id/invites',
+            summary: 'Invite a guest to a space. The link works once.',
+            access: 'admin',
+            body: guestInviteSchema,
+            creates: 'invite',
+            write: inviteGuest,
+        },
+        {
+            method: 'POST',
+            path: '/spaces/:id/invites/batch',
+            summary: 'Invite every address in a pasted list, each with a link of its own',
+            access: 'admin',
+            body: guestListSchema,
+            handle: inviteGuests,
+        },
+        {
+            method: 'GET',
+            path: '/spaces/:id/invites',
+            summary: "List a space's invites that are neither revoked nor used",
+            access: 'admin',
+            query: paging,
+            read: listGuestInvites,
+        },
+        {
+            method: 'POST',
+            path: '/invites/:id/resend',
+            summary: "Renew a guest's invite and mail it again",
+            access: 'admin',
+            answers: 'invite',
+            write: resendInvite,
+        },
+        {
+            method: 'POST',
             path: '/invites/preview',
-            summary: 'Name the workspace that a code leads to',
+            summary: 'Name the workspace, and the space, that a code leads to',
             access: 'public',
             body: inviteCodeSchema,
             handle: previewInvite,

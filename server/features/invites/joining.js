@@ -1,48 +1,82 @@
 import { audiences } from '@tcb/domain/audiences';
+import { dateIn } from '@tcb/domain/dates';
 import { forbidden, invalid } from '../../platform/errors.js';
 import { addMember, findMemberOfUser } from '../members/commands.js';
+import { addGuest, findGuest, placesOfGuest, removeGuest } from '../spaces/guests.js';
 
 async function findInvite(db, code) {
     const invite = await db
         .selectFrom('invites')
         .innerJoin('workspaces', 'workspaces.id', 'invites.workspaceId')
+        .innerJoin('members', 'members.id', 'invites.createdBy')
+        .leftJoin('spaces', 'spaces.id', 'invites.spaceId')
         .selectAll('invites')
-        .select('workspaces.name as workspaceName')
+        .select(['workspaces.name as workspaceName', 'workspaces.timeZone'])
+        .select(['spaces.name as spaceName', 'members.displayName as inviterName'])
         .where('code', '=', code)
         .executeTakeFirst();
     if (!invite) throw invalid('code', 'No invite has this code. Check it for typos.');
     return { ...invite, audience: audiences.staff(invite.workspaceId) };
 }
 
+const hasExpired = ({ expiresAt, accessEndsOn, timeZone }) =>
+    expiresAt <= new Date().toISOString() || Boolean(accessEndsOn && accessEndsOn < dateIn(timeZone));
+
 function demandOpen(invite) {
     const closedBecause =
         (invite.revokedAt && 'was withdrawn') ||
-        (invite.expiresAt <= new Date().toISOString() && 'has expired') ||
-        (invite.uses >= invite.maxUses && 'has been used');
+        (invite.uses >= invite.maxUses && 'has been used') ||
+        (hasExpired(invite) && 'has expired');
     if (closedBecause) throw invalid('code', `This invite ${closedBecause}. Ask for a new one.`);
 }
 
 export async function previewInvite({ db }, { body }) {
     const invite = await findInvite(db, body.code);
     demandOpen(invite);
-    return { workspaceName: invite.workspaceName, email: invite.email };
+    const { workspaceName, email, spaceId, spaceName, inviterName } = invite;
+    return { workspaceName, email, ...(spaceId && { spaceId, spaceName, inviterName }) };
 }
 
-async function admit(tx, invite, userId) {
-    const member = await findMemberOfUser(tx, userId);
-    if (member && !member.active)
-        throw forbidden('You were deactivated in this workspace. Ask an admin to restore you.');
-    if (member) return member.id;
+function spend(tx, invite) {
     demandOpen(invite);
-    await tx.update('invites', 'invite', invite, { uses: invite.uses + 1 });
-    return addMember(tx, { userId, level: invite.level });
+    return tx.update('invites', 'invite', invite, { uses: invite.uses + 1 });
 }
 
-export async function joinWorkspace(services, { caller, body }) {
+async function admitGuest(tx, invite, userId, member) {
+    const { spaceId, level, accessEndsOn } = invite;
+    if (member && !member.isGuest) {
+        throw invalid('code', 'This invite is for a guest, and you are on the staff of this workspace.');
+    }
+    if (member && (await findGuest(tx.db, spaceId, member.id))) return member.id;
+    await spend(tx, invite);
+    const memberId = member?.id ?? (await addMember(tx, { userId, level, isGuest: true }));
+    await addGuest(tx, { spaceId, memberId, accessEndsOn });
+    return memberId;
+}
+
+async function admitStaff(tx, invite, userId, member) {
+    if (member && !member.isGuest) return member.id;
+    await spend(tx, invite);
+    if (!member) return addMember(tx, { userId, level: invite.level });
+
+    // Staff see a space's internal notes, so a guest who is hired leaves their spaces until someone adds them.
+    for (const place of await placesOfGuest(tx.db, member.id)) await removeGuest(tx, place, 'becameStaff');
+    const standing = { isGuest: false, level: invite.level };
+    await tx.update('members', 'member', { id: member.id, audience: invite.audience }, standing);
+    tx.accessLost([member.id]);
+    return member.id;
+}
+
+export async function joinWorkspace(services, { caller: { userId }, body }) {
     const { workspaceId } = await findInvite(services.db, body.code);
     const { result } = await services.write(workspaceId, async (tx) => {
-        await tx.actAs(await admit(tx, await findInvite(tx.db, body.code), caller.userId));
-        return tx.record('member', tx.viewer.id);
+        const invite = await findInvite(tx.db, body.code);
+        const member = await findMemberOfUser(tx, userId);
+        if (member && !member.active) {
+            throw forbidden('You were deactivated in this workspace. Ask an admin to restore you.');
+        }
+        await tx.actAs(await (invite.spaceId ? admitGuest : admitStaff)(tx, invite, userId, member));
+        return { ...(await tx.record('member', tx.viewer.id)), ...(invite.spaceId && { spaceId: invite.spaceId }) };
     });
     return result;
 }

@@ -7,6 +7,8 @@ const FIELDS = [
     'id',
     'email',
     'level',
+    'spaceId',
+    'accessEndsOn',
     'maxUses',
     'uses',
     'createdBy',
@@ -30,11 +32,14 @@ export const inviteType = {
     }),
 };
 
-export function listInvites(scope, { query }) {
-    const open = scope.db
+export const openInvites = (scope) =>
+    scope.db
         .selectFrom('invites')
         .where('workspaceId', '=', scope.viewer.workspaceId)
         .where('revokedAt', 'is', null)
         .whereRef('uses', '<', 'maxUses');
-    return scope.page('invite', open, query, { by: 'createdAt', direction: 'desc' });
-}
+export const listInvites = (scope, { query }) =>
+    scope.page('invite', openInvites(scope).where('spaceId', 'is', null), query, {
+        by: 'createdAt',
+        direction: 'desc',
+    });

@@ -53,7 +53,9 @@ async function changeStanding(tx, member, { level = member.level, active = membe
         await demandAnotherAdmin(tx, member.id);
         await revokeInvitesBy(tx, member.id);
     }
+    if (member.isGuest && level !== member.level) throw invalid('level', 'A guest has no level');
     await tx.update('members', 'member', member, { level, active });
+    for (const spaceId of member.spaceIds) tx.changed('member', member.id, audiences.space(spaceId));
     if (!active || level < member.level) tx.accessLost([member.id]);
     else tx.accessGained([member.id]);
 }

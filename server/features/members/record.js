@@ -1,5 +1,7 @@
+import { isAdmin } from '@tcb/domain/access';
 import { audiences } from '@tcb/domain/audiences';
-import { pick, rowsById } from '../../platform/database/rows.js';
+import { HITS_PER_TYPE, matchesQuery } from '@tcb/domain/search';
+import { groupRows, pick, rowsById } from '../../platform/database/rows.js';
 
 const FIELDS = [
     'id',
@@ -14,23 +16,63 @@ const FIELDS = [
     'version',
 ];
 
+async function spacesOfMembers(db, memberIds) {
+    const rows = await db
+        .selectFrom('audienceMembers')
+        .innerJoin('spaces', 'spaces.audience', 'audienceMembers.audience')
+        .select(['memberId', 'spaces.id'])
+        .where('memberId', 'in', memberIds)
+        // Keeps the lookup to one range of the index, however many projects and chats a member has.
+        .where('audienceMembers.audience', '>', audiences.space('0'))
+        .where('audienceMembers.audience', '<', audiences.space('g'))
+        .execute();
+    const rowsOf = groupRows(rows, 'memberId');
+    return (memberId) =>
+        rowsOf(memberId)
+            .map(({ id }) => id)
+            .sort();
+}
+
+const isIn = (viewer, spaceId) => viewer.audiences.has(audiences.space(spaceId));
+
+function visibleMembers(scope) {
+    const { workspaceId, isGuest, id } = scope.viewer;
+    if (!isGuest) return scope.db.selectFrom('members').where('workspaceId', '=', workspaceId);
+    const inMySpaces = scope.db
+        .selectFrom('audienceMembers')
+        .select('memberId')
+        .where('audience', 'in', scope.audiences);
+    return scope.db.selectFrom('members').where((eb) => eb.or([eb('id', '=', id), eb('id', 'in', inMySpaces)]));
+}
+
+/** The index holds addresses, which a guest must not be able to probe, so guests match on names alone. */
+async function findMembers(scope, query) {
+    if (!scope.viewer.isGuest) return scope.services.searchIndex.find(scope, 'member', query);
+    const people = await visibleMembers(scope).select(['id', 'displayName']).orderBy('createdAt', 'desc').execute();
+    const hits = people.filter(({ displayName }) => matchesQuery(displayName, query)).slice(0, HITS_PER_TYPE);
+    return scope.rows(
+        'member',
+        hits.map(({ id }) => id),
+    );
+}
+
 export const memberType = {
     name: 'member',
     async load(db, ids) {
         const rows = await rowsById(db, 'members', ids);
-        return rows.map((row) => ({ ...row, audience: audiences.staff(row.workspaceId) }));
+        const spacesOf = await spacesOfMembers(db, ids);
+        return rows.map((row) => ({ ...row, audience: audiences.staff(row.workspaceId), spaceIds: spacesOf(row.id) }));
     },
-    reaches: (viewer, row) => row.id === viewer.id,
-    present: (row) => pick(row, FIELDS),
+    reaches: (viewer, row) => row.id === viewer.id || row.spaceIds.some((id) => isIn(viewer, id)),
+    present: (row, viewer) => ({
+        ...pick(row, FIELDS),
+        guestSpaceIds: row.isGuest ? row.spaceIds.filter((id) => isAdmin(viewer) || isIn(viewer, id)) : [],
+    }),
+    describe: (row, viewer) => ({ title: row.displayName, text: viewer.isGuest ? '' : row.email, link: null }),
     searchGroup: 'members',
     searchText: (row) => `${row.displayName} ${row.email}`,
+    find: findMembers,
 };
 
-export function listMembers(scope, { query }) {
-    const { workspaceId, isGuest, id } = scope.viewer;
-    const visible = scope.db
-        .selectFrom('members')
-        .where('workspaceId', '=', workspaceId)
-        .$if(isGuest, (all) => all.where('id', '=', id));
-    return scope.page('member', visible, query, { by: 'createdAt' });
-}
+export const listMembers = (scope, { query }) =>
+    scope.page('member', visibleMembers(scope), query, { by: 'createdAt' });

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { id, requiredText } from '@tcb/domain/schemas/fields';
 import { ACCESS_RULES, enterWorkspace, identify } from '../callers.js';
-import { notFound, schemaRefusal } from '../errors.js';
+import { forbidden, notFound, schemaRefusal } from '../errors.js';
 import { Scope } from '../scope.js';
+import { viewAsGuest, withoutWrites } from '../viewAs.js';
 import { once } from '../writing/once.js';
 import { POSITION_HEADER, writeAs } from '../writing/writeAs.js';
 import { DOWNLOAD_COOKIE } from './cookies.js';
@@ -30,10 +31,14 @@ async function admit(services, request, route) {
     if (route.access === 'account') return { caller };
 
     // A browser cannot add a header to an image or a link.
-    const named = request.headers['x-workspace-id'] ?? (route.download && request.query.workspaceId);
-    const { viewer, feed } = await enterWorkspace(services, caller, named && String(named));
+    const option = (header, parameter) =>
+        String(request.headers[header] || (route.download && request.query[parameter]) || '');
+    const entered = await enterWorkspace(services, caller, option('x-workspace-id', 'workspaceId'));
+    const viewAs = option('x-view-as', 'viewAs');
+    if (viewAs && route.method !== 'GET') throw forbidden('Nothing can be changed while you view as a guest');
+    const viewer = viewAs ? await viewAsGuest(services, entered, viewAs) : entered.viewer;
     ACCESS_RULES[route.access](viewer);
-    return { caller, viewer, feed };
+    return { caller, viewer, feed: entered.feed };
 }
 
 /** Answers a write with its record as the caller may see it now, or with 204 if they may not. */
@@ -85,11 +90,13 @@ export function addRoute(http, services, route) {
         async onRequest(request, reply) {
             reply.header('cache-control', route.download ? 'private, no-cache' : 'no-store');
             request.admitted = await admit(services, request, route);
+            if (request.admitted.viewer?.isPreview) reply.header('cache-control', 'no-store');
             if (request.admitted.feed) reply.header(POSITION_HEADER, request.admitted.feed.position);
         },
         async handler(request, reply) {
             const { admitted, params, query, body } = request;
-            const answer = await handle(services, { ...admitted, route, params, query, body, request, reply });
+            const usable = admitted.viewer?.isPreview ? withoutWrites(services, admitted.feed) : services;
+            const answer = await handle(usable, { ...admitted, route, params, query, body, request, reply });
             return answer ?? reply.code(204).send();
         },
     });

@@ -1,0 +1,73 @@
+import { audiences } from '@tcb/domain/audiences';
+import { rowsById } from '../../platform/database/rows.js';
+import { notFound } from '../../platform/errors.js';
+import { demandStaff } from '../members/commands.js';
+import { findOpenContainer } from '../projects/containers.js';
+import { logActivity } from './activity.js';
+import { findGuest, removeGuest } from './guests.js';
+import { addToSpace, removeFromSpace } from './people.js';
+import { loadSpace } from './record.js';
+
+async function logPeople(tx, space, verb, memberIds) {
+    if (memberIds.length === 0) return;
+    const names = (await rowsById(tx.db, 'members', memberIds)).map((member) => member.displayName);
+    await logActivity(tx, space.id, { verb, subject: names.sort().join(', ') });
+}
+
+async function addStaff(tx, space, field, memberIds) {
+    await demandStaff(tx, field, memberIds);
+    await logPeople(tx, space, 'added', await addToSpace(tx, space, memberIds, { asStaff: true }));
+}
+
+async function removeStaff(tx, space, memberIds) {
+    const staffIds = memberIds.filter((id) => space.staffIds.includes(id));
+    await logPeople(tx, space, 'removed', await removeFromSpace(tx, space, staffIds));
+}
+
+export async function createSpace(tx, { body: { id, name, kind, memberIds } }) {
+    tx.demand('create', 'extranet');
+    const space = {
+        id,
+        workspaceId: tx.workspaceId,
+        audience: audiences.space(id),
+        name,
+        kind,
+        createdBy: tx.viewer.id,
+        createdAt: tx.now,
+    };
+    await tx.db.insertInto('spaces').values(space).execute();
+    await addToSpace(tx, space, [tx.viewer.id], { asStaff: true });
+    await logActivity(tx, id, { verb: 'created', subject: name });
+    await addStaff(tx, space, 'memberIds', memberIds);
+    return id;
+}
+
+export async function editSpace(tx, { params, body: { archived, addMemberIds, removeMemberIds, ...fields } }) {
+    // An archived space keeps its people changeable, so that access can always be taken away.
+    const needsOpen = Object.keys(fields).length > 0 && archived !== false;
+    const space = await (needsOpen ? findOpenContainer(tx, 'extranet', params.id) : tx.row('space', params.id));
+    tx.demand('edit', 'extranet');
+    const edited = await tx.update('spaces', 'space', space, { ...fields, archived });
+    if (edited.name !== space.name) await logActivity(tx, space.id, { verb: 'renamedSpace', subject: edited.name });
+    if (edited.archived !== space.archived) {
+        await logActivity(tx, space.id, { verb: archived ? 'archived' : 'reopened', subject: edited.name });
+    }
+    await addStaff(tx, space, 'addMemberIds', addMemberIds);
+    await removeStaff(tx, space, removeMemberIds);
+    return space.id;
+}
+
+export async function joinSpace(tx, { params }) {
+    const space = await loadSpace(tx, params.id);
+    if (space?.workspaceId !== tx.workspaceId) throw notFound();
+    const joined = await addToSpace(tx, space, [tx.viewer.id], { asStaff: true });
+    await logPeople(tx, space, 'joinedAsAdmin', joined);
+    return space.id;
+}
+
+export async function removeSpaceMember(tx, { params: { id, memberId } }) {
+    const space = await tx.row('space', id);
+    if (memberId !== tx.viewer.id) tx.demand('edit', 'extranet');
+    const guest = await findGuest(tx.db, space.id, memberId);
+    await (guest ? removeGuest(tx, guest, 'removed') : removeStaff(tx, space, [memberId]));
+}
