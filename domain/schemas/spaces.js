@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { date, email, id, memberIds, name, text } from './fields.js';
+import { containerSetFields } from './status.js';
 
 export const SPACE_KINDS = ['customer', 'partner'];
 export const SHAREABLE_TYPES = ['task', 'file'];
@@ -12,6 +13,7 @@ export const newSpaceSchema = z.object({
     id: id.optional(),
     name: spaceName,
     kind: kind.default('customer'),
+    statusSetId: id.nullish(),
     memberIds: memberIds.default([]),
 });
 
@@ -20,6 +22,7 @@ export const spaceEditSchema = z.object({
     name: spaceName.optional(),
     kind: kind.optional(),
     archived: z.boolean().optional(),
+    ...containerSetFields,
     addMemberIds: memberIds.default([]),
     removeMemberIds: memberIds.default([]),
 });

@@ -10,7 +10,7 @@ export async function createSpaces(db) {
             audience: required('text'),
             name: required('text'),
             kind: required('text'),
-            statusSetId: optional('text'),
+            statusSetId: required('text'),
             archived: withDefault('boolean', false),
             createdBy: belongsTo('members'),
             createdAt: required('text'),

@@ -43,14 +43,14 @@ http.interceptors.response.use(undefined, async (error) => {
  */
 export async function send(
     { method = 'GET', path, params, body, key, headers, ...options },
-    { workspaceId, signal } = {},
+    { workspaceId, viewAs, signal } = {},
 ) {
     const response = await http.request({
         method,
         url: path,
         params,
         data: body ?? (method === 'GET' ? undefined : {}),
-        headers: { ...headers, 'X-Workspace-Id': workspaceId, 'Idempotency-Key': key },
+        headers: { ...headers, 'X-Workspace-Id': workspaceId, 'X-View-As': viewAs, 'Idempotency-Key': key },
         signal,
         isPublic: options.isPublic,
         baseURL: options.baseURL,

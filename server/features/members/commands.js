@@ -25,6 +25,18 @@ export async function addMember(tx, { id = randomUUID(), userId, level, isGuest 
     return id;
 }
 
+/** For what guests know of a member too, so the member's spaces hear of it. */
+function updateMember(tx, member, values) {
+    for (const spaceId of member.spaceIds) tx.changed('member', member.id, audiences.space(spaceId));
+    return tx.update('members', 'member', member, values);
+}
+
+export async function renameMember(tx, memberId, displayName) {
+    const member = (await tx.services.records.load(tx.db, 'member', [memberId], [])).get(memberId);
+    await updateMember(tx, member, { displayName });
+    tx.index('member', { ...member, displayName });
+}
+
 /** Refuses ids that are not active staff of this workspace. */
 export async function demandStaff(tx, field, memberIds) {
     const { count } = await tx.db
@@ -54,8 +66,7 @@ async function changeStanding(tx, member, { level = member.level, active = membe
         await revokeInvitesBy(tx, member.id);
     }
     if (member.isGuest && level !== member.level) throw invalid('level', 'A guest has no level');
-    await tx.update('members', 'member', member, { level, active });
-    for (const spaceId of member.spaceIds) tx.changed('member', member.id, audiences.space(spaceId));
+    await updateMember(tx, member, { level, active });
     if (!active || level < member.level) tx.accessLost([member.id]);
     else tx.accessGained([member.id]);
 }

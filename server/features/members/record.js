@@ -10,26 +10,29 @@ const FIELDS = [
     'displayName',
     'email',
     'level',
+    'departmentId',
+    'rankId',
+    'groupIds',
     'isGuest',
     'active',
     'createdAt',
     'version',
 ];
 
-async function spacesOfMembers(db, memberIds) {
+/** The spaces or groups that these members are in, as a function from member id to their ids. */
+async function joinedBy(db, memberIds, audienceOf) {
     const rows = await db
         .selectFrom('audienceMembers')
-        .innerJoin('spaces', 'spaces.audience', 'audienceMembers.audience')
-        .select(['memberId', 'spaces.id'])
+        .select(['memberId', 'audience'])
         .where('memberId', 'in', memberIds)
-        // Keeps the lookup to one range of the index, however many projects and chats a member has.
-        .where('audienceMembers.audience', '>', audiences.space('0'))
-        .where('audienceMembers.audience', '<', audiences.space('g'))
+        // Ids are hexadecimal, so this is one range of the index, however many chats a member has.
+        .where('audience', '>', audienceOf('0'))
+        .where('audience', '<', audienceOf('g'))
         .execute();
     const rowsOf = groupRows(rows, 'memberId');
     return (memberId) =>
         rowsOf(memberId)
-            .map(({ id }) => id)
+            .map(({ audience }) => audience.slice(audienceOf('').length))
             .sort();
 }
 
@@ -60,17 +63,24 @@ export const memberType = {
     name: 'member',
     async load(db, ids) {
         const rows = await rowsById(db, 'members', ids);
-        const spacesOf = await spacesOfMembers(db, ids);
-        return rows.map((row) => ({ ...row, audience: audiences.staff(row.workspaceId), spaceIds: spacesOf(row.id) }));
+        const spacesOf = await joinedBy(db, ids, audiences.space);
+        const groupsOf = await joinedBy(db, ids, audiences.group);
+        return rows.map((row) => ({
+            ...row,
+            audience: audiences.staff(row.workspaceId),
+            spaceIds: spacesOf(row.id),
+            groupIds: groupsOf(row.id),
+        }));
     },
     reaches: (viewer, row) => row.id === viewer.id || row.spaceIds.some((id) => isIn(viewer, id)),
     present: (row, viewer) => ({
         ...pick(row, FIELDS),
         guestSpaceIds: row.isGuest ? row.spaceIds.filter((id) => isAdmin(viewer) || isIn(viewer, id)) : [],
     }),
-    describe: (row, viewer) => ({ title: row.displayName, text: viewer.isGuest ? '' : row.email, link: null }),
+    describe: (row) => ({ title: row.displayName, text: '', link: null }),
     searchGroup: 'members',
     searchText: (row) => `${row.displayName} ${row.email}`,
+    excerptText: (row, viewer) => (viewer.isGuest ? '' : row.email),
     find: findMembers,
 };
 

@@ -2,19 +2,11 @@ import { z } from 'zod';
 import { LIMITS } from '@tcb/domain/limits';
 import { text } from '@tcb/domain/schemas/fields';
 import { MIN_QUERY_LENGTH } from '@tcb/domain/search';
+import { searchEverything } from './searching.js';
 
 const querySchema = z.object({
     q: text(LIMITS.nameLength).min(MIN_QUERY_LENGTH, `Type at least ${MIN_QUERY_LENGTH} characters`),
 });
-
-async function searchEverything(scope, { query }) {
-    const answer = {};
-    for (const { name: type, searchGroup: group } of scope.services.records.types.filter((each) => each.searchGroup)) {
-        const rows = await scope.services.searchIndex.find(scope, type, query.q);
-        answer[group] = rows.map((row) => scope.present(type, row));
-    }
-    return answer;
-}
 
 export const search = {
     routes: [

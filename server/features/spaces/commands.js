@@ -2,7 +2,8 @@ import { audiences } from '@tcb/domain/audiences';
 import { rowsById } from '../../platform/database/rows.js';
 import { notFound } from '../../platform/errors.js';
 import { demandStaff } from '../members/commands.js';
-import { findOpenContainer } from '../projects/containers.js';
+import { containerChanged, findOpenContainer } from '../projects/containers.js';
+import { changeContainerSet, chooseContainerSet } from '../status/items.js';
 import { logActivity } from './activity.js';
 import { findGuest, removeGuest } from './guests.js';
 import { addToSpace, removeFromSpace } from './people.js';
@@ -24,14 +25,16 @@ async function removeStaff(tx, space, memberIds) {
     await logPeople(tx, space, 'removed', await removeFromSpace(tx, space, staffIds));
 }
 
-export async function createSpace(tx, { body: { id, name, kind, memberIds } }) {
+export async function createSpace(tx, { body: { id, name, kind, statusSetId, memberIds } }) {
     tx.demand('create', 'extranet');
+    const audience = audiences.space(id);
     const space = {
         id,
         workspaceId: tx.workspaceId,
-        audience: audiences.space(id),
+        audience,
         name,
         kind,
+        statusSetId: await chooseContainerSet(tx, 'extranet', audience, statusSetId),
         createdBy: tx.viewer.id,
         createdAt: tx.now,
     };
@@ -42,12 +45,15 @@ export async function createSpace(tx, { body: { id, name, kind, memberIds } }) {
     return id;
 }
 
-export async function editSpace(tx, { params, body: { archived, addMemberIds, removeMemberIds, ...fields } }) {
+export async function editSpace(tx, { params, body }) {
+    const { archived, addMemberIds, removeMemberIds, reassign, ...fields } = body;
     // An archived space keeps its people changeable, so that access can always be taken away.
     const needsOpen = Object.keys(fields).length > 0 && archived !== false;
     const space = await (needsOpen ? findOpenContainer(tx, 'extranet', params.id) : tx.row('space', params.id));
     tx.demand('edit', 'extranet');
+    await changeContainerSet(tx, space, { statusSetId: fields.statusSetId, reassign });
     const edited = await tx.update('spaces', 'space', space, { ...fields, archived });
+    if (edited.name !== space.name || edited.archived !== space.archived) await containerChanged(tx, edited);
     if (edited.name !== space.name) await logActivity(tx, space.id, { verb: 'renamedSpace', subject: edited.name });
     if (edited.archived !== space.archived) {
         await logActivity(tx, space.id, { verb: archived ? 'archived' : 'reopened', subject: edited.name });

@@ -10,7 +10,7 @@ import { activityType, listActivity } from './activity.js';
 import { createSpace, editSpace, joinSpace, removeSpaceMember } from './commands.js';
 import { editGuest, endingAccess, guestType, listGuests, noteVisit } from './guests.js';
 import { listJoinableSpaces, listSpaces, spaceType } from './record.js';
-import { shareItem, withdrawItem } from './shares.js';
+import { shareItem, typeOfShare, withdrawItem } from './shares.js';
 import { listSummaries } from './summaries.js';
 
 export const spaces = {
@@ -118,6 +118,7 @@ export const spaces = {
             summary: "Share a project's task or file into a space",
             access: 'staff',
             body: shareSchema,
+            answers: typeOfShare,
             write: shareItem,
         },
         ...SHAREABLE_TYPES.map((itemType) => ({

@@ -61,7 +61,8 @@ async function handleWrite(services, call) {
     const { result, feed } = await writeAs(services, call, (tx) =>
         once(tx, identity, () => route.write(tx, { ...call, body })),
     );
-    return answerWith(services, call, feed, route.creates ?? route.answers, result);
+    const type = typeof route.answers === 'function' ? route.answers(services, call) : (route.creates ?? route.answers);
+    return answerWith(services, call, feed, type, result);
 }
 
 function handlerOf(route) {
@@ -74,8 +75,8 @@ function handlerOf(route) {
  * and one of:
  *
  * - `read(scope, call)`, which returns the answer;
- * - `write(tx, call)`, which returns the id of the record named by `creates` or `answers`.
- *   With `creates`, `call.body.id` is always set. Repeats are dealt with here;
+ * - `write(tx, call)`, which returns the id of the record named by `creates` or `answers`, which may
+ *   be a function of `(services, call)`. With `creates`, `call.body.id` is always set. Repeats are dealt with here;
  * - `handle(services, call)`, for work that must stay outside a transaction.
  *
  * `download: true` also admits the browser's download cookie.

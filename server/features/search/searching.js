@@ -1,0 +1,29 @@
+import { HITS_PER_TYPE } from '@tcb/domain/search';
+import { excerptAround, SEARCH_GROUPS } from '@tcb/domain/searchHits';
+
+/** A type may pass over some rows with `isSearchHit(viewer, row)`, or do its own lookup with `find(scope, query)`. */
+function findRows(scope, type, query) {
+    if (type.find) return type.find(scope, query);
+    const where = (row) => type.isSearchHit?.(scope.viewer, row) ?? true;
+    return scope.services.searchIndex.find(scope, type.name, query, { where });
+}
+
+/** How to show a hit, and where it opens. */
+function describeHit(scope, type, row, query) {
+    const { title = '', link = null } = type.describe?.(row, scope.viewer, scope.services.records) ?? {};
+    const searched = type.excerptText?.(row, scope.viewer) ?? type.searchText(row);
+    const rest = searched.startsWith(title) ? searched.slice(title.length) : searched;
+    return { title, excerpt: excerptAround(rest, query), link };
+}
+
+export async function searchEverything(scope, { query: { q } }) {
+    const answer = Object.fromEntries(SEARCH_GROUPS.map((group) => [group, []]));
+    for (const type of scope.services.records.types.filter(({ searchGroup }) => searchGroup)) {
+        const hits = (await findRows(scope, type, q)).map((row) => ({
+            ...scope.present(type.name, row),
+            hit: describeHit(scope, type, row, q),
+        }));
+        answer[type.searchGroup] = [...answer[type.searchGroup], ...hits].slice(0, HITS_PER_TYPE);
+    }
+    return answer;
+}
