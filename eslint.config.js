@@ -52,7 +52,7 @@ export default defineConfig([
         rules: { 'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage'] },
     },
     {
-        files: ['mobile/testing/**'],
+        files: ['mobile/testing/**', 'mobile/**/*.test.{js,jsx}'],
         languageOptions: { globals: globals.jest },
     },
 ]);

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { MEGABYTE } from '@tcb/domain/limits';
 
 const url = (protocol, example) => z.url({ protocol, error: `must be an address like ${example}` });
 
@@ -12,6 +13,7 @@ const settingsSchema = z
         PUBLIC_URL: url(/^https?$/, 'https://team.example.com').optional(),
         SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
         MAIL_FROM: z.string().optional(),
+        MAX_FILE_MB: z.coerce.number('must be a number').int().min(1).max(2000, 'must be at most 2000').default(20),
         RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
         LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
     })
@@ -35,6 +37,7 @@ export function readConfig(env) {
         publicUrl: settings.PUBLIC_URL && new URL(settings.PUBLIC_URL).origin,
         smtpUrl: settings.SMTP_URL,
         mailFrom: settings.MAIL_FROM,
+        maxFileBytes: settings.MAX_FILE_MB * MEGABYTE,
         rateLimits: settings.RATE_LIMITS === 'on',
         logLevel: settings.LOG_LEVEL,
         accessTokenSeconds: 15 * 60,

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,7 +17,7 @@ import { RoundButton } from './RoundButton';
 const schema = textSchema(LIMITS.messageLength);
 
 /** The box at the foot of a conversation. Its text is a draft under `draftId` until `onSend` has kept it. */
-export function Composer({ draftId, placeholder, people, above, onSend }) {
+export function Composer({ draftId, placeholder, people, above, focusKey, onType, onSend }) {
     const { t } = useTranslation();
     const { drafts } = useWorkspace();
     const draft = useWorkspaceState((state) => state.drafts[draftId] ?? '');
@@ -25,7 +25,12 @@ export function Composer({ draftId, placeholder, people, above, onSend }) {
     const input = useRef(null);
     useLayoutEffect(() => fitToContent(input.current), [draft]);
 
+    useEffect(() => {
+        if (focusKey) input.current.focus();
+    }, [focusKey]);
+
     function change(text) {
+        onType?.(text);
         setError(null);
         drafts.set(draftId, text);
     }
@@ -65,7 +70,7 @@ export function Composer({ draftId, placeholder, people, above, onSend }) {
                     value={draft}
                     onChangeText={mentions.onChangeText}
                     style={styles.input}
-                    {...sendOnEnter(() => (mentions.suggestions[0] ? pickMention(mentions.suggestions[0]) : send()))}
+                    {...sendOnEnter(() => (mentions.suggestions[0] ? mentions.pick(mentions.suggestions[0]) : send()))}
                 />
                 <RoundButton look="solid" icon="send" label={t('common.send')} onPress={send} />
             </View>

@@ -4,12 +4,12 @@ import { weights } from '../constants/typography';
 import { AppText } from './AppText';
 
 /** The control around it says the count in its label. */
-export function CountBadge({ count, isOnCorner, color = colors.errorText }) {
+export function CountBadge({ count, prefix = '', isOnCorner, color = colors.errorText }) {
     if (!count) return null;
     return (
         <View aria-hidden style={[styles.badge, { backgroundColor: color }, isOnCorner && styles.corner]}>
             <AppText variant="tiny" color={colors.onDark} style={weights.semibold} numberOfLines={1}>
-                {count > 99 ? '99+' : count}
+                {prefix + (count > 99 ? '99+' : count)}
             </AppText>
         </View>
     );

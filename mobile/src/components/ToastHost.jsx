@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { radii, shadows, sizes, space, tones } from '../constants/theme';
+import { AlertToast } from './AlertToast';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 
@@ -18,6 +19,7 @@ function Bubble({ icon, tone, text1, isVisible }) {
 }
 
 const TOASTS = {
+    info: (toast) => <AlertToast {...toast} />,
     success: (toast) => <Bubble icon="check-circle" tone={tones.green} {...toast} />,
     error: (toast) => <Bubble icon="alert-circle" tone={tones.red} {...toast} />,
 };

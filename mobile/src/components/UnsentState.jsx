@@ -3,12 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../constants/theme';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { showError } from '../utils/feedback';
-import { Caption } from './AppText';
+import { AppText, Caption } from './AppText';
 import { Button } from './Button';
 import { Glyph } from './Glyph';
 
+/** The words that a person put into a write, whichever kind it is. */
+export const typedTextOf = ({ body, patch }) =>
+    [body?.title, body?.text, body?.body, body?.notes, body?.note, body?.name ?? patch?.name]
+        .filter(Boolean)
+        .join('\n');
+
 /** Says that a queued write is pending, or why it was refused, with retry and discard. */
-export function UnsentState({ write: { key, failure } }) {
+export function UnsentState({ write }) {
+    const { key, failure } = write;
     const { t } = useTranslation();
     const { outbox } = useWorkspace();
     if (!failure) {
@@ -21,6 +28,8 @@ export function UnsentState({ write: { key, failure } }) {
     }
     return (
         <View style={styles.failed}>
+            {/* A refused edit has lifted off its record, so its text would otherwise be out of sight. */}
+            {!write.creates && Boolean(typedTextOf(write)) && <AppText selectable>{typedTextOf(write)}</AppText>}
             <Caption color={colors.errorText}>{t('common.failed', { reason: failure.message })}</Caption>
             <View style={styles.line}>
                 <Button look="plain" title={t('common.discard')} onPress={() => outbox.discard(key).catch(showError)} />

@@ -13,6 +13,7 @@ export const colors = {
     error: '#EF4444',
     // The bright red is too light for small text, or to carry it.
     errorText: '#C81E1E',
+    warningText: '#92400E',
     onDark: '#FFFFFF',
     glass: 'rgba(255, 255, 255, 0.16)',
     glassFaint: 'rgba(255, 255, 255, 0.08)',

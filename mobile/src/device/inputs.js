@@ -7,3 +7,5 @@ export const sendOnEnter = () => ({});
 export function fitToContent() {}
 
 export const noFocusRing = null;
+
+export const canHover = false;

@@ -21,3 +21,5 @@ export function fitToContent(textarea) {
 
 /** For a field that shows focus by its own border. */
 export const noFocusRing = { outlineStyle: 'none' };
+
+export const canHover = window.matchMedia('(hover: hover)').matches;

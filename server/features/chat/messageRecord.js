@@ -1,9 +1,4 @@
-import { z } from 'zod';
-import { position } from '@tcb/domain/schemas/fields';
-import { decodeCursor, encodeCursor } from '../../platform/database/paging.js';
-import { prepared } from '../../platform/database/prepared.js';
 import { presentMessage } from './messageRow.js';
-import { findThread } from './threadRecord.js';
 
 export const messageType = {
     name: 'message',
@@ -11,59 +6,17 @@ export const messageType = {
         db
             .selectFrom('messages')
             .innerJoin('threads', 'threads.id', 'messages.threadId')
+            .innerJoin('members', 'members.id', 'messages.senderId')
             .selectAll('messages')
-            .select('threads.audience')
+            .select(['threads.audience', 'threads.name as threadName', 'members.displayName as senderName'])
             .where('messages.id', 'in', ids)
             .execute(),
     present: presentMessage,
     searchGroup: 'messages',
     searchText: (row) => row.text,
+    describe: (row) => ({
+        title: row.threadName ? `${row.senderName} in ${row.threadName}` : row.senderName,
+        text: row.text || row.attachments?.map(({ name }) => name).join(', ') || row.meetingUrl || '',
+        link: `/chat/${row.threadId}?seq=${row.seq}`,
+    }),
 };
-
-const selectRange = prepared((db, p) =>
-    db
-        .selectFrom('messages')
-        .selectAll()
-        .where('threadId', '=', p.threadId)
-        .where('seq', '>=', p.first)
-        .where('seq', '<=', p.last)
-        .orderBy('seq'),
-);
-
-const selectFirstSince = prepared((db, p) =>
-    db
-        .selectFrom('messages')
-        .select('seq')
-        .where('threadId', '=', p.threadId)
-        .where('sentAt', '>=', p.since)
-        .orderBy('sentAt')
-        .orderBy('seq')
-        .limit(1),
-);
-
-const cursorSchema = z.union([z.object({ after: position }), z.object({ before: position })]);
-
-async function startOfPage(db, thread, { cursor, since, after, before }) {
-    if (cursor) return decodeCursor(cursor, cursorSchema);
-    if (!since) return { after, before };
-    const [first] = await selectFirstSince(db, { threadId: thread.id, since });
-    return { after: first ? first.seq - 1 : thread.lastSeq };
-}
-
-/** `seq` has no gaps, so a page is a range, and costs the same in a thread of any length. */
-function rangeOf({ lastSeq }, { after, before = Infinity }, limit) {
-    if (after !== undefined) {
-        const last = Math.min(after + limit, lastSeq);
-        return { first: after + 1, last, next: last < lastSeq ? { after: last } : null };
-    }
-    const last = Math.min(before - 1, lastSeq);
-    const first = last - limit + 1;
-    return { first, last, next: first > 1 ? { before: first } : null };
-}
-
-export async function listMessages(scope, { params, query }) {
-    const thread = await findThread(scope, params.id);
-    const { first, last, next } = rangeOf(thread, await startOfPage(scope.db, thread, query), query.limit);
-    const rows = await selectRange(scope.db, { threadId: thread.id, first, last });
-    return { items: rows.map(presentMessage), next: next && encodeCursor(next) };
-}

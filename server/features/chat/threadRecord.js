@@ -1,17 +1,42 @@
+import { MUTE } from '@tcb/domain/chat';
 import { membersOfAudiences } from '../../platform/audiences.js';
 import { prepared } from '../../platform/database/prepared.js';
 import { groupRows, pick, rowsById } from '../../platform/database/rows.js';
-import { notFound } from '../../platform/errors.js';
+import { forbidden, notFound } from '../../platform/errors.js';
 import { presentMessage } from './messageRow.js';
 
-const FIELDS = ['id', 'type', 'name', 'refId', 'memberIds', 'lastSeq', 'createdAt', 'version'];
+const FIELDS = [
+    'id',
+    'type',
+    'name',
+    'refId',
+    'memberIds',
+    'meetingUrl',
+    'archived',
+    'lastSeq',
+    'pinnedCount',
+    'createdBy',
+    'createdAt',
+    'version',
+];
 
-const selectThread = prepared((db, p) => db.selectFrom('threads').selectAll().where('id', '=', p.id));
+const selectThread = prepared((db, p) =>
+    db
+        .selectFrom('threads')
+        .select(['id', 'audience', 'pair', 'archived', 'lastSeq', 'lastSentAt'])
+        .where('id', '=', p.id),
+);
 
 /** The bare row of a thread that the viewer is in: one query, for the paths that run on every message. */
 export async function findThread({ db, viewer }, id) {
     const [thread] = await selectThread(db, { id });
     if (!viewer.audiences.has(thread?.audience)) throw notFound();
+    return thread;
+}
+
+export async function findOpenThread(tx, id) {
+    const thread = await findThread(tx, id);
+    if (thread.archived) throw forbidden('This project is archived, so its chat is read-only');
     return thread;
 }
 
@@ -22,41 +47,64 @@ const lastMessagesOf = (db, threadIds) =>
             join.onRef('messages.threadId', '=', 'threads.id').onRef('messages.seq', '=', 'threads.lastSeq'),
         )
         .selectAll('messages')
-        .where('threads.id', 'in', threadIds)
-        .execute();
+        .where('threads.id', 'in', threadIds);
+
+const marked = (db, mark, threadIds) =>
+    db.selectFrom('messages').where('threadId', 'in', threadIds).where(mark, 'is not', null);
 
 const statesOf = (db, threadIds, memberIds) =>
     db
         .selectFrom('threadStates')
         .selectAll()
+        .select((eb) =>
+            eb
+                .selectFrom('mentions')
+                .select(eb.fn.countAll().as('count'))
+                .whereRef('mentions.threadId', '=', 'threadStates.threadId')
+                .whereRef('mentions.memberId', '=', 'threadStates.memberId')
+                .whereRef('mentions.seq', '>', 'threadStates.readSeq')
+                .as('mentionCount'),
+        )
         .where('threadId', 'in', threadIds)
-        .where('memberId', 'in', memberIds)
-        .execute();
+        .where('memberId', 'in', memberIds);
+
+const NO_STATE = { readSeq: 0, ownAhead: 0, mentionCount: 0, isPinned: false, mute: MUTE.off };
 
 export const threadType = {
     name: 'thread',
+
+    /** Six queries, however many threads and readers. */
     async load(db, ids, readerIds) {
+        const byThread = async (query) => groupRows(await query.execute(), 'threadId');
         const rows = await rowsById(db, 'threads', ids);
         const membersOf = await membersOfAudiences(
             db,
             rows.map((row) => row.audience),
         );
-        const lastMessageOf = groupRows(await lastMessagesOf(db, ids), 'threadId');
-        const statesIn = groupRows(await statesOf(db, ids, readerIds), 'threadId');
+        const lastMessageIn = await byThread(lastMessagesOf(db, ids));
+        const statesIn = await byThread(statesOf(db, ids, readerIds));
+        const noticesIn = await byThread(marked(db, 'isAwaited', ids).selectAll());
+        const pinsIn = await byThread(marked(db, 'pinnedAt', ids).select('threadId'));
         return rows.map((row) => ({
             ...row,
             memberIds: membersOf(row.audience),
-            lastMessage: lastMessageOf(row.id)[0],
+            lastMessage: lastMessageIn(row.id)[0],
             states: new Map(statesIn(row.id).map((state) => [state.memberId, state])),
+            notices: noticesIn(row.id).toSorted((a, b) => a.seq - b.seq),
+            pinnedCount: pinsIn(row.id).length,
         }));
     },
+
     present(row, viewer) {
-        const { readSeq = 0 } = row.states.get(viewer.id) ?? {};
+        const state = row.states.get(viewer.id) ?? NO_STATE;
+        const concernsViewer = ({ senderId, notice }) =>
+            senderId === viewer.id || notice.waitingIds.includes(viewer.id);
         return {
             ...pick(row, FIELDS),
+            ...pick(state, ['readSeq', 'mentionCount', 'isPinned', 'mute']),
+            unreadCount: Math.max(0, row.lastSeq - state.readSeq - state.ownAhead),
             lastMessage: row.lastMessage ? presentMessage(row.lastMessage) : null,
-            readSeq,
-            unreadCount: Math.max(0, row.lastSeq - readSeq),
+            notices: row.notices.filter(concernsViewer).map(presentMessage),
         };
     },
 };

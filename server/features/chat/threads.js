@@ -1,40 +1,68 @@
 import { randomUUID } from 'node:crypto';
 import { audiences } from '@tcb/domain/audiences';
-import { addToAudience, removeFromAudience } from '../../platform/audiences.js';
-import { invalid } from '../../platform/errors.js';
-import { demandStaff } from '../members/commands.js';
+import { addToAudience, membersOfAudience, removeFromAudience } from '../../platform/audiences.js';
+import { inChunks } from '../../platform/database/rows.js';
+import { setAttachments } from '../files/attachments.js';
+import { retract } from '../notifications/notify.js';
+import { asParent } from './messageRow.js';
+
+// What projects, work groups and chat's own commands do to a thread. `thread` is `{ id, audience }`.
+
+/** Newcomers can read the history, but it does not count as unread. */
+async function admit(tx, thread, memberIds) {
+    const added = await addToAudience(tx, thread.audience, memberIds);
+    const { lastSeq } = await tx.db
+        .selectFrom('threads')
+        .select('lastSeq')
+        .where('id', '=', thread.id)
+        .executeTakeFirstOrThrow();
+    const start = { readSeq: lastSeq, joinedSeq: lastSeq, ownAhead: 0 };
+    for (const chunk of inChunks(added)) {
+        await tx.db
+            .insertInto('threadStates')
+            .values(chunk.map((memberId) => ({ threadId: thread.id, memberId, ...start })))
+            .onConflict((conflict) => conflict.columns(['threadId', 'memberId']).doUpdateSet(start))
+            .execute();
+    }
+    return added;
+}
 
 export async function insertThread(tx, { id = randomUUID(), audience = audiences.thread(id), ...fields }, memberIds) {
+    const made = { workspaceId: tx.workspaceId, createdBy: tx.viewer.id, createdAt: tx.now, lastSentAt: tx.now };
     await tx.db
         .insertInto('threads')
-        .values({ id, audience, ...fields, workspaceId: tx.workspaceId, createdAt: tx.now, lastSentAt: tx.now })
+        .values({ id, audience, ...fields, ...made })
         .execute();
-    await addToAudience(tx, audience, memberIds);
+    await admit(tx, { id, audience }, memberIds);
     tx.changed('thread', id, audience);
     return { id, audience };
 }
 
-async function openDirectThread(tx, id, others) {
-    if (others.length !== 1) throw invalid('memberIds', 'Choose one other person');
-    const memberIds = [tx.viewer.id, ...others].sort();
-    const pair = memberIds.join(' ');
-    const existing = await tx.db.selectFrom('threads').select('id').where('pair', '=', pair).executeTakeFirst();
-    return existing ?? insertThread(tx, { id, type: 'direct', pair }, memberIds);
-}
+export const updateThread = (tx, thread, values) => tx.update('threads', 'thread', thread, values);
 
-export async function createThread(tx, { body: { id, type, name, memberIds } }) {
-    const others = memberIds.filter((memberId) => memberId !== tx.viewer.id);
-    await demandStaff(tx, 'memberIds', others);
-    const thread = await (type === 'direct'
-        ? openDirectThread(tx, id, others)
-        : insertThread(tx, { id, type, name }, [tx.viewer.id, ...others]));
-    return thread.id;
-}
+export const renameThread = (tx, thread, name) => updateThread(tx, thread, { name });
 
-export const renameThread = (tx, thread, name) => tx.update('threads', 'thread', thread, { name });
+export const archiveThread = (tx, thread, archived) => updateThread(tx, thread, { archived });
 
+/** Returns the ids of those who came or went. */
 export async function changeThreadMembers(tx, thread, { add = [], remove = [] }) {
-    const added = await addToAudience(tx, thread.audience, add);
-    const removed = await removeFromAudience(tx, thread.audience, remove);
-    if (added.length + removed.length > 0) await tx.update('threads', 'thread', thread, {});
+    const moved = [...(await admit(tx, thread, add)), ...(await removeFromAudience(tx, thread.audience, remove))];
+    if (moved.length > 0) await updateThread(tx, thread, {});
+    return moved;
+}
+
+/** Also empties the thread's audience, so that every device drops what it holds of it. */
+export async function deleteThread(tx, thread) {
+    const messages = await tx.db
+        .selectFrom('messages')
+        .select(['id', 'attachments'])
+        .where('threadId', '=', thread.id)
+        .execute();
+    for (const { id, attachments } of messages) {
+        tx.unindex('message', id);
+        if (attachments?.length) await setAttachments(tx, asParent({ id, audience: thread.audience }), []);
+    }
+    await retract(tx, { type: 'message', ids: messages.map(({ id }) => id) });
+    await tx.db.deleteFrom('threads').where('id', '=', thread.id).execute();
+    await removeFromAudience(tx, thread.audience, await membersOfAudience(tx.db, thread.audience));
 }

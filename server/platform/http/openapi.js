@@ -10,19 +10,23 @@ const WHO = {
 };
 
 /** Fastify's schema for a route. The same zod schemas validate the request and make the document. */
-export const describeRoute = ({ summary, access, path, body, query }) => ({
+export const describeRoute = ({ summary, access, path, body, query, form }) => ({
     summary,
     description: WHO[access],
     tags: [path.split('/')[1]],
     security: access === 'public' ? [] : [{ bearer: [] }],
     ...(body && { body }),
     ...(query && { querystring: query }),
+    // Not as `body`: an upload's handler checks its fields as they stream in.
+    ...(form && { form, consumes: ['multipart/form-data'] }),
 });
 
 function toJsonSchemas({ schema, url }) {
     if (!schema?.summary) return { url, schema: { hide: true } };
     const convert = (part) => part && z.toJSONSchema(part, { io: 'input', target: 'openapi-3.0' });
-    return { url, schema: { ...schema, body: convert(schema.body), querystring: convert(schema.querystring) } };
+    const body = convert(schema.body ?? schema.form);
+    if (schema.form) body.properties.file = { type: 'string', format: 'binary' };
+    return { url, schema: { ...schema, body, querystring: convert(schema.querystring) } };
 }
 
 export async function serveOpenApi(http) {

@@ -1,5 +1,6 @@
 import cookie from '@fastify/cookie';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { LIMITS } from '@tcb/domain/limits';
 import { asRefusal, Refusal, schemaRefusal, tooLarge } from '../errors.js';
@@ -55,6 +56,7 @@ export async function createHttpServer(services, { routes, frames }) {
     http.setErrorHandler(refuse);
     await http.register(helmet, securityHeaders(config));
     await http.register(cookie);
+    await http.register(multipart);
     await serveOpenApi(http);
     await serveSockets(http, services, frames);
     for (const route of routes) addRoute(http, services, route);

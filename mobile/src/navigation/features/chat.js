@@ -1,6 +1,10 @@
 import { useUnreadMessages } from '../../hooks/useThreads';
+import { ThreadDetailsScreen } from '../../screens/chat/details/ThreadDetailsScreen';
+import { ThreadSearchScreen } from '../../screens/chat/details/ThreadSearchScreen';
+import { MeetingServiceScreen } from '../../screens/chat/MeetingServiceScreen';
 import { ThreadScreen } from '../../screens/chat/ThreadScreen';
 import { ThreadsScreen } from '../../screens/chat/ThreadsScreen';
+import { GroupsScreen } from '../../screens/groups/GroupsScreen';
 
 export const chat = {
     sections: [
@@ -14,5 +18,11 @@ export const chat = {
             useCount: useUnreadMessages,
         },
     ],
-    screens: [{ name: 'Thread', path: 'chat/:id', component: ThreadScreen, section: 'Chat' }],
+    screens: [
+        { name: 'Thread', path: 'chat/:id', component: ThreadScreen, section: 'Chat' },
+        { name: 'ThreadDetails', path: 'chat/:id/details', component: ThreadDetailsScreen },
+        { name: 'ThreadSearch', path: 'chat/:id/search', component: ThreadSearchScreen },
+        { name: 'Groups', path: 'groups', component: GroupsScreen },
+        { name: 'MeetingService', path: 'meeting-service', component: MeetingServiceScreen },
+    ],
 };

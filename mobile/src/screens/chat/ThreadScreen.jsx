@@ -1,49 +1,92 @@
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { messagesApi } from '../../api/messages';
-import { threadsApi } from '../../api/threads';
-import { Awaiting } from '../../components/Awaiting';
-import { Composer } from '../../components/Composer';
 import { Page } from '../../components/Page';
-import { newId } from '../../device/ids';
-import { useList } from '../../hooks/useQuery';
-import { useRecord } from '../../hooks/useRecords';
+import { RoundButton } from '../../components/RoundButton';
+import { useActiveMembers } from '../../hooks/useMembers';
+import { useQuietFor } from '../../hooks/useQuietFor';
+import { useReadPositions } from '../../hooks/useReadPositions';
 import { useThreadName } from '../../hooks/useThreads';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { MessageList } from './MessageList';
+import { ConversationContext } from './messages/ConversationContext';
+import { MessageList } from './messages/MessageList';
+import { NoticeBanner } from './NoticeBanner';
+import { ConversationSheet } from './sheets/ConversationSheet';
+import { useStartMeeting } from './sheets/MeetingSheet';
+import { ThreadComposer } from './ThreadComposer';
+import { useReadingPlace } from './useReadingPlace';
+import { useSubtitle } from './useSubtitle';
+import { withThread } from './withThread';
 
-export function ThreadScreen({ route }) {
-    const { t } = useTranslation();
-    const { outbox } = useWorkspace();
-    const threads = useList(threadsApi.all());
-    const thread = useRecord('thread', route.params.id);
-    const name = useThreadName(thread);
-
-    if (!thread) {
-        return (
-            <Page title={t('chat.title')}>
-                <Awaiting query={threads} />
-            </Page>
-        );
-    }
-
-    const kind = t(`chat.types.${thread.type}`);
-    const subtitle =
-        thread.type === 'direct' ? kind : `${kind} · ${t('common.members', { count: thread.memberIds.length })}`;
-    return (
-        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-            <Page title={name} subtitle={subtitle}>
-                <MessageList thread={thread} />
-                <Composer
-                    draftId={thread.id}
-                    placeholder={t('chat.message')}
-                    onSend={({ text }) => outbox.add(messagesApi.send(newId(), thread.id, { text }))}
-                />
-            </Page>
-        </KeyboardAvoidingView>
-    );
+/** Reading or a new message replaces the thread's record, and with it this list, though nobody came or went. */
+function useSteadyIds(ids) {
+    const joined = ids.join();
+    return useMemo(() => (joined ? joined.split(',') : []), [joined]);
 }
+
+export const ThreadScreen = withThread(function Conversation({ thread, route }) {
+    const { t } = useTranslation();
+    const { memberId } = useWorkspace();
+    const members = useActiveMembers(useSteadyIds(thread.memberIds));
+    const people = useMemo(() => members.filter(({ id }) => id !== memberId), [members, memberId]);
+    const readPositions = useReadPositions(thread.id);
+    const { start, unread, jumpTo, jumpToLatest } = useReadingPlace(thread, route.params);
+    const [sheet, setSheet] = useState(null);
+    const [replyToId, setReplyToId] = useState(null);
+    const show = useCallback((name, message) => setSheet({ name, message }), []);
+    const meeting = useStartMeeting(thread.id, () => show('meeting'));
+    useQuietFor(`thread:${thread.id}`);
+
+    const isDirect = thread.type === 'direct';
+    const conversation = useMemo(
+        () => ({ memberIds: members.map(({ id }) => id), isDirect, readPositions, jumpTo, show }),
+        [members, isDirect, readPositions, jumpTo, show],
+    );
+    const actions = (
+        <>
+            {!thread.archived && (
+                <RoundButton
+                    icon="video"
+                    label={t('chat.startMeeting')}
+                    disabled={meeting.isBusy}
+                    onPress={meeting.onPress}
+                />
+            )}
+            <RoundButton icon="more-vertical" label={t('chat.threadMenu')} onPress={() => show('threadMenu')} />
+        </>
+    );
+    return (
+        <ConversationContext value={conversation}>
+            <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+                <Page title={useThreadName(thread)} subtitle={useSubtitle(thread, members.length)} actions={actions}>
+                    <NoticeBanner thread={thread} />
+                    <MessageList
+                        key={start.key}
+                        thread={thread}
+                        start={start}
+                        unread={unread}
+                        onJumpToLatest={jumpToLatest}
+                    />
+                    <ThreadComposer
+                        thread={thread}
+                        people={people}
+                        replyToId={replyToId}
+                        onReplyDone={() => setReplyToId(null)}
+                    />
+                </Page>
+            </KeyboardAvoidingView>
+            {sheet && (
+                <ConversationSheet
+                    {...sheet}
+                    {...{ thread, people, show }}
+                    onReply={({ id }) => setReplyToId(id)}
+                    onClose={() => setSheet(null)}
+                />
+            )}
+        </ConversationContext>
+    );
+});
 
 const styles = StyleSheet.create({
     screen: { flex: 1 },

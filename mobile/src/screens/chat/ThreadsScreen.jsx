@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
 import { Prompt } from '../../components/Prompt';
 import { QueryList } from '../../components/QueryList';
+import { RefusedWork } from '../../components/RefusedWork';
 import { RoundButton } from '../../components/RoundButton';
 import { Segments } from '../../components/Segments';
 import { useThreads } from '../../hooks/useThreads';
 import { NewThreadSheet } from './NewThreadSheet';
+import { ThreadMenu } from './sheets/ThreadMenu';
 import { ThreadRow } from './ThreadRow';
 
 const FILTERS = ['all', 'project', 'group', 'direct'];
@@ -15,6 +17,7 @@ export function ThreadsScreen() {
     const { t } = useTranslation();
     const [filter, setFilter] = useState('all');
     const [isStarting, setIsStarting] = useState(false);
+    const [menuThread, setMenuThread] = useState(null);
     const threads = useThreads(filter);
     const start = () => setIsStarting(true);
     const filters = FILTERS.map((value) => ({ value, label: t(`chat.types.${value}`) }));
@@ -26,7 +29,8 @@ export function ThreadsScreen() {
         >
             <QueryList
                 list={threads}
-                renderRow={(thread) => <ThreadRow thread={thread} />}
+                header={<RefusedWork />}
+                renderRow={(thread) => <ThreadRow thread={thread} onMenu={setMenuThread} />}
                 empty={
                     <Prompt
                         icon="message-circle"
@@ -38,6 +42,7 @@ export function ThreadsScreen() {
                 }
             />
             {isStarting && <NewThreadSheet onClose={() => setIsStarting(false)} />}
+            {menuThread && <ThreadMenu thread={menuThread} onClose={() => setMenuThread(null)} />}
         </Page>
     );
 }

@@ -1,6 +1,12 @@
-export function withReadPosition(thread, seq) {
-    const readSeq = Math.max(thread.readSeq, seq);
-    return { ...thread, readSeq, unreadCount: Math.max(0, thread.lastSeq - readSeq) };
+function withMessage(thread, message, myId) {
+    const isMine = message.senderId === myId;
+    return {
+        ...thread,
+        lastSeq: message.seq,
+        lastMessage: message,
+        readSeq: isMine && thread.readSeq === message.seq - 1 ? message.seq : thread.readSeq,
+        unreadCount: thread.unreadCount + message.seq - thread.lastSeq - (isMine ? 1 : 0),
+    };
 }
 
 /**
@@ -14,11 +20,7 @@ export function followMessages(threads, messages, myId) {
     const moved = new Map(threads);
     for (const message of unseen.sort((a, b) => a.seq - b.seq)) {
         const { record, at } = moved.get(message.threadId);
-        const thread = { ...record, lastSeq: message.seq, lastMessage: message };
-        moved.set(message.threadId, {
-            record: withReadPosition(thread, message.senderId === myId ? message.seq : 0),
-            at,
-        });
+        moved.set(message.threadId, { record: withMessage(record, message, myId), at });
     }
     return moved;
 }

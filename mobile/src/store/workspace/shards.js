@@ -3,8 +3,14 @@ import { byActivity, messagesOf, PAGE_SIZE } from './timelines';
 
 const MOST_THREADS = 40;
 
+const matches = (record, where = {}) =>
+    Object.entries(where).every(([field, value]) => [record[field]].flat().includes(value));
+
 function idsIn({ query, ids }, entries) {
-    if (query.shape === 'all') return [...entries.keys()];
+    if (query.shape === 'all')
+        return recordsIn(entries)
+            .filter((record) => matches(record, query.where))
+            .map(({ id }) => id);
     return query.shape === 'record' ? [query.id] : (ids ?? []);
 }
 

@@ -92,19 +92,29 @@ export function createTimelines(workspace) {
         // A late answer could bring back a forgotten message as it was before an edit.
         if (requestsInFlight > 0) return;
         const state = store.getState();
+        const listed = new Set(
+            Object.values(state.queries).flatMap(({ query, ids }) => (query.type === 'message' && ids) || []),
+        );
         const isOld = ({ record }) =>
             record &&
+            !listed.has(record.id) &&
             !watched.has(record.threadId) &&
             record.seq <= recordOf(state, 'thread', record.threadId)?.lastSeq - PAGE_SIZE;
         workspace.records.drop(isOld, 'message');
     }
 
     return {
-        fill,
         fetchPage,
+
+        forgetBefore(threadId, seq) {
+            if (requestsInFlight > 0) return;
+            workspace.records.drop(({ record }) => record?.threadId === threadId && record.seq < seq, 'message');
+        },
 
         watch(threadId) {
             watched.set(threadId, (watched.get(threadId) ?? 0) + 1);
+            // A failure here is made good by the next catch-up.
+            fill(threadId).catch(() => {});
             return () => {
                 watched.set(threadId, watched.get(threadId) - 1);
                 if (watched.get(threadId) === 0) watched.delete(threadId);

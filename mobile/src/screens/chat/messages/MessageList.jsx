@@ -1,0 +1,122 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Awaiting } from '../../../components/Awaiting';
+import { Prompt } from '../../../components/Prompt';
+import { RoundButton } from '../../../components/RoundButton';
+import { colors, shadows, space } from '../../../constants/theme';
+import { useTimeline } from '../../../hooks/useTimeline';
+import { ChatSkeleton } from './ChatSkeleton';
+import { MessageRow } from './MessageRow';
+import { toMessageRows } from './messageRows';
+import { useMarkRead } from './useMarkRead';
+
+const NEAR_THE_END = 120;
+const HIGHLIGHT_MS = 2500;
+const VIEWABILITY = { itemVisiblePercentThreshold: 1, minimumViewTime: 100 };
+
+const keyOf = (row) => row.message.id;
+const renderRow = ({ item }) => <MessageRow {...item} />;
+
+/**
+ * Opens at `start`: `{ seq, isEnd, isHighlighted }`. A jump mounts a new list, because a list
+ * cannot scroll to a row whose neighbours it has not measured.
+ */
+export function MessageList({ thread, start, unread, onJumpToLatest }) {
+    const { t } = useTranslation();
+    const timeline = useTimeline(thread, start.seq);
+    const [highlightedSeq, setHighlightedSeq] = useState(start.isHighlighted ? start.seq : null);
+    const rows = useMemo(
+        () => toMessageRows(timeline.messages, { unread, highlightedSeq }),
+        [timeline.messages, unread, highlightedSeq],
+    );
+
+    useEffect(() => {
+        const timer = timeline.isLoaded && setTimeout(setHighlightedSeq, HIGHLIGHT_MS, null);
+        return () => clearTimeout(timer);
+    }, [timeline.isLoaded]);
+
+    if (!timeline.isLoaded) return <Awaiting query={timeline} skeleton={<ChatSkeleton />} />;
+    if (rows.length === 0)
+        return <Prompt icon="message-circle" title={t('chat.noMessagesTitle')} message={t('chat.noMessages')} />;
+    return <Rows key={timeline.hasAnchor} {...{ thread, timeline, rows, start, onJumpToLatest }} />;
+}
+
+function Rows({ thread, timeline, rows, start, onJumpToLatest }) {
+    const { t } = useTranslation();
+    const list = useRef(null);
+    const onViewableItemsChanged = useMarkRead(thread);
+    const [startIndex] = useState(() =>
+        start.isEnd ? -1 : rows.findIndex(({ message }) => message.seq === start.seq),
+    );
+    const [isNearEnd, setIsNearEnd] = useState(true);
+    const isAtLatest = isNearEnd && !timeline.hasNewer;
+
+    function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        setIsNearEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_THE_END);
+    }
+
+    const toLatest = () => (timeline.hasNewer ? onJumpToLatest() : list.current.scrollToEnd({ animated: false }));
+
+    const newest = rows[rows.length - 1].message;
+    const shownNewestId = useRef(newest.id);
+    const onNewestChanged = useEffectEvent(() => {
+        if (newest.id !== shownNewestId.current && !newest.seq) toLatest();
+        shownNewestId.current = newest.id;
+        if (isAtLatest) timeline.forgetEarliest();
+    });
+    useEffect(() => onNewestChanged(), [newest.id]);
+
+    return (
+        <View style={styles.list}>
+            <FlashList
+                ref={list}
+                testID="messages"
+                data={rows}
+                keyExtractor={keyOf}
+                renderItem={renderRow}
+                initialScrollIndex={startIndex < 0 ? undefined : Math.max(0, startIndex - 1)}
+                maintainVisibleContentPosition={{
+                    startRenderingFromBottom: true,
+                    // While older history is on screen, a page that arrives must not carry the reader to its end.
+                    autoscrollToBottomThreshold: timeline.hasNewer ? undefined : 0.15,
+                    animateAutoScrollToBottom: false,
+                }}
+                onStartReached={timeline.loadOlder}
+                onStartReachedThreshold={1}
+                onEndReached={timeline.loadNewer}
+                onEndReachedThreshold={1}
+                onScroll={onScroll}
+                viewabilityConfig={VIEWABILITY}
+                onViewableItemsChanged={onViewableItemsChanged}
+                keyboardShouldPersistTaps="handled"
+                ListFooterComponent={Foot}
+            />
+            {!isAtLatest && (
+                <RoundButton
+                    look="plain"
+                    icon="chevrons-down"
+                    label={t('chat.toLatest')}
+                    count={thread.unreadCount}
+                    onPress={toLatest}
+                    style={styles.toLatest}
+                />
+            )}
+        </View>
+    );
+}
+
+const Foot = () => <View style={styles.foot} />;
+
+const styles = StyleSheet.create({
+    list: { flex: 1 },
+    foot: { height: space.md },
+    toLatest: {
+        position: 'absolute',
+        right: space.lg,
+        bottom: space.md,
+        backgroundColor: colors.card,
+        boxShadow: shadows.floating,
+    },
+});

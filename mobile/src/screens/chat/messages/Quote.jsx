@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { Tappable } from '../../../components/Tappable';
+import { colors, sizes, space } from '../../../constants/theme';
+import { useMemberName } from '../../../hooks/useMembers';
+import { plainText } from '../../../utils/formatting';
+
+export function Quote({ quote, color, style, ...presses }) {
+    const { t } = useTranslation();
+    const name = useMemberName(quote.senderId);
+    const Container = presses.onPress ? Tappable : View;
+    return (
+        <Container style={[styles.quote, style]} {...presses}>
+            <AppText variant="label" color={color} numberOfLines={1}>
+                {name}
+            </AppText>
+            <AppText variant="caption" color={color} numberOfLines={2}>
+                {quote.isDeleted ? t('chat.deleted') : plainText(quote.text)}
+            </AppText>
+        </Container>
+    );
+}
+
+const styles = StyleSheet.create({
+    quote: {
+        minHeight: sizes.touch,
+        justifyContent: 'center',
+        paddingLeft: space.sm,
+        borderLeftWidth: 3,
+        borderColor: colors.accent,
+    },
+});

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { messagesApi } from '../../../api/messages';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { copyText } from '../../../device/clipboard';
+import { useQueue } from '../../../hooks/useQueue';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import { confirm } from '../../../store/confirm';
+import { showDone, showError } from '../../../utils/feedback';
+import { ReactionPicker } from './ReactionPicker';
+
+export function MessageMenu({ message, thread, show, onReply, onClose }) {
+    const { t } = useTranslation();
+    const { memberId, connection } = useWorkspace();
+    const queue = useQueue();
+    const { id, text, meetingUrl, pinnedAt } = message;
+    const isMine = message.senderId === memberId;
+    const isStored = Boolean(message.seq);
+    const canWrite = isStored && !thread.archived;
+    const canEdit =
+        isMine &&
+        !thread.archived &&
+        !message.forwardedFromId &&
+        !meetingUrl &&
+        !message.topicId &&
+        !message.notice?.confirmations.length;
+
+    const item = (icon, name, onPress) => ({ icon, title: t(`chat.${name}`), onPress });
+    const opens = (icon, sheet) => item(icon, `${sheet}Action`, () => show(sheet, message));
+
+    async function remove() {
+        const question = {
+            title: t('chat.deleteTitle'),
+            message: t('chat.deleteWarning'),
+            action: t('chat.delete'),
+            isDestructive: true,
+        };
+        if (await confirm(question)) queue(messagesApi.remove(id, connection.now()));
+    }
+
+    const items = [
+        canWrite && item('corner-up-left', 'reply', () => onReply(message)),
+        (meetingUrl || text) &&
+            item('copy', 'copy', () => copyText(meetingUrl ?? text).then(() => showDone(t('chat.copied')), showError)),
+        isStored && opens('corner-up-right', 'forward'),
+        canWrite &&
+            item('bookmark', pinnedAt ? 'unpin' : 'pin', () =>
+                queue(messagesApi.pin(id, pinnedAt ? null : connection.now())),
+            ),
+        isStored && opens('eye', 'readers'),
+        message.reactions?.length > 0 && opens('smile', 'reactions'),
+        message.notice && opens('check-square', 'confirmations'),
+        canEdit && opens('edit-2', 'edit'),
+        isMine && !thread.archived && { ...item('trash-2', 'delete', remove), isDanger: true },
+    ];
+    return (
+        <MenuSheet title={t('chat.message')} items={items} onClose={onClose}>
+            {canWrite && <ReactionPicker message={message} onPicked={onClose} />}
+        </MenuSheet>
+    );
+}

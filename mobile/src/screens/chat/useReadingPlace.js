@@ -1,0 +1,27 @@
+import { useCallback, useState } from 'react';
+
+function firstPlace({ lastSeq, readSeq, unreadCount }, linkedSeq) {
+    if (linkedSeq >= 1) return { seq: Math.min(Math.floor(linkedSeq), lastSeq), isHighlighted: true };
+    return unreadCount > 0 ? { seq: readSeq + 1 } : { seq: lastSeq, isEnd: true };
+}
+
+/** Where the list starts: at a linked message, at the first unread one, or at the end. A new `key` is a jump. */
+export function useReadingPlace(thread, params) {
+    // The divider stays where it was on opening, although reading moves the position on.
+    const [unread] = useState({ seq: thread.readSeq + 1, count: thread.unreadCount });
+    const [start, setStart] = useState(() => ({ ...firstPlace(thread, Number(params.seq)), key: 0 }));
+    const moveTo = useCallback((place) => setStart(({ key }) => ({ ...place, key: key + 1 })), []);
+
+    const [followedParams, setFollowedParams] = useState(params);
+    if (params !== followedParams) {
+        setFollowedParams(params);
+        if (params.seq) moveTo(firstPlace(thread, Number(params.seq)));
+    }
+
+    return {
+        start,
+        unread,
+        jumpTo: useCallback((seq) => moveTo({ seq, isHighlighted: true }), [moveTo]),
+        jumpToLatest: () => moveTo({ seq: thread.lastSeq, isEnd: true }),
+    };
+}
