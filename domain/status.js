@@ -59,6 +59,10 @@ export const wordingFor = (viewer, button) => (viewer.isGuest && button.guestLab
 
 export const isPhoto = (attachment) => /^image\/(?!svg)/.test(attachment.mime);
 
+const mayFollow = (from, to) => to.id !== from.id && (!from.nextIds || from.nextIds.includes(to.id));
+
+export const followersOf = (set, from) => set.buttons.filter((to) => mayFollow(from, to));
+
 function isOpenTo(viewer, type, item, button) {
     const isOwner = ownersOf(item).includes(viewer.id);
     const isRequester = requesterOf(item) === viewer.id;
@@ -93,7 +97,7 @@ export function refusePress({ viewer, type, item, set }, { statusId, note, attac
     if (!from || !to) return { rule: 'set', message: 'Choose one of the buttons that this has' };
     const label = `“${wordingFor(viewer, to)}”`;
     if (to === from) return { rule: 'same', message: `This is already ${label}` };
-    if (from.nextIds && !from.nextIds.includes(to.id)) {
+    if (!mayFollow(from, to)) {
         return { rule: 'next', message: `${label} cannot follow “${wordingFor(viewer, from)}”` };
     }
     if (!isOpenTo(viewer, type, item, to)) {
@@ -136,8 +140,7 @@ export function mayChangeButtons(viewer, topic, set) {
 
 /** What the editor points out, as `{ kind, button? }`. None of it stops a set from being saved. */
 export function setWarnings({ buttons, startId }) {
-    const followers = (button) =>
-        buttons.filter((other) => other !== button && (!button.nextIds || button.nextIds.includes(other.id)));
+    const followers = (button) => followersOf({ buttons }, button);
     const reached = new Set(buttons.filter((button) => button.id === startId));
     for (const button of reached) for (const follower of followers(button)) reached.add(follower);
     return [

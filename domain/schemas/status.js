@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { foldText } from '../search.js';
+
 import { PRESSERS, TURNS } from '../status.js';
 import { attachmentIds, id, ids, instant, level, name, paging, position, text } from './fields.js';
 
@@ -36,13 +36,17 @@ export const buttonSchema = z
     })
     .refine((button) => button.who !== 'level' || button.minLevel, { path: ['minLevel'], error: 'Choose a level' });
 
+export const SAME_LABEL = 'Give each button its own label';
+
+export const isSameLabel = (a, b) => a.toLowerCase() === b.toLowerCase();
+
 const allDiffer = (values) => new Set(values).size === values.length;
 
 const buttons = z
     .array(buttonSchema, 'Add a button')
     .min(1, 'Add a button')
     .max(MOST_BUTTONS, `A set holds at most ${MOST_BUTTONS} buttons`)
-    .refine((list) => allDiffer(list.map((button) => foldText(button.label))), 'Give each button its own label')
+    .refine((list) => allDiffer(list.map((button) => button.label.toLowerCase())), SAME_LABEL)
     .refine((list) => allDiffer(list.map((button) => button.id).filter(Boolean)), 'Give each button its own id')
     .refine(
         (list) => list.every(({ nextIds }) => (nextIds ?? []).every((next) => list.some((each) => each.id === next))),

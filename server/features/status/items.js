@@ -1,6 +1,7 @@
 import { findButton, mayChangeButtons, wordingFor } from '@tcb/domain/status';
 import { rowsById } from '../../platform/database/rows.js';
 import { forbidden } from '../../platform/errors.js';
+import { setAttachments } from '../files/attachments.js';
 import { retract } from '../notifications/notify.js';
 import { addUse, endUses, moveUses } from './guestUses.js';
 import { addToTally, itemTypes, moveItems, statusOfType } from './moving.js';
@@ -64,9 +65,10 @@ async function eraseHistory(tx, column, value) {
         .returning(['id', 'audience', 'attachments'])
         .execute();
     await retract(tx, { type: 'statusChange', ids: entries.map((entry) => entry.id) });
-    for (const { id, audience } of entries) {
+    for (const { id, audience, attachments } of entries) {
         tx.changed('statusChange', id, audience);
 
+        if (attachments.length > 0) await setAttachments(tx, { type: 'statusChange', id, audience }, []);
     }
 }
 

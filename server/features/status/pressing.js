@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { findButton, refusePress, UNDO_MS, whoseTurn } from '@tcb/domain/status';
 import { conflict, forbidden, invalid } from '../../platform/errors.js';
+import { setAttachments } from '../files/attachments.js';
 import { notify, retract } from '../notifications/notify.js';
 import { moveItems, statusOfType } from './moving.js';
 import { loadSet } from './setRecord.js';
@@ -42,8 +43,8 @@ export async function pressStatus(tx, type, item, press) {
     const { statusId, note = '', attachmentIds = [], pressId: id = randomUUID(), pressedAt = tx.now } = press;
     if (statusId === item.statusId) return;
     const set = await loadSet(tx.db, item.statusSetId);
-    if (attachmentIds.length > 0) throw invalid('attachmentIds', 'A press takes no attachments');
-    const attachments = [];
+    const parent = { type: 'statusChange', id, audience: item.audience };
+    const attachments = attachmentIds.length > 0 ? await setAttachments(tx, parent, attachmentIds) : [];
     demandPress({ viewer: tx.viewer, type, item, set }, { statusId, note, attachments });
 
     const overruledId = (press.overrules && (await lastEntryOf(tx, item))?.byId) || null;

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { findButton, nextSteps, refuseChoice } from '@tcb/domain/status';
+import { space } from '../../constants/theme';
+import { needsOf } from '../../utils/statusWords';
+import { Caption } from '../AppText';
+import { RoundButton } from '../RoundButton';
+import { Sheet } from '../Sheet';
+import { ButtonPill } from './ButtonPill';
+import { ButtonRow } from './ButtonRow';
+
+/** The buttons that I may press next. Staff also learn who may press the others that could follow. */
+export function ChoicesSheet({ context, onPress, onPressWithNote, onClose }) {
+    const { t } = useTranslation();
+    const { item, set, viewer } = context;
+    const forOthers = set.buttons
+        .map(({ id }) => refuseChoice(context, id))
+        .filter((refusal) => refusal?.rule === 'who');
+    return (
+        <Sheet title={t('status.moveTo')} onClose={onClose}>
+            <View style={styles.line}>
+                <Caption numberOfLines={2} style={styles.wide}>
+                    {item.title}
+                </Caption>
+                <ButtonPill button={findButton(set, item.statusId)} style={styles.current} />
+            </View>
+            <View style={styles.rows}>
+                {nextSteps(context).map((button) => (
+                    <View key={button.id} style={styles.line}>
+                        <View style={styles.wide}>
+                            <ButtonRow
+                                button={button}
+                                detail={needsOf(button).join(' · ')}
+                                onPress={() => onPress(button)}
+                            />
+                        </View>
+                        <RoundButton
+                            look="quiet"
+                            icon="edit-3"
+                            label={t('status.withNote', { label: button.label })}
+                            onPress={() => onPressWithNote(button)}
+                        />
+                    </View>
+                ))}
+            </View>
+            {!viewer.isGuest && forOthers.map(({ message }) => <Caption key={message}>{message}</Caption>)}
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    wide: { flex: 1 },
+    current: { maxWidth: '50%' },
+    rows: { marginHorizontal: -space.md },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { Button } from '../Button';
+
+const iconOf = (button) =>
+    (button.needsPhoto && 'camera') || (button.needsNote && 'edit-3') || (button.isDone ? 'check' : undefined);
+
+/** The usual way on: the nearest later button, and rather one that asks for no explanation. */
+function likeliest(choices, current) {
+    const later = choices.filter((button) => button.order > current.order);
+    return later.find((button) => !button.needsNote) ?? later[0];
+}
+
+/** The `choices` that follow `current`, as large buttons with the likeliest one last and filled. */
+export function NextSteps({ choices, current, onPress }) {
+    const main = likeliest(choices, current);
+    if (choices.length === 0) return null;
+    return (
+        <View style={styles.steps}>
+            {[...choices.filter((button) => button !== main), main].filter(Boolean).map((button) => (
+                <Button
+                    key={button.id}
+                    title={button.label}
+                    icon={iconOf(button)}
+                    look={button === main ? 'primary' : 'outline'}
+                    onPress={() => onPress(button)}
+                    style={styles.step}
+                />
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    steps: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    step: { flexGrow: 1, minWidth: '40%', maxWidth: '100%', paddingHorizontal: space.md },
+});

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { note } from '@tcb/domain/schemas/status';
+import { findButton, isPhoto, refusePress } from '@tcb/domain/status';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { queuePress } from '../../store/presses';
+import { useField } from '../forms/Form';
+import { FormSheet } from '../forms/FormSheet';
+import { FieldError } from '../forms/Labelled';
+import { TextField } from '../forms/TextField';
+
+function PhotoError({ isMet }) {
+    const { error } = useField('photo');
+    return <FieldError message={!isMet && error} />;
+}
+
+/** Asks for the note and the photos that go with a press of `to`. */
+export function PressSheet({ context, to, onClose }) {
+    const { t } = useTranslation();
+    const workspace = useWorkspace();
+    const tray = { items: [], queue: async () => [] };
+    const { type, item, set, viewer } = context;
+
+    const schema = z.object({ note }).superRefine((values, issues) => {
+        const refusal = refusePress(context, { statusId: to.id, note: values.note, attachments: tray.items });
+        const path = [refusal?.rule === 'photo' ? 'photo' : 'note'];
+        if (refusal) issues.addIssue({ code: 'custom', path, message: refusal.message });
+    });
+    const form = useSchemaForm(schema, { note: '' }, async (values) => {
+        const press = { type, item, from: findButton(set, item.statusId), to };
+        await queuePress(workspace, press, { note: values.note, attachments: await tray.queue() });
+        onClose();
+    });
+
+    const guestsRead = type === 'topic' && item.containerType === 'extranet' && !viewer.isGuest;
+    return (
+        <FormSheet
+            title={to.label}
+            form={{ ...form, isDirty: form.isDirty || tray.isChanged }}
+            action={t('status.moveToButton', { label: to.label })}
+            onClose={onClose}
+        >
+            <TextField name="note" label={t('status.note')} hint={guestsRead && t('status.guestsReadNote')} multiline />
+            <PhotoError isMet={tray.items.some(isPhoto)} />
+        </FormSheet>
+    );
+}

@@ -1,0 +1,13 @@
+import { useSyncExternalStore } from 'react';
+
+const MINUTE_MS = 60_000;
+
+function subscribe(onChange) {
+    const timer = setInterval(onChange, MINUTE_MS);
+    return () => clearInterval(timer);
+}
+
+const thisMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+
+/** The time in milliseconds, to the minute, for whatever shows an age. */
+export const useMinute = () => useSyncExternalStore(subscribe, thisMinute);
