@@ -16,8 +16,8 @@ export const GUEST_FIELDS = {
 
     topic: [
         ...fields(`
-            id containerType containerId containerName number title body attachments attachmentIds authorId ownerId
-            dueDate isPinned isArchived isFollowing isUnread commentCount createdAt activeAt editedAt deletedAt version`),
+            id containerType containerId number title body attachments attachmentIds authorId ownerId
+            dueDate isPinned isFollowing isUnread commentCount createdAt activeAt editedAt deletedAt version`),
         ...STATUS_FIELDS,
     ],
     comment: fields(`

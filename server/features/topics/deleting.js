@@ -1,0 +1,88 @@
+import { audiences } from '@tcb/domain/audiences';
+import { mayDeletePost } from '@tcb/domain/topics';
+import { forbidden } from '../../platform/errors.js';
+import { setAttachments } from '../files/attachments.js';
+import { refreshNotices, retract } from '../notifications/notify.js';
+import { dropStatus } from '../status/items.js';
+import { listOrderOf, tallyOwner } from './tallies.js';
+import { findOpenTopic } from './topicRecord.js';
+
+const POST_COLUMNS = ['id', 'audience', 'attachments', 'authorId'];
+
+const idsOf = (posts) => posts.map(({ id }) => id);
+
+const commentsOn = ({ db }, topicIds) =>
+    db
+        .selectFrom('comments')
+        .select([...POST_COLUMNS, 'internal'])
+        .where('topicId', 'in', topicIds)
+        .execute();
+
+export const commentIdsOf = async (tx, topic) => idsOf(await commentsOn(tx, [topic.id]));
+
+/** Removes what stands for these posts elsewhere: files, search rows and notifications. */
+async function withdraw(tx, type, posts) {
+    for (const { id, audience, attachments } of posts) {
+        if (attachments.length > 0) await setAttachments(tx, { type, id, audience }, []);
+        tx.unindex(type, id);
+        tx.changed(type, id, audience);
+    }
+    await retract(tx, { type, ids: idsOf(posts) });
+}
+
+export async function eraseComments(tx, comments) {
+    await withdraw(tx, 'comment', comments);
+    await tx.db.deleteFrom('readReceipts').where('itemId', 'in', idsOf(comments)).execute();
+    await tx.db.deleteFrom('comments').where('id', 'in', idsOf(comments)).execute();
+}
+
+async function leavePlaceholder(tx, topic, comments) {
+    // Where the only answers are internal notes, a placeholder would betray them, so guests lose the topic whole.
+    const isForStaff = comments.every(({ internal, authorId }) => internal || authorId === topic.authorId);
+    const audience = isForStaff ? audiences.spaceStaff(topic.containerId) : topic.audience;
+    const erased = isForStaff ? comments.filter(({ internal }) => !internal) : [];
+    await eraseComments(tx, erased);
+    await tx.update('topics', 'topic', topic, {
+        audience,
+        title: '',
+        body: '',
+        attachments: [],
+        ownerId: null,
+        dueDate: null,
+        openDueDate: null,
+        isPinned: false,
+        listOrder: listOrderOf({ ...topic, isPinned: false }),
+        commentCount: topic.commentCount - erased.length,
+        deletedAt: tx.now,
+    });
+    await tx.db.deleteFrom('unreadTopics').where('topicId', '=', topic.id).execute();
+    await refreshNotices(tx, { type: 'comment', ids: idsOf(comments) });
+}
+
+export async function deleteTopic(tx, { params }) {
+    const topic = await findOpenTopic(tx, params.id);
+    if (!mayDeletePost(tx.viewer, topic)) throw forbidden("Your level may not delete other people's topics");
+    const comments = await commentsOn(tx, [topic.id]);
+    const isAnswered = comments.some(({ authorId }) => authorId !== topic.authorId);
+
+    await dropStatus(tx, 'topic', topic, { keepHistory: isAnswered });
+    await withdraw(tx, 'topic', [topic]);
+    await tallyOwner(tx, topic, -1);
+    if (isAnswered) {
+        await leavePlaceholder(tx, topic, comments);
+    } else {
+        await eraseComments(tx, comments);
+        await tx.db.deleteFrom('topics').where('id', '=', topic.id).execute();
+    }
+    return topic.id;
+}
+
+export async function deleteTopicsIn(tx, container) {
+    const inContainer = (query) => query.where('containerId', '=', container.id);
+    const topics = await inContainer(tx.db.selectFrom('topics')).select(POST_COLUMNS).execute();
+    await withdraw(tx, 'comment', await commentsOn(tx, idsOf(topics)));
+    await withdraw(tx, 'topic', topics);
+    for (const table of ['topics', 'topicNumbers', 'topicOwnerTallies']) {
+        await inContainer(tx.db.deleteFrom(table)).execute();
+    }
+}

@@ -1,0 +1,127 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { picture, upload } from '../../testing/files.js';
+import { useServer } from '../../testing/server.js';
+import { addGuest, teamWithSpace } from '../../testing/spaces.js';
+import { addComment, placeOf, postTopic, pressLabel, readTopic, topicsPath } from '../../testing/topics.js';
+
+const server = useServer();
+
+const waitingOn = async (person) => (await person.all('/waiting')).map(({ title, pill }) => `${title}: ${pill.label}`);
+
+test('a request goes from the guest to the staff and back, each in their own wording', async () => {
+    const { admin, sam, jo, guest, space } = await teamWithSpace(server);
+    const photo = await upload(guest, { name: 'door.jpg', bytes: await picture() });
+    const request = await postTopic(guest, space, { title: 'Door sticks', attachmentIds: [photo.id] });
+    assert.equal(await sam.status('GET', `/files/${photo.id}/content`), 200);
+    assert.equal((await sam.all('/notifications'))[0].title, '#1 Door sticks');
+    const everyone = () => Promise.all([admin, sam, jo, guest].map(waitingOn));
+    assert.deepEqual(await everyone(), [['#1 Door sticks: Received'], ['#1 Door sticks: Received'], [], []]);
+
+    await admin.patch(`/topics/${request.id}`, { ownerId: sam.id });
+    await pressLabel(sam, request, 'In progress');
+    assert.deepEqual(await everyone(), [[], ['#1 Door sticks: In progress'], [], []]);
+    await pressLabel(sam, request, 'Ready to sign off');
+    assert.deepEqual(await everyone(), [[], [], [], ['#1 Door sticks: Ready for your sign-off']]);
+    const [{ unread, waitingOnStaff, waitingOnGuests }] = await sam.all('/spaces/summaries');
+    assert.deepEqual([unread, waitingOnStaff, waitingOnGuests], [1, 0, 1]);
+
+    await pressLabel(guest, request, 'Signed off');
+    assert.deepEqual(await everyone(), [[], [], [], []]);
+    await pressLabel(guest, request, 'Back to the team', { note: 'It sticks again' });
+    assert.deepEqual(await waitingOn(sam), ['#1 Door sticks: Back with us']);
+
+    await admin.patch(`/spaces/${space.id}`, { archived: true });
+    assert.deepEqual(await waitingOn(sam), []);
+    assert.equal(await guest.status('POST', `/topics/${request.id}/comments`, { body: 'Hello?' }), 403);
+    await readTopic(sam, request);
+});
+
+test('a guest changes only their own words', async () => {
+    const { admin, guest, space, project } = await teamWithSpace(server);
+    const [own, other] = [await postTopic(guest, space), await postTopic(admin, space)];
+    await guest.patch(`/topics/${own.id}`, { title: 'Better' });
+    const refused = [
+        ['POST', '/topics', { ...placeOf(space), title: 'Mine', ownerId: admin.id }],
+        ['POST', '/topics', { ...placeOf(space), title: 'Mine', statusSetId: null }],
+        ['PATCH', `/topics/${own.id}`, { ownerId: guest.id }],
+        ['PATCH', `/topics/${own.id}`, { isPinned: true }],
+        ['PATCH', `/topics/${other.id}`, { title: 'Mine' }],
+        ['DELETE', `/topics/${other.id}`],
+        ['POST', `/topics/${own.id}/comments`, { body: 'Secret', internal: true }],
+    ];
+    for (const call of refused) assert.equal(await guest.status(...call), 403, JSON.stringify(call));
+    assert.equal(await guest.status('POST', '/topics', { ...placeOf(project), title: 'Mine' }), 404);
+});
+
+test('internal notes change nothing that a guest can read or is sent', async () => {
+    const { admin, sam, guest, space } = await teamWithSpace(server);
+    const request = await postTopic(guest, space);
+    const reply = await addComment(sam, request, 'Tomorrow');
+    await readTopic(guest, request, [reply]);
+    await postTopic(guest, space);
+    const paths = [
+        ...[{}, { unread: true }].map((filter) => topicsPath(space, filter)),
+        topicsPath(space, {}, '/counts'),
+        ...['', '/comments', '/comments?limit=1', '/receipts'].map((part) => `/topics/${request.id}${part}`),
+        ...['/topics', '/topics/unread-count', '/waiting', '/notifications', '/spaces/summaries', '/search?q=warranty'],
+    ];
+    const guestsView = () => Promise.all(paths.map(guest.get));
+    const before = await guestsView();
+    const { cursor } = await guest.get('/changes');
+    const socket = await guest.connect();
+
+    const file = await upload(admin, { name: 'warranty.txt' });
+    const fields = { internal: true, attachmentIds: [file.id] };
+    const note = await addComment(admin, request, 'Under warranty, @Ana Ruiz @all', fields);
+    assert.equal((await sam.get(`/topics/${request.id}`)).isUnread, true);
+    await admin.post(`/comments/${note.id}/reminders`);
+    await sam.post(`/topics/${request.id}/receipts`, { commentIds: [note.id] });
+    await guest.post(`/topics/${request.id}/receipts`, { commentIds: [note.id] });
+    await admin.patch(`/comments/${note.id}`, { body: 'Still under warranty' });
+    await admin.delete(`/comments/${(await addComment(admin, request, 'warranty', { internal: true })).id}`);
+
+    assert.deepEqual(await guestsView(), before);
+    assert.deepEqual((await guest.get(`/changes?cursor=${cursor}`)).items, []);
+    socket.send({ type: 'ping' });
+    await socket.next(({ type }) => type === 'pong');
+    socket.close();
+    assert.equal(socket.frames.length, 2);
+    for (const path of [`/comments/${note.id}/receipts`, `/files/${file.id}/content`]) {
+        assert.deepEqual([await guest.status('GET', path), await sam.status('GET', path)], [404, 200]);
+    }
+    const [, listed] = await sam.all(`/topics/${request.id}/comments`);
+    assert.deepEqual([listed.internal, listed.readCount, listed.readerCount], [true, 1, 1]);
+});
+
+test('a deleted request that only internal notes answered is gone for guests and kept for staff', async () => {
+    const { sam, guest, space } = await teamWithSpace(server);
+    const request = await postTopic(guest, space);
+    await addComment(guest, request, 'Never mind');
+    await addComment(sam, request, 'Do not invoice', { internal: true });
+    const { cursor } = await guest.get('/changes');
+    assert.equal(await guest.status('DELETE', `/topics/${request.id}`), 204);
+    assert.deepEqual(await guest.all(topicsPath(space)), []);
+    const { items } = await guest.get(`/changes?cursor=${cursor}`);
+    assert.equal(items.find(({ id }) => id === request.id).record, null);
+    assert.ok((await sam.all(topicsPath(space)))[0].deletedAt);
+    assert.deepEqual(
+        (await sam.all(`/topics/${request.id}/comments`)).map(({ body }) => body),
+        ['Do not invoice'],
+    );
+});
+
+test("case 11: a guest's receipts and mentions reach only the people of their space", async () => {
+    const { admin, jo, guest, space } = await teamWithSpace(server);
+    const other = await admin.post('/spaces', { name: 'Oak & Co', memberIds: [jo.id] });
+    const tom = await addGuest(admin, other.id, 'Tom Oakley');
+    const request = await postTopic(guest, space, { body: '@Jo Okafor @Tom Oakley @all' });
+    const { items } = await guest.get(`/topics/${request.id}/receipts`);
+    assert.deepEqual(
+        items.map(({ displayName }) => displayName),
+        ['Mina Park', 'Sam Lee'],
+    );
+    assert.doesNotMatch(JSON.stringify(items), /level|email/);
+    for (const outsider of [jo, tom]) assert.deepEqual(await outsider.all('/notifications'), []);
+    assert.equal(await tom.status('GET', `/topics/${request.id}/receipts`), 404);
+});

@@ -1,0 +1,26 @@
+import { audiences } from '@tcb/domain/audiences';
+import { topicGroup } from '@tcb/domain/topics';
+import { membersOfAudience } from '../../platform/audiences.js';
+import { mentionedIn } from '../members/mentions.js';
+import { notify } from '../notifications/notify.js';
+
+/** Notifies people about `post`: the topic itself or one of its comments. */
+export const tell = (tx, kind, to, topic, post = topic) =>
+    notify(tx, {
+        kind,
+        to,
+        about: { type: post.id === topic.id ? 'topic' : 'comment', id: post.id },
+        group: topicGroup(topic.id),
+    });
+
+/** An edit tells only those whom `earlierBody` did not name. */
+export async function tellMentioned(tx, topic, post, earlierBody) {
+    const already = new Set(earlierBody ? await mentionedIn(tx, earlierBody, post.audience) : []);
+    const named = await mentionedIn(tx, post.body, post.audience);
+    const fresh = named.filter((id) => !already.has(id));
+    await tell(tx, 'mention', fresh, topic, post);
+}
+
+/** What a guest writes in a topic that nobody owns yet goes to all of the space's staff. */
+export const staffOnCall = (tx, topic) =>
+    tx.viewer.isGuest && !topic.ownerId ? membersOfAudience(tx.db, audiences.spaceStaff(topic.containerId)) : [];

@@ -1,0 +1,102 @@
+import { STATUS_FIELDS } from '@tcb/domain/status';
+import { isSharedTopic, mayReadTopics } from '@tcb/domain/topics';
+import { groupRows, pick } from '../../platform/database/rows.js';
+import { forbidden } from '../../platform/errors.js';
+import { statusPill, withButtons } from '../status/items.js';
+
+const FIELDS = [
+    'id',
+    'containerType',
+    'containerId',
+    'number',
+    'title',
+    'body',
+    'attachments',
+    'authorId',
+    'ownerId',
+    'dueDate',
+    'isPinned',
+    'commentCount',
+    'noteCount',
+    'createdAt',
+    'activeAt',
+    'editedAt',
+    'deletedAt',
+    'version',
+    ...STATUS_FIELDS,
+];
+
+export const withContainers = (query) =>
+    query
+        .leftJoin('projects', 'projects.id', 'topics.containerId')
+        .leftJoin('spaces', 'spaces.id', 'topics.containerId');
+
+export const attachmentIdsOf = (post) => post.attachments.map(({ id }) => id);
+
+export const headingOf = ({ number, title, deletedAt }) => `#${number} ${deletedAt ? 'Deleted topic' : title}`;
+
+async function personalRows(db, table, topicIds, memberIds) {
+    const rows = await db
+        .selectFrom(table)
+        .selectAll()
+        .where('topicId', 'in', topicIds)
+        .where('memberId', 'in', memberIds)
+        .execute();
+    const rowsOf = groupRows(rows, 'topicId');
+    return (topicId) => new Map(rowsOf(topicId).map((row) => [row.memberId, row]));
+}
+
+async function load(db, ids, readerIds) {
+    const rows = await withContainers(db.selectFrom('topics'))
+        .selectAll('topics')
+        .select(['projects.name as projectName', 'projects.archived as isProjectArchived'])
+        .select(['spaces.name as spaceName', 'spaces.archived as isSpaceArchived'])
+        .where('topics.id', 'in', ids)
+        .execute();
+    const followersOf = await personalRows(db, 'topicFollowers', ids, readerIds);
+    const unreadOf = await personalRows(db, 'unreadTopics', ids, readerIds);
+    return withButtons(
+        db,
+        rows.map((row) => ({
+            ...row,
+            containerName: row.projectName ?? row.spaceName,
+            isArchived: row.isProjectArchived ?? row.isSpaceArchived,
+            followers: followersOf(row.id),
+            unreadFor: unreadOf(row.id),
+        })),
+    );
+}
+
+export const topicRecord = {
+    name: 'topic',
+    load,
+    canView: (viewer, row) => mayReadTopics(viewer, row.containerType),
+    present: (row, viewer) => ({
+        ...pick(row, FIELDS),
+        attachmentIds: attachmentIdsOf(row),
+        isFollowing: row.followers.get(viewer.id)?.isFollowing ?? false,
+        isUnread: row.unreadFor.has(viewer.id),
+    }),
+    describe: (row, viewer) => ({
+        title: headingOf(row),
+        text: row.containerName,
+        link: `/topics/${row.id}`,
+        pill: statusPill(row, viewer),
+        spaceId: isSharedTopic(row) ? row.containerId : undefined,
+    }),
+    searchGroup: 'topics',
+    searchText: (row) => `${row.title}\n${row.body}`,
+};
+
+/** For a change to a topic's comments, which outlive the topic itself. */
+export async function findUnarchivedTopic(tx, id) {
+    const topic = await tx.row('topic', id);
+    if (topic.isArchived) throw forbidden(`${topic.containerName} is archived, so it cannot be changed`);
+    return topic;
+}
+
+export async function findOpenTopic(tx, id) {
+    const topic = await findUnarchivedTopic(tx, id);
+    if (topic.deletedAt) throw forbidden('This topic was deleted');
+    return topic;
+}
