@@ -52,7 +52,12 @@ export class Device {
 
     role = (role, name) => this.page.getByRole(role, { name, exact: true }).filter({ visible: true });
     button = (name) => this.role('button', name);
-    field = (name) => this.page.getByLabel(name, { exact: true }).filter({ visible: true }).last();
+    field = (name) =>
+        this.page
+            .getByLabel(name, { exact: true })
+            .and(this.page.locator(':not([role=dialog])'))
+            .filter({ visible: true })
+            .last();
     text = (text) => this.page.getByText(text, { exact: true }).filter({ visible: true });
     tab = (name) => this.role('tab', new RegExp(`^${name}`));
 
