@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
+import { messagesApi } from '../../../src/api/messages';
 import { entriesOf, recordOf, recordsIn } from '../../../src/store/workspace/records';
 import { Phone, settles } from '../../support/Phone';
 import { addColleague, runServer, signUpAdmin } from '../../support/server';
@@ -17,10 +19,12 @@ async function createWorld(delays) {
         world.projects.push(project);
         world.threadIds.push(project.threadId);
     };
-    world.say = (who, threadId) => {
-        const text = `message ${world.said.length}`;
-        world.said.push({ who, threadId, text });
-        return world.phones[who].say(threadId, text);
+    world.say = (who, threadId, { isReply }) => {
+        const phone = world.phones[who];
+        const replyTo = isReply ? phone.messages(threadId).findLast(({ seq }) => seq) : undefined;
+        const call = messagesApi.send(randomUUID(), threadId, { text: `message ${world.said.length}`, replyTo });
+        world.said.push({ who, threadId, id: call.id });
+        return phone.workspace.outbox.add(call);
     };
     for (let n = 0; n < PEOPLE; n++) world.people.push(await addColleague(admin, `Person ${n}`));
     await world.createProject(world.people.map(({ id }) => id));
@@ -68,17 +72,17 @@ async function expectRecordsFresh(phone, person) {
 /** Each message is stored once and in its sender's order, or is still on the phone as failed. */
 async function expectNothingLost({ admin, people, phones, projects, said }) {
     const everyone = people.map(({ id }) => id);
-    const failed = phones.flatMap((phone) => phone.state.writes.map((write) => write.body.text));
+    const failed = phones.flatMap((phone) => phone.state.writes.filter(({ creates }) => creates).map(({ id }) => id));
     for (const { id } of projects) await admin.patch(`/projects/${id}`, { addMemberIds: everyone });
     for (const [who, person] of people.entries()) {
         for (const threadId of new Set(said.map((each) => each.threadId))) {
             const meant = said.filter(
-                (each) => each.who === who && each.threadId === threadId && !failed.includes(each.text),
+                (each) => each.who === who && each.threadId === threadId && !failed.includes(each.id),
             );
             if (meant.length === 0) continue;
             const stored = await person.all(`/threads/${threadId}/messages?after=0&limit=200`);
-            expect(stored.filter(({ senderId }) => senderId === person.id).map(({ text }) => text)).toEqual(
-                meant.map(({ text }) => text),
+            expect(stored.filter(({ senderId }) => senderId === person.id).map(({ id }) => id)).toEqual(
+                meant.map(({ id }) => id),
             );
         }
     }

@@ -1,0 +1,90 @@
+import { picture, upload } from '../server/testing/files.js';
+import { chooseOption, fillThread } from './support/chat.js';
+import { expect, test } from './support/fixtures.js';
+
+const varied = (n) => `Message ${n}.${' More words here.'.repeat(n % 5)}`;
+
+async function scrollBy(device, pixels) {
+    await device.page.getByTestId('messages').hover();
+    await device.page.mouse.wheel(0, pixels);
+    await device.page.waitForTimeout(80);
+}
+
+async function scrollTo(device, text, step) {
+    for (let turns = 0; turns < 200 && (await device.message(text).count()) === 0; turns++)
+        await scrollBy(device, step);
+    await device.message(text).scrollIntoViewIfNeeded();
+}
+
+test('a thread opens at the first unread message, and is read on every device as it scrolls', async ({
+    open,
+    team,
+}) => {
+    await fillThread(team.admin, team.threadId, 300, varied);
+    await team.sam.post(`/threads/${team.threadId}/read`, { seq: 100 });
+    const [desk, sam] = await Promise.all([open(team.sam, '/chat'), open(team.sam, `/chat/${team.threadId}`)]);
+    await expect(sam.message('Message 101.')).toContainText('200 new messages');
+    await expect(sam.text('200 new messages')).toBeInViewport();
+    await expect(desk.button(/^Riverside fit-out, 1\d\d unread/)).toBeVisible();
+
+    await sam.button('Jump to the latest message').click();
+    await expect(sam.message('Message 300.')).toBeInViewport();
+    await expect(desk.button(/^Riverside fit-out, Mina/)).toBeVisible();
+    await team.admin.post(`/threads/${team.threadId}/messages`, { text: 'And one more' });
+    await expect(sam.message('And one more')).toBeInViewport();
+    await expect(sam.button('Jump to the latest message')).toBeHidden();
+});
+
+test('a search hit and a quote open in context, and the thread pages both ways', async ({ open, team }) => {
+    const sent = await fillThread(team.sam, team.threadId, 300, (n) => (n === 120 ? '주간회의를 합니다' : varied(n)));
+    await team.sam.post(`/threads/${team.threadId}/messages`, { text: 'As I said', replyToId: sent[9].id });
+    const sam = await open(team.sam, `/chat/${team.threadId}`);
+    await sam.message('As I said').getByText('Message 10.').click();
+    await expect(sam.message('Message 11.')).toBeInViewport();
+
+    await chooseOption(sam, 'Search this chat');
+    await sam.fill({ 'Words in a message': '회의' });
+    await sam.button(/주간회의를/).click();
+    await expect(sam.message('주간회의를')).toBeInViewport();
+    await scrollTo(sam, 'Message 85.', -600);
+    await scrollTo(sam, 'Message 165.', 600);
+    await expect(sam.message('Message 165.')).toBeInViewport();
+
+    await sam.say('Back to now');
+    await expect(sam.message('Back to now')).toBeInViewport();
+    await expect(sam.message('As I said')).toBeInViewport();
+});
+
+test('case 7: the text under the eye stays put as a message, an older page and a picture arrive @phone', async ({
+    open,
+    team,
+}) => {
+    const path = `/threads/${team.threadId}/messages`;
+    await fillThread(team.sam, team.threadId, 150, varied);
+    const photo = await upload(team.sam, { name: 'wall.jpg', bytes: await picture({ width: 600, height: 900 }) });
+    await team.sam.post(path, { text: 'The wall.', attachmentIds: [photo.id] });
+    await fillThread(team.sam, team.threadId, 98, (n) => varied(n + 151));
+
+    const sam = await open();
+    const held = [];
+    const isHeld = ({ pathname, searchParams }) =>
+        pathname.endsWith('/thumbnail') || searchParams.get('before') === '150';
+    await sam.page.route(isHeld, (route) => held.push(route));
+    await sam.signIn(team.sam, `/chat/${team.threadId}`);
+    await sam.message('Message 249.').waitFor();
+    await scrollTo(sam, 'The wall.', -600);
+    await expect.poll(() => held.length).toBe(2);
+    await sam.page.waitForTimeout(300);
+
+    const topOfText = async () => Math.round((await sam.text('The wall.').boundingBox()).y);
+    const before = await topOfText();
+    async function expectStill(event) {
+        await event;
+        await sam.page.waitForTimeout(500);
+        expect(Math.abs((await topOfText()) - before)).toBeLessThanOrEqual(1);
+    }
+    await expectStill(team.admin.post(path, { text: 'Just arrived' }));
+    for (const route of held)
+        await expectStill(Promise.all([sam.page.waitForResponse(route.request().url()), route.continue()]));
+    await scrollTo(sam, 'Message 145.', -300);
+});
