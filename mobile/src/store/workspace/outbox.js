@@ -24,12 +24,21 @@ export function createOutbox(workspace) {
     const writes = () => store.getState().writes;
     const without = (gone) => ({ writes: writes().filter(({ key }) => !gone.some((each) => each.key === key)) });
 
-    function withDependents(write) {
-        const family = [write];
-        for (const later of writes()) {
-            if (later.order > write.order && family.some((earlier) => dependsOn(later, earlier))) family.push(later);
+    function withDependents(key) {
+        const family = [];
+        for (const write of writes()) {
+            if (write.key === key || family.some((earlier) => dependsOn(write, earlier))) family.push(write);
         }
         return family;
+    }
+
+    /** An upload exists only for the write that needs it, so it is retried and discarded with it. */
+    function withUploads(family) {
+        const isNeeded = (write) => family.some(({ needs }) => needs?.includes(write.id));
+        return [
+            ...writes().filter((write) => write.kind === 'upload' && !family.includes(write) && isNeeded(write)),
+            ...family,
+        ];
     }
 
     function save(changed) {
@@ -52,6 +61,8 @@ export function createOutbox(workspace) {
         return save(rebased.filter((write, index) => write !== later[index]));
     }
 
+    const fail = (key, failure) => save(withDependents(key).map((write) => ({ ...write, failure })));
+
     async function deliver(write) {
         const kind = kindOf(write);
         try {
@@ -62,9 +73,7 @@ export function createOutbox(workspace) {
         } catch (error) {
             if (!error.isRefusal) throw error;
             if (kind.isBookkeeping) return remove([write]);
-            if (!writes().some(({ key }) => key === write.key)) return;
-            const failure = { code: error.code, message: error.message };
-            await save(withDependents(write).map((each) => ({ ...each, failure })));
+            await fail(write.key, { code: error.code, message: error.message });
         }
     }
 
@@ -90,10 +99,10 @@ export function createOutbox(workspace) {
         }
     }
 
-    const find = (key) => writes().find((write) => write.key === key);
-
     return {
         flush,
+        /** Also how a waiting upload is cancelled, so that its message keeps its text. */
+        fail,
 
         async restore() {
             const stored = [...(await storage.readUnder(prefix)).values()].sort((a, b) => a.order - b.order);
@@ -120,12 +129,11 @@ export function createOutbox(workspace) {
         },
 
         async retry(key) {
-            await save(
-                withDependents(find(key)).map((write) => ({ ...write, failure: undefined, order: ++lastOrder })),
-            );
+            const failed = withUploads(withDependents(key)).filter((write) => write.failure);
+            await save(failed.map((write) => ({ ...write, failure: undefined, order: ++lastOrder })));
             flush();
         },
 
-        discard: (key) => remove(withDependents(find(key))).then(flush),
+        discard: (key) => remove(withUploads(withDependents(key))).then(flush),
     };
 }
