@@ -5,6 +5,7 @@ export const NOTIFICATION_KINDS = [
     'notice',
     'reminder',
     'assignment',
+    'event',
     'approval',
     'turn',
     'status',
@@ -13,6 +14,7 @@ export const NOTIFICATION_KINDS = [
     'fileVersion',
     'report',
     'update',
+    'conflict',
     'siteRequest',
 ];
 

@@ -22,4 +22,6 @@ export const refreshSchema = z.object({ refreshToken: text(500).optional() });
 
 export const passwordChangeSchema = z.object({ currentPassword: password.optional(), newPassword });
 
+export const accountEditSchema = signUpSchema.pick({ displayName: true });
+
 export const addressProofSchema = z.object({ code });

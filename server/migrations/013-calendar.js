@@ -1,1 +1,27 @@
-export async function createCalendar() {}
+import { belongsTo, createTable, key, optional, required, version } from './tables.js';
+
+export async function createCalendar(db) {
+    await createTable(
+        db,
+        'events',
+        {
+            id: key,
+            workspaceId: belongsTo('workspaces'),
+            audience: required('text'),
+            title: required('text'),
+            // Calendar dates if `allDay`, and otherwise instants.
+            start: required('text'),
+            end: required('text'),
+            allDay: required('boolean'),
+            visibility: required('text'),
+            scopeId: optional('text'),
+            attendeeIds: required('json'),
+            meetingUrl: optional('text'),
+            createdBy: belongsTo('members'),
+            createdAt: required('text'),
+            editedAt: optional('text'),
+            version,
+        },
+        { indexes: [['workspaceId', 'end', 'start'], ['scopeId']] },
+    );
+}

@@ -2,7 +2,9 @@ import { formatCode } from '@tcb/domain/codes';
 import { enterWorkspace, findMembership } from '../../platform/callers.js';
 import { invalid, Refusal } from '../../platform/errors.js';
 import { Scope } from '../../platform/scope.js';
+import { POSITION_HEADER } from '../../platform/writing/writeAs.js';
 import { ACCOUNTS } from '../../platform/writing/writer.js';
+import { renameMember } from '../members/commands.js';
 import { ADDRESS_PROOF, codeMail, dropCodes, issueCode, spendCode } from './codes.js';
 import { endDevices } from './devices.js';
 import { noMail, WRONG_CODE } from './signIn.js';
@@ -29,6 +31,16 @@ export async function readAccount(services, { caller, request }) {
         workspaces,
         sendsMail: services.mailer.enabled,
     };
+}
+
+/** Each workspace has its own write queue. Each takes the account's latest name, so a race ends with one name. */
+export async function renameAccount({ db, write }, { caller: { userId }, body: { displayName } }) {
+    await write(ACCOUNTS, (tx) => updateUser(tx, userId, { displayName }));
+    const members = await db.selectFrom('members').select(['id', 'workspaceId']).where('userId', '=', userId).execute();
+    for (const { id, workspaceId } of members) {
+        await write(workspaceId, async (tx) => renameMember(tx, id, (await findUser(tx.db, userId)).displayName));
+    }
+    return presentUser(await findUser(db, userId));
 }
 
 export async function changePassword(services, { caller: { userId, deviceId }, body }) {
@@ -69,7 +81,10 @@ export async function proveAddress(services, { caller: { userId }, body }) {
     if (!proved) throw invalid('code', WRONG_CODE);
 }
 
-export async function listDevices({ db }, { caller }) {
+export async function listDevices({ db }, { caller, request, reply }) {
+    // With a position, the app can keep the answer in the workspace's cache for when it is offline.
+    const membership = findMembership(caller, request.headers['x-workspace-id']);
+    if (membership) reply.header(POSITION_HEADER, membership.position);
     const devices = await db
         .selectFrom('devices')
         .select(['id', 'name', 'createdAt', 'lastSeenAt'])

@@ -61,6 +61,14 @@ export const auth = {
             handle: account.readAccount,
         },
         {
+            method: 'PATCH',
+            path: '/me',
+            summary: 'Change my name, in all my workspaces',
+            access: 'account',
+            body: schemas.accountEditSchema,
+            handle: account.renameAccount,
+        },
+        {
             method: 'POST',
             path: '/me/password',
             summary: 'Change the password and sign out the other devices',

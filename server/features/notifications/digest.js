@@ -6,6 +6,7 @@ const REASONS = {
     notice: 'Please confirm',
     reminder: 'Reminder',
     assignment: 'Assigned to you',
+    event: 'Calendar event',
     approval: 'Approval',
     turn: 'Your turn',
     status: 'Status changed',
@@ -14,6 +15,7 @@ const REASONS = {
     fileVersion: 'New file',
     report: 'Progress report',
     update: 'Update',
+    conflict: 'Edit replaced',
     siteRequest: 'From the website',
 };
 

@@ -42,9 +42,9 @@ const deleteReplaced = (tx, memberIds, { kind, about, group }) =>
  * who cannot see it. No text is stored: the type's `describe` gives it whenever the notification is read.
  * `group` names a conversation, in which a later notification replaces an unread earlier one.
  */
-export async function notify(tx, { kind, to, about, group = null }) {
+export async function notify(tx, { kind, to, about, group = null, includeActor = false }) {
     if (!NOTIFICATION_KINDS.includes(kind)) throw new Error(`"${kind}" is not in NOTIFICATION_KINDS`);
-    const memberIds = [...new Set(to)].filter((id) => id && id !== tx.viewer?.id);
+    const memberIds = [...new Set(to)].filter((id) => id && (includeActor || id !== tx.viewer?.id));
     const readers = memberIds.length > 0 ? await thoseWhoSee(tx, memberIds, about) : [];
     if (readers.length === 0) return;
 

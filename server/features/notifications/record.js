@@ -1,3 +1,4 @@
+import { audiences } from '@tcb/domain/audiences';
 import { MOST_COUNTED } from '@tcb/domain/notifications';
 import { groupRows, pick, rowsById } from '../../platform/database/rows.js';
 
@@ -31,7 +32,7 @@ export const notificationType = {
         });
     },
     // In place of an audience, so that the feed sends a removal once the subject is out of sight.
-    reaches: (viewer, row) => row.memberId === viewer.id && row.isShownTo(viewer),
+    reaches: (viewer, row) => viewer.audiences.has(audiences.member(row.memberId)) && row.isShownTo(viewer),
     present(row, viewer, records) {
         const { title, text, link } = records.describe(viewer, row.aboutType, row.subject);
         return {

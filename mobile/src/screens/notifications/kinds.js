@@ -6,6 +6,7 @@ export const KIND_LOOKS = {
     notice: { icon: 'flag', tone: tones.red },
     reminder: { icon: 'clock', tone: tones.amber },
     assignment: { icon: 'check-square', tone: tones.green },
+    event: { icon: 'calendar', tone: tones.green },
     approval: { icon: 'thumbs-up', tone: tones.amber },
     turn: { icon: 'corner-down-right', tone: tones.amber },
     status: { icon: 'git-commit', tone: tones.teal },
@@ -14,8 +15,9 @@ export const KIND_LOOKS = {
     fileVersion: { icon: 'file', tone: tones.pink },
     report: { icon: 'trending-up', tone: tones.green },
     update: { icon: 'refresh-cw', tone: tones.teal },
+    conflict: { icon: 'git-merge', tone: tones.red },
     siteRequest: { icon: 'shopping-bag', tone: tones.green },
 };
 
-/** Guests have no chat and no website desk. */
-export const STAFF_KINDS = ['direct', 'notice', 'siteRequest'];
+/** Guests have no chat, calendar or website desk. */
+export const STAFF_KINDS = ['direct', 'notice', 'event', 'siteRequest'];

@@ -1,0 +1,62 @@
+import { can } from '@tcb/domain/access';
+import { EVENT_LIMITS, instantsOf } from '@tcb/domain/calendar';
+import { addDays } from '@tcb/domain/dates';
+import { pick, rowsById } from '../../platform/database/rows.js';
+import { removeEvents } from './commands.js';
+
+const FIELDS = [
+    'id',
+    'title',
+    'start',
+    'end',
+    'allDay',
+    'visibility',
+    'scopeId',
+    'attendeeIds',
+    'meetingUrl',
+    'createdBy',
+    'createdAt',
+    'editedAt',
+    'version',
+];
+
+/** The server does not know the reader's own zone, so a time names the workspace's. */
+function whenText({ allDay, start, end }, timeZone) {
+    const style = allDay
+        ? { timeZone: 'UTC' }
+        : { timeZone, hour: '2-digit', minute: '2-digit', timeZoneName: 'short' };
+    const format = new Intl.DateTimeFormat('en-GB', { weekday: 'short', day: 'numeric', month: 'short', ...style });
+    return format.formatRange(new Date(start), new Date(end));
+}
+
+export const eventType = {
+    name: 'event',
+    load: (db, ids) => rowsById(db, 'events', ids),
+    canView: (viewer) => can(viewer, 'view', 'event'),
+    present: (row) => pick(row, FIELDS),
+    describe: (row, viewer) => ({ title: row.title, text: whenText(row, viewer.timeZone), link: `/events/${row.id}` }),
+    containerDeleted: (tx, container) => removeEvents(tx, { scopeId: container.id }),
+};
+
+export function listEvents(scope, { query: { from, to, timeZone = scope.viewer.timeZone, ...paging } }) {
+    if (!can(scope.viewer, 'view', 'event')) return { items: [], next: null };
+    const [first, last] = instantsOf(timeZone, from, to);
+    const touching = scope.db
+        .selectFrom('events')
+        .where('workspaceId', '=', scope.viewer.workspaceId)
+        // Loose bounds that hold for both kinds of event, so that the index skips the past and the far future.
+        .where('end', '>=', addDays(from, -1))
+        .where('end', '<', addDays(to, EVENT_LIMITS.days + 3))
+        .where('audience', 'in', scope.audiences)
+        .where((eb) =>
+            eb.or([
+                eb.and([eb('allDay', '=', true), eb('start', '<=', to), eb('end', '>=', from)]),
+                eb.and([
+                    eb('allDay', '=', false),
+                    eb('start', '<', last),
+                    eb('end', '>', first).or('start', '=', first),
+                ]),
+            ]),
+        );
+    return scope.page('event', touching, paging, { by: 'start' });
+}
