@@ -1,5 +1,7 @@
 import { ServerScreen } from '../screens/entry/ServerScreen';
+import { PreviewFrame } from '../screens/spaces/PreviewFrame';
 import { ParkedScreen } from '../screens/system/ParkedScreen';
+import { useGuestPreview } from '../store/guestPreview';
 import { useSession } from '../store/session';
 import { createLinking } from './linking';
 import { NO_WORKSPACE_SCREENS, SIGNED_OUT_SCREENS } from './routes';
@@ -11,10 +13,18 @@ const noWorkspaceLinking = createLinking(NO_WORKSPACE_SCREENS);
 
 export function Root() {
     const { isParked, serverUrl, account, workspace } = useSession();
+    const { preview } = useGuestPreview();
     if (isParked) return <ParkedScreen />;
     if (!serverUrl) return <ServerScreen />;
     if (!account) return <ScreenStack key="signedOut" screens={SIGNED_OUT_SCREENS} linking={signedOutLinking} />;
     if (account.workspaces.length === 0)
         return <ScreenStack key="noWorkspace" screens={NO_WORKSPACE_SCREENS} linking={noWorkspaceLinking} />;
-    return workspace && <WorkspaceStack key={workspace.memberId} workspace={workspace} />;
+    if (preview) {
+        return (
+            <PreviewFrame guestName={preview.guestName}>
+                <WorkspaceStack workspace={preview.workspace} />
+            </PreviewFrame>
+        );
+    }
+    return workspace && <WorkspaceStack key={`${workspace.memberId} ${workspace.isGuest}`} workspace={workspace} />;
 }

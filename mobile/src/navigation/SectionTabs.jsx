@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../components/OfflineBanner';
+import { GoBackContext } from '../components/Page';
 import { Prompt } from '../components/Prompt';
 import { colors, radii, shadows, sizes, space } from '../constants/theme';
 import { TabBarRoomContext, useIsWide } from '../hooks/useLayout';
-import { SECTIONS } from './routes';
+import { useAppLayout, useOfferedSections } from './layouts';
+import { RaisedTab } from './RaisedTab';
 import { SectionButton } from './SectionButton';
 
 const { Navigator, Screen } = createBottomTabNavigator();
@@ -21,31 +23,52 @@ function NothingOpen({ section }) {
     );
 }
 
-export function SectionTabs() {
+/** On a phone, a section without a tab was opened from the first one, and leads back there. */
+function SectionContent({ section, route, navigation }) {
     const isWide = useIsWide();
-    const bottom = Math.max(useSafeAreaInsets().bottom, space.lg);
+    const [first] = useAppLayout().sections;
+    if (isWide && section.pickOne) return <NothingOpen section={section} />;
+    return (
+        <GoBackContext value={section.isRailOnly && !isWide ? () => navigation.navigate(first.name) : null}>
+            <section.component route={route} navigation={navigation} />
+        </GoBackContext>
+    );
+}
 
-    const renderTabBar = ({ state, navigation }) =>
-        !isWide && (
-            <View role="tablist" style={[styles.tabBar, { bottom }]}>
-                {SECTIONS.map((section, index) => (
-                    <SectionButton
+function TabBar({ state, navigation, bottom }) {
+    const tabs = useOfferedSections().filter(({ isRailOnly }) => !isRailOnly);
+    return (
+        <View role="tablist" style={[styles.tabBar, { bottom }]}>
+            {tabs.map((section) => {
+                const Tab = section.isRaised ? RaisedTab : SectionButton;
+                return (
+                    <Tab
                         key={section.name}
                         section={section}
-                        isActive={index === state.index}
+                        isActive={section.name === state.routeNames[state.index]}
                         onPress={() => navigation.navigate(section.name)}
                         style={styles.tab}
                     />
-                ))}
-            </View>
-        );
+                );
+            })}
+        </View>
+    );
+}
 
+export function SectionTabs() {
+    const isWide = useIsWide();
+    const { sections } = useAppLayout();
+    const bottom = Math.max(useSafeAreaInsets().bottom, space.lg);
     return (
         <TabBarRoomContext value={isWide ? 0 : bottom + sizes.tabBar}>
-            <Navigator screenOptions={{ headerShown: false }} backBehavior="history" tabBar={renderTabBar}>
-                {SECTIONS.map((section) => (
+            <Navigator
+                screenOptions={{ headerShown: false }}
+                backBehavior="history"
+                tabBar={(props) => !isWide && <TabBar {...props} bottom={bottom} />}
+            >
+                {sections.map((section) => (
                     <Screen key={section.name} name={section.name}>
-                        {() => (isWide && section.pickOne ? <NothingOpen section={section} /> : <section.component />)}
+                        {(props) => <SectionContent section={section} {...props} />}
                     </Screen>
                 ))}
             </Navigator>

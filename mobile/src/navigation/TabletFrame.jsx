@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../constants/theme';
 import { ListPaneContext, useIsWide } from '../hooks/useLayout';
-import { sectionOfScreen, SECTIONS } from './routes';
+import { useAppLayout, useOfferedSections } from './layouts';
 import { SectionButton } from './SectionButton';
 
 const NOTHING_OPEN = {};
@@ -14,15 +14,17 @@ export function TabletFrame({ state, navigation, children }) {
     const { width } = useWindowDimensions();
     const { top, left } = useSafeAreaInsets();
     const [tabs, opened] = state.routes;
-    const activeName = sectionOfScreen(opened?.name) ?? getFocusedRouteNameFromRoute(tabs) ?? SECTIONS[0].name;
-    const active = SECTIONS.find(({ name }) => name === activeName);
+    const { sections, sectionOf } = useAppLayout();
+    const offered = useOfferedSections();
+    const activeName = sectionOf(opened?.name) ?? getFocusedRouteNameFromRoute(tabs);
+    const active = sections.find(({ name }) => name === activeName) ?? sections[0];
     return (
         <View style={styles.frame}>
             {isWide && (
                 <ScrollView style={[styles.rail, { marginLeft: left }]}>
                     <View style={[styles.underStatusBar, { height: top }]} />
                     <View role="tablist">
-                        {SECTIONS.map((section) => (
+                        {offered.map((section) => (
                             <SectionButton
                                 key={section.name}
                                 section={section}

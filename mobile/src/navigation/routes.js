@@ -45,6 +45,13 @@ const allOf = (part) => FEATURES.flatMap((feature) => feature[part] ?? []);
 /**
  * The tabs of a phone and the rail of a tablet. One with `pickOne` is a list: a tablet shows it in a
  * pane, beside the screen that names it as its `section`, or beside that line when none is open.
+ *
+ * - `isForGuests`: it is part of the guests' navigation instead of the staff's.
+ * - `resource`: it is offered only to those who may view that.
+ * - `isRailOnly`: it has no tab on a phone, where a shortcut on Home opens it.
+ * - `isRaised`: its tab is the round button in the middle.
+ *
+ * One that has the name of a screen takes that screen's place, with its `path` and `component`.
  */
 export const SECTIONS = allOf('sections');
 
@@ -64,7 +71,7 @@ export const SIGNED_OUT_SCREENS = [
 
 export const NO_WORKSPACE_SCREENS = [NEW_WORKSPACE, JOIN];
 
-/** What opens above the sections. */
+/** What opens above the sections. Guests have no address for one that `isForStaff`. */
 export const WORKSPACE_SCREENS = [...allOf('screens'), NEW_WORKSPACE, JOIN];
 
-export const sectionOfScreen = (name) => WORKSPACE_SCREENS.find((screen) => screen.name === name)?.section;
+

@@ -1,11 +1,10 @@
 import { CommonActions } from '@react-navigation/native';
-import { SECTIONS } from './routes';
 
 /** Lets any screen navigate to a section by its name, which closes whatever is open above the tabs. */
-export const sectionRouter = (stack) => ({
+export const createSectionRouter = (sections) => (stack) => ({
     getStateForAction(state, action, options) {
         const { name, params } = action.payload ?? {};
-        const isToSection = action.type === 'NAVIGATE' && SECTIONS.some((section) => section.name === name);
+        const isToSection = action.type === 'NAVIGATE' && sections.some((section) => section.name === name);
         const routed = isToSection
             ? CommonActions.navigate('Sections', { screen: name, params }, { pop: true })
             : action;

@@ -22,7 +22,8 @@ async function addStaff(tx, space, field, memberIds) {
 
 async function removeStaff(tx, space, memberIds) {
     const staffIds = memberIds.filter((id) => space.staffIds.includes(id));
-    await logPeople(tx, space, 'removed', await removeFromSpace(tx, space, staffIds));
+    const verb = staffIds.length === 1 && staffIds[0] === tx.viewer.id ? 'left' : 'removed';
+    await logPeople(tx, space, verb, await removeFromSpace(tx, space, staffIds));
 }
 
 export async function createSpace(tx, { body: { id, name, kind, statusSetId, memberIds } }) {

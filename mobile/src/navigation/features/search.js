@@ -1,1 +1,5 @@
-export const search = {};
+import { SearchScreen } from '../../screens/search/SearchScreen';
+
+export const search = {
+    screens: [{ name: 'Search', path: 'search', component: SearchScreen }],
+};

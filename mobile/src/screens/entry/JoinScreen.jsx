@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { invitesApi } from '../../api/invites';
 import { AppText } from '../../components/AppText';
@@ -10,6 +10,7 @@ import { useAccountCall } from '../../hooks/useAccountCall';
 import { useAction } from '../../hooks/useAction';
 import { joinWorkspace, useSession } from '../../store/session';
 import { EntryPage } from './EntryPage';
+import { SignInForm } from './SignInForm';
 import { SignUpForm } from './SignUpForm';
 
 /** Where an invite link leads, signed in or not. */
@@ -18,30 +19,56 @@ export function JoinScreen({ navigation, route }) {
     const { code } = route.params;
     const user = useSession((session) => session.account?.user);
     const preview = useAccountCall(useMemo(() => invitesApi.preview(code), [code]));
+    const { workspaceName, spaceName, inviterName, email } = preview.answer ?? {};
+    const isClosed = Boolean(preview.error?.isRefusal);
+    const [hasAccount, setHasAccount] = useState(false);
     const leave = () => navigation.popTo(navigation.getState().routeNames[0]);
-    const join = useAction(async () => {
-        await joinWorkspace(code);
-        if (navigation.isFocused()) leave();
-    });
+
+    async function join() {
+        const member = await joinWorkspace(code);
+        if (!navigation.isFocused()) return;
+        leave();
+        if (member?.spaceId && navigation.getState().routeNames.includes('Space'))
+            navigation.navigate('Space', { id: member.spaceId });
+    }
+    const joining = useAction(join);
+
+    // Guests keep their invite mail as the way back. A spent link admits nobody new, and lets them through.
+    const comeBack = useEffectEvent(() => join().catch(() => {}));
+    const isComingBack = isClosed && Boolean(user);
+    useEffect(() => {
+        if (isComingBack) comeBack();
+    }, [isComingBack]);
 
     function renderBody() {
-        if (preview.error?.isRefusal) return <Prompt icon="link" tone={tones.amber} title={preview.error.message} />;
+        if (isClosed) return <Prompt icon="link" tone={tones.amber} title={preview.error.message} message={!user && t('entry.joinedBefore')} />;
         if (!preview.isLoaded) return <Awaiting query={preview} />;
-        if (!user)
-            return <SignUpForm action={t('entry.signUpAndJoin')} email={preview.answer.email} inviteCode={code} />;
+        if (hasAccount) return <SignInForm action={t('entry.signInAndJoin')} email={email} inviteCode={code} />;
+        if (!user) return <SignUpForm action={t('entry.signUpAndJoin')} email={email} inviteCode={code} />;
         return (
             <>
                 <AppText isCentered>{t('entry.signedInAs', { email: user.email })}</AppText>
-                <Button title={t('entry.join')} {...join} />
+                <Button title={t(spaceName ? 'entry.joinSpace' : 'entry.join')} {...joining} />
+            </>
+        );
+    }
+
+    function renderLinks() {
+        if (user) return <Button look="plain" title={t('common.notNow')} onPress={leave} />;
+        if (!spaceName) return <Button look="plain" title={t('entry.haveAccount')} onPress={leave} />;
+        return (
+            <>
+                <Button look="plain" title={t(hasAccount ? 'entry.newAccount' : 'entry.haveAccount')} onPress={() => setHasAccount(!hasAccount)} />
+                {hasAccount && <Button look="plain" title={t('entry.forgotPassword')} onPress={() => navigation.navigate('ResetPassword')} />}
             </>
         );
     }
 
     return (
         <EntryPage
-            title={preview.isLoaded ? t('entry.joinTitle', { name: preview.answer.workspaceName }) : t('entry.invite')}
-            subtitle={t('common.productName')}
-            links={<Button look="plain" title={t(user ? 'common.notNow' : 'entry.haveAccount')} onPress={leave} />}
+            title={preview.isLoaded ? t('entry.joinTitle', { name: spaceName ?? workspaceName }) : t('entry.invite')}
+            subtitle={spaceName ? t('entry.invitedAsGuest', { inviterName, workspaceName }) : t('common.productName')}
+            links={renderLinks()}
         >
             {renderBody()}
         </EntryPage>

@@ -1,21 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { signInSchema } from '@tcb/domain/schemas/auth';
-import { accountApi } from '../../api/account';
 import { Button } from '../../components/Button';
-import { Form } from '../../components/forms/Form';
-import { TextField } from '../../components/forms/TextField';
 import { canChangeServer } from '../../device/launch';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { forgetServer } from '../../store/serverAddress';
-import { signInBy, useSession } from '../../store/session';
+import { useSession } from '../../store/session';
 import { EntryPage } from './EntryPage';
+import { SignInForm } from './SignInForm';
 
 export function SignInScreen({ navigation }) {
     const { t } = useTranslation();
     const { wasSignedOut, serverUrl } = useSession();
-    const form = useSchemaForm(signInSchema, { email: '', password: '' }, (fields) =>
-        signInBy(accountApi.signIn(fields)),
-    );
     const links = (
         <>
             <Button look="plain" title={t('entry.useCode')} onPress={() => navigation.navigate('SignInCode')} />
@@ -35,10 +28,7 @@ export function SignInScreen({ navigation }) {
             subtitle={t(wasSignedOut ? 'entry.signedOut' : 'entry.signInSubtitle')}
             links={links}
         >
-            <Form form={form} action={t('entry.signIn')}>
-                <TextField name="email" kind="email" label={t('entry.email')} />
-                <TextField name="password" kind="password" label={t('entry.password')} isLast />
-            </Form>
+            <SignInForm action={t('entry.signIn')} />
             <Button look="outline" title={t('entry.newAccount')} onPress={() => navigation.navigate('SignUp')} />
         </EntryPage>
     );

@@ -1,0 +1,3 @@
+export const searchApi = {
+    find: (q) => ({ path: '/search', params: { q } }),
+};

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { Caption } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { GuestBadge } from '../../components/GuestBadge';
+import { Tappable } from '../../components/Tappable';
+import { colors, radii, space, tones } from '../../constants/theme';
+import { useMemberName } from '../../hooks/useMembers';
+import { briefTime } from '../../utils/dates';
+import { Highlighted } from './Highlighted';
+
+const ICONS = {
+    tasks: 'check-square',
+    topics: 'message-square',
+    comments: 'corner-down-right',
+    messages: 'message-circle',
+    files: 'file-text',
+    forms: 'clipboard',
+};
+
+const FACE = 40;
+
+export function HitRow({ group, record, query, onPress }) {
+    const { title, excerpt } = record.hit;
+    const writer = useMemberName(record.senderId ?? record.authorId);
+    const isPerson = group === 'members';
+    const when = !isPerson && (record.sentAt ?? record.createdAt);
+    return (
+        <Tappable role="link" onPress={onPress} style={styles.row}>
+            {isPerson ? (
+                <Avatar name={title} size={FACE} tone={record.isGuest ? tones.violet : undefined} />
+            ) : (
+                <Avatar icon={record.internal ? 'lock' : ICONS[group]} size={FACE} tone={record.internal ? tones.amber : tones.blue} />
+            )}
+            <View style={styles.words}>
+                <Highlighted variant="item" numberOfLines={2} text={title || writer} query={query} />
+                {Boolean(excerpt) && (
+                    <Highlighted variant="caption" color={colors.muted} numberOfLines={2} text={excerpt} query={query} />
+                )}
+            </View>
+            {isPerson && <GuestBadge memberId={record.id} />}
+            {Boolean(when) && <Caption>{briefTime(when)}</Caption>}
+        </Tappable>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.md,
+        paddingHorizontal: space.md,
+        paddingVertical: space.sm + space.xxs,
+        borderRadius: radii.control,
+    },
+    words: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import moment from 'moment';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { spacesApi } from '../../api/spaces';
+import { Avatar } from '../../components/Avatar';
+import { RowCard } from '../../components/Card';
+import { GuestBadge } from '../../components/GuestBadge';
+import { Row } from '../../components/Row';
+import { tones } from '../../constants/theme';
+import { useList } from '../../hooks/useQuery';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { calendarDate } from '../../utils/dates';
+import { GuestSheet, LastDaySheet } from './GuestSheet';
+
+/** Staff also read when each guest last came and when their access ends, and can act on them. */
+export function GuestRows({ spaceId, guests }) {
+    const { t } = useTranslation();
+    const { isGuest } = useWorkspace();
+    const places = useList(!isGuest && spacesApi.guests(spaceId)).items;
+    const [chosen, setChosen] = useState(null);
+    const [dated, setDated] = useState(null);
+
+    function renderGuest(guest) {
+        const place = places.find(({ memberId }) => memberId === guest.id);
+        const facts = place && [
+            t('spaces.lastCame', { when: moment.min(moment(place.lastVisitAt), moment()).fromNow() }),
+            place.accessEndsOn && t('spaces.until', { date: calendarDate(place.accessEndsOn) }),
+        ];
+        return (
+            <Row
+                key={guest.id}
+                start={<Avatar name={guest.displayName} tone={tones.violet} />}
+                title={guest.displayName}
+                detail={facts?.filter(Boolean).join(' · ')}
+                end={<GuestBadge />}
+                onPress={place && (() => setChosen({ guest, place }))}
+            />
+        );
+    }
+
+    return (
+        <>
+            <RowCard>{guests.map(renderGuest)}</RowCard>
+            {chosen && <GuestSheet {...chosen} onSetLastDay={() => setDated(chosen)} onClose={() => setChosen(null)} />}
+            {dated && <LastDaySheet {...dated} onClose={() => setDated(null)} />}
+        </>
+    );
+}

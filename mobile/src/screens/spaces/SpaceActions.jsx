@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canViewAsGuest } from '@tcb/domain/access';
+import { spacesApi } from '../../api/spaces';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { MenuSheet } from '../../components/MenuSheet';
+import { RoundButton } from '../../components/RoundButton';
+import { colors, tones } from '../../constants/theme';
+import { useOpenScreen } from '../../hooks/useLayout';
+import { useGuestsOf } from '../../hooks/useSpaces';
+import { useCan, useIsAdmin, useViewer } from '../../hooks/useViewer';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { confirm } from '../../store/confirm';
+import { startGuestPreview } from '../../store/guestPreview';
+import { showError } from '../../utils/feedback';
+import { InviteGuestsSheet } from './InviteGuestsSheet';
+import { SpaceSheet } from './SpaceSheet';
+
+function ViewAsSheet({ space, onClose }) {
+    const { t } = useTranslation();
+    const items = useGuestsOf(space).map((guest) => ({
+        start: <Avatar name={guest.displayName} tone={tones.violet} />,
+        title: guest.displayName,
+        detail: guest.email,
+        onPress: () => startGuestPreview(space.id, guest),
+    }));
+    return (
+        <MenuSheet title={t('spaces.viewAsGuest')} items={items} onClose={onClose}>
+            <AppText color={colors.muted}>{t('spaces.viewAsHint')}</AppText>
+        </MenuSheet>
+    );
+}
+
+function SpaceMenu({ space, onSheet, onClose }) {
+    const { t } = useTranslation();
+    const { perform, memberId } = useWorkspace();
+    const openScreen = useOpenScreen();
+    const isAdmin = useIsAdmin();
+    const canEdit = useCan('edit', 'extranet');
+    const { id, name, archived } = space;
+
+    const asks = (key, call, isDestructive) => async () => {
+        const question = { title: t(`spaces.${key}Title`, { name }), message: t(`spaces.${key}Warning`), action: t(`spaces.${key}`), isDestructive };
+        if (await confirm(question)) await perform(call).catch(showError);
+    };
+
+    const items = [
+        { icon: 'users', title: t('spaces.people'), onPress: () => openScreen('SpacePeople', { id }) },
+        isAdmin && !archived && { icon: 'user-plus', title: t('spaces.invite'), onPress: () => onSheet('invite') },
+        { icon: 'activity', title: t('spaces.activityTitle'), onPress: () => openScreen('SpaceActivity', { id }) },
+        canEdit && !archived && { icon: 'edit-2', title: t('spaces.edit'), onPress: () => onSheet('edit') },
+        canEdit && {
+            icon: archived ? 'rotate-ccw' : 'archive',
+            title: t(archived ? 'spaces.reopen' : 'spaces.archive'),
+            onPress: asks(archived ? 'reopen' : 'archive', spacesApi.edit(id, { archived: !archived })),
+        },
+        { icon: 'log-out', title: t('spaces.leave'), isDanger: true, onPress: asks('leave', spacesApi.removeMember(id, memberId), true) },
+    ];
+    return <MenuSheet title={name} items={items} onClose={onClose} />;
+}
+
+const SHEETS = { viewAs: ViewAsSheet, menu: SpaceMenu, invite: InviteGuestsSheet, edit: SpaceSheet };
+
+/** The buttons in a space's header. */
+export function SpaceActions({ space }) {
+    const { t } = useTranslation();
+    const { isGuest } = useWorkspace();
+    const viewer = useViewer();
+    const openScreen = useOpenScreen();
+    const hasGuests = useGuestsOf(space).length > 0;
+    const [sheet, setSheet] = useState(null);
+    const OpenSheet = SHEETS[sheet];
+    if (isGuest) {
+        return <RoundButton icon="users" label={t('spaces.people')} onPress={() => openScreen('SpacePeople', { id: space.id })} />;
+    }
+    return (
+        <>
+            {hasGuests && viewer && canViewAsGuest(viewer) && (
+                <RoundButton icon="eye" label={t('spaces.viewAsGuest')} onPress={() => setSheet('viewAs')} />
+            )}
+            <RoundButton icon="more-vertical" label={t('spaces.menu')} onPress={() => setSheet('menu')} />
+            {OpenSheet && <OpenSheet space={space} onSheet={setSheet} onClose={() => setSheet(null)} />}
+        </>
+    );
+}

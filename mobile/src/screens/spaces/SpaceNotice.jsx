@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Glyph } from '../../components/Glyph';
+import { Tappable } from '../../components/Tappable';
+import { radii, sizes, space as spacing, tones } from '../../constants/theme';
+import { useIsAdmin } from '../../hooks/useViewer';
+import { InviteGuestsSheet } from './InviteGuestsSheet';
+
+function Notice({ icon, tone, text, action, onPress }) {
+    const Container = onPress ? Tappable : View;
+    return (
+        <View style={styles.column}>
+            <Container label={action} onPress={onPress} style={[styles.notice, { backgroundColor: tone.ground }]}>
+                <Glyph name={icon} size={16} color={tone.ink} />
+                <AppText variant="caption" color={tone.ink} style={styles.words}>
+                    {text}
+                </AppText>
+                {onPress && (
+                    <AppText variant="label" color={tone.ink}>
+                        {action}
+                    </AppText>
+                )}
+            </Container>
+        </View>
+    );
+}
+
+/** Above a space's panes: that it is archived, or that an admin has yet to invite anyone. */
+export function SpaceNotice({ space }) {
+    const { t } = useTranslation();
+    const isAdmin = useIsAdmin();
+    const [isInviting, setIsInviting] = useState(false);
+    if (space.archived) return <Notice icon="archive" tone={tones.grey} text={t('spaces.archivedNotice')} />;
+    return (
+        <>
+            {isAdmin && space.guestIds.length === 0 && (
+                <Notice icon="user-plus" tone={tones.violet} text={t('spaces.noGuests')} action={t('spaces.invite')} onPress={() => setIsInviting(true)} />
+            )}
+            {isInviting && <InviteGuestsSheet space={space} onClose={() => setIsInviting(false)} />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    column: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+    notice: {
+        minHeight: sizes.touch,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.md,
+        borderRadius: radii.control,
+    },
+    words: { flex: 1 },
+});
