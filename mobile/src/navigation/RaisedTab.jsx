@@ -10,16 +10,25 @@ export function RaisedTab({ section: { title, icon }, isActive, onPress, style }
     const { t } = useTranslation();
     return (
         <View style={[styles.slot, style]}>
-            <Tappable role="tab" label={t(title)} aria-selected={isActive} onPress={onPress} style={[styles.ring, isActive && styles.active]}>
-                <LinearGradient colors={[colors.primary, colors.accent]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.disc}>
+            <Tappable
+                role="tab"
+                label={t(title)}
+                aria-selected={isActive}
+                onPress={onPress}
+                style={[styles.ring, isActive && styles.active]}
+            >
+                <LinearGradient
+                    colors={[colors.primary, colors.accent]}
+                    start={{ x: 0, y: 0 }}
+                    end={{ x: 1, y: 1 }}
+                    style={styles.disc}
+                >
                     <Glyph name={icon} size={26} color={colors.onDark} />
                 </LinearGradient>
             </Tappable>
         </View>
     );
 }
-
-
 
 const styles = StyleSheet.create({
     slot: { alignItems: 'center' },

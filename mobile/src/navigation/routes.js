@@ -73,5 +73,3 @@ export const NO_WORKSPACE_SCREENS = [NEW_WORKSPACE, JOIN];
 
 /** What opens above the sections. Guests have no address for one that `isForStaff`. */
 export const WORKSPACE_SCREENS = [...allOf('screens'), NEW_WORKSPACE, JOIN];
-
-

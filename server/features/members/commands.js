@@ -25,8 +25,8 @@ export async function addMember(tx, { id = randomUUID(), userId, level, isGuest 
     return id;
 }
 
-/** For what guests know of a member too, so the member's spaces hear of it. */
-function updateMember(tx, member, values) {
+/** Tells the staff, and the guests who know the member. */
+export function updateMember(tx, member, values) {
     for (const spaceId of member.spaceIds) tx.changed('member', member.id, audiences.space(spaceId));
     return tx.update('members', 'member', member, values);
 }

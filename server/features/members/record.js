@@ -20,19 +20,22 @@ const FIELDS = [
 ];
 
 /** The spaces or groups that these members are in, as a function from member id to their ids. */
-async function joinedBy(db, memberIds, audienceOf) {
+async function joinedBy(db, memberIds, table, audienceOf) {
     const rows = await db
         .selectFrom('audienceMembers')
-        .select(['memberId', 'audience'])
+        .innerJoin(table, (join) =>
+            join.on(`${table}.id`, '=', (eb) => eb.fn('substr', ['audienceMembers.audience', eb.lit(audienceOf('').length + 1)])),
+        )
+        .select(['memberId', `${table}.id`])
         .where('memberId', 'in', memberIds)
         // Ids are hexadecimal, so this is one range of the index, however many chats a member has.
-        .where('audience', '>', audienceOf('0'))
-        .where('audience', '<', audienceOf('g'))
+        .where('audienceMembers.audience', '>', audienceOf('0'))
+        .where('audienceMembers.audience', '<', audienceOf('g'))
         .execute();
     const rowsOf = groupRows(rows, 'memberId');
     return (memberId) =>
         rowsOf(memberId)
-            .map(({ audience }) => audience.slice(audienceOf('').length))
+            .map(({ id }) => id)
             .sort();
 }
 
@@ -63,8 +66,8 @@ export const memberType = {
     name: 'member',
     async load(db, ids) {
         const rows = await rowsById(db, 'members', ids);
-        const spacesOf = await joinedBy(db, ids, audiences.space);
-        const groupsOf = await joinedBy(db, ids, audiences.group);
+        const spacesOf = await joinedBy(db, ids, 'spaces', audiences.space);
+        const groupsOf = await joinedBy(db, ids, 'groups', audiences.group);
         return rows.map((row) => ({
             ...row,
             audience: audiences.staff(row.workspaceId),

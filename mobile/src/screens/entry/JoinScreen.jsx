@@ -41,7 +41,15 @@ export function JoinScreen({ navigation, route }) {
     }, [isComingBack]);
 
     function renderBody() {
-        if (isClosed) return <Prompt icon="link" tone={tones.amber} title={preview.error.message} message={!user && t('entry.joinedBefore')} />;
+        if (isClosed)
+            return (
+                <Prompt
+                    icon="link"
+                    tone={tones.amber}
+                    title={preview.error.message}
+                    message={!user && t('entry.joinedBefore')}
+                />
+            );
         if (!preview.isLoaded) return <Awaiting query={preview} />;
         if (hasAccount) return <SignInForm action={t('entry.signInAndJoin')} email={email} inviteCode={code} />;
         if (!user) return <SignUpForm action={t('entry.signUpAndJoin')} email={email} inviteCode={code} />;
@@ -58,8 +66,18 @@ export function JoinScreen({ navigation, route }) {
         if (!spaceName) return <Button look="plain" title={t('entry.haveAccount')} onPress={leave} />;
         return (
             <>
-                <Button look="plain" title={t(hasAccount ? 'entry.newAccount' : 'entry.haveAccount')} onPress={() => setHasAccount(!hasAccount)} />
-                {hasAccount && <Button look="plain" title={t('entry.forgotPassword')} onPress={() => navigation.navigate('ResetPassword')} />}
+                <Button
+                    look="plain"
+                    title={t(hasAccount ? 'entry.newAccount' : 'entry.haveAccount')}
+                    onPress={() => setHasAccount(!hasAccount)}
+                />
+                {hasAccount && (
+                    <Button
+                        look="plain"
+                        title={t('entry.forgotPassword')}
+                        onPress={() => navigation.navigate('ResetPassword')}
+                    />
+                )}
             </>
         );
     }

@@ -20,7 +20,13 @@ export function HitGroup({ group, records, query, onOpen }) {
         >
             <RowCard>
                 {shown.map((record) => (
-                    <HitRow key={record.id} group={group} record={record} query={query} onPress={() => onOpen(record)} />
+                    <HitRow
+                        key={record.id}
+                        group={group}
+                        record={record}
+                        query={query}
+                        onPress={() => onOpen(record)}
+                    />
                 ))}
             </RowCard>
             {isUnfolded && isCapped && <Caption isCentered>{t('search.capped', { count: HITS_PER_TYPE })}</Caption>}

@@ -29,12 +29,22 @@ export function HitRow({ group, record, query, onPress }) {
             {isPerson ? (
                 <Avatar name={title} size={FACE} tone={record.isGuest ? tones.violet : undefined} />
             ) : (
-                <Avatar icon={record.internal ? 'lock' : ICONS[group]} size={FACE} tone={record.internal ? tones.amber : tones.blue} />
+                <Avatar
+                    icon={record.internal ? 'lock' : ICONS[group]}
+                    size={FACE}
+                    tone={record.internal ? tones.amber : tones.blue}
+                />
             )}
             <View style={styles.words}>
                 <Highlighted variant="item" numberOfLines={2} text={title || writer} query={query} />
                 {Boolean(excerpt) && (
-                    <Highlighted variant="caption" color={colors.muted} numberOfLines={2} text={excerpt} query={query} />
+                    <Highlighted
+                        variant="caption"
+                        color={colors.muted}
+                        numberOfLines={2}
+                        text={excerpt}
+                        query={query}
+                    />
                 )}
             </View>
             {isPerson && <GuestBadge memberId={record.id} />}

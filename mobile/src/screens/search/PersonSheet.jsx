@@ -24,7 +24,11 @@ export function PersonSheet({ person, onClose }) {
 
     const items = [
         canChat && { icon: 'message-circle', title: t('search.message'), onPress: openChat },
-        ...shared.map(({ id, name }) => ({ icon: 'globe', title: name, onPress: () => openScreen('SpacePeople', { id }) })),
+        ...shared.map(({ id, name }) => ({
+            icon: 'globe',
+            title: name,
+            onPress: () => openScreen('SpacePeople', { id }),
+        })),
     ];
     return (
         <MenuSheet title={person.displayName} items={items} onClose={onClose}>

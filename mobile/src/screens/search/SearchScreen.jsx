@@ -24,9 +24,18 @@ function Results({ search, onOpen }) {
     if (!search.isLoaded) return <Awaiting query={search} />;
     const found = SEARCH_GROUPS.filter((group) => groups[group].length > 0);
     if (found.length === 0) {
-        return <Prompt icon="search" tone={tones.grey} title={t('search.nothing', { query })} message={t('search.tryAgain')} />;
+        return (
+            <Prompt
+                icon="search"
+                tone={tones.grey}
+                title={t('search.nothing', { query })}
+                message={t('search.tryAgain')}
+            />
+        );
     }
-    return found.map((group) => <HitGroup key={group} group={group} records={groups[group]} query={query} onOpen={onOpen} />);
+    return found.map((group) => (
+        <HitGroup key={group} group={group} records={groups[group]} query={query} onOpen={onOpen} />
+    ));
 }
 
 export function SearchScreen() {
@@ -37,7 +46,10 @@ export function SearchScreen() {
     const search = useSearch(typed);
     const open = (record) => (record.hit.link ? linkTo(record.hit.link) : setPerson(record));
     return (
-        <Page title={t('search.title')} below={<SearchBox label={t('search.field')} value={typed} onChangeText={setTyped} autoFocus />}>
+        <Page
+            title={t('search.title')}
+            below={<SearchBox label={t('search.field')} value={typed} onChangeText={setTyped} autoFocus />}
+        >
             <PageScroll>
                 <Results search={search} onOpen={open} />
             </PageScroll>

@@ -45,7 +45,9 @@ export function ActivityScreen({ route: { params } }) {
         <Page title={t('spaces.activityTitle')} subtitle={useSpace(params.id).record?.name}>
             <QueryList
                 list={lines}
-                header={lines.isLoaded ? <InternalCard label={t('spaces.activityIsInternal')} style={styles.note} /> : null}
+                header={
+                    lines.isLoaded ? <InternalCard label={t('spaces.activityIsInternal')} style={styles.note} /> : null
+                }
                 renderRow={(line) => <ActivityLine line={line} />}
             />
         </Page>

@@ -30,7 +30,13 @@ function InviteButtons({ invite, sendsMail, onRevoked }) {
     });
     return (
         <View style={styles.buttons}>
-            <Button look="outline" icon="refresh-cw" title={t(sendsMail ? 'spaces.resend' : 'spaces.renew')} style={styles.button} {...resend} />
+            <Button
+                look="outline"
+                icon="refresh-cw"
+                title={t(sendsMail ? 'spaces.resend' : 'spaces.renew')}
+                style={styles.button}
+                {...resend}
+            />
             <Button look="danger" title={t('members.revoke')} style={styles.button} {...revoke} />
         </View>
     );
@@ -49,7 +55,13 @@ export function GuestInvitesSheet({ invites, isNew, onClose }) {
             {invites.length > 1 && (
                 <View role="radiogroup" aria-label={t('spaces.guests')} style={chipRow}>
                     {invites.map((each) => (
-                        <Chip key={each.id} role="radio" title={each.email} isOn={each === chosen} onPress={() => setChosen(each)} />
+                        <Chip
+                            key={each.id}
+                            role="radio"
+                            title={each.email}
+                            isOn={each === chosen}
+                            onPress={() => setChosen(each)}
+                        />
                     ))}
                 </View>
             )}

@@ -1,4 +1,3 @@
-
 import { useTranslation } from 'react-i18next';
 import { canViewAsGuest } from '@tcb/domain/access';
 import { guestEditSchema } from '@tcb/domain/schemas/spaces';
@@ -44,7 +43,11 @@ export function GuestSheet({ guest, place, onSetLastDay, onClose }) {
     }
 
     const items = [
-        canViewAsGuest(viewer) && { icon: 'eye', title: t('spaces.viewAsThisGuest'), onPress: () => startGuestPreview(place.spaceId, guest) },
+        canViewAsGuest(viewer) && {
+            icon: 'eye',
+            title: t('spaces.viewAsThisGuest'),
+            onPress: () => startGuestPreview(place.spaceId, guest),
+        },
         isAdmin && { icon: 'calendar', title: t('spaces.setLastDay'), onPress: onSetLastDay },
         canRemove && { icon: 'user-x', title: t('spaces.remove'), isDanger: true, onPress: remove },
     ];

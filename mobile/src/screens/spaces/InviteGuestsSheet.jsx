@@ -21,7 +21,12 @@ export function InviteGuestsSheet({ space, onClose }) {
     );
     if (invites) return <GuestInvitesSheet invites={invites} isNew onClose={onClose} />;
     return (
-        <FormSheet title={t('spaces.invite')} form={form} action={t(sendsMail ? 'spaces.sendInvites' : 'spaces.createInvites')} onClose={onClose}>
+        <FormSheet
+            title={t('spaces.invite')}
+            form={form}
+            action={t(sendsMail ? 'spaces.sendInvites' : 'spaces.createInvites')}
+            onClose={onClose}
+        >
             <SharedBanner text={t('spaces.guestsSeeEachOther', { name: space.name })} />
             <TextField name="emails" kind="email" label={t('spaces.emails')} hint={t('spaces.emailsHint')} multiline />
             <DateField name="accessEndsOn" label={t('spaces.lastDay')} hint={t('spaces.lastDayHint')} isOptional />

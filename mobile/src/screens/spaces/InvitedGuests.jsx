@@ -26,7 +26,9 @@ export function InvitedGuests({ spaceId }) {
                                 key={invite.id}
                                 start={<Avatar icon="mail" tone={tones.grey} />}
                                 title={invite.email}
-                                detail={t(hasExpired(invite) ? 'spaces.linkEnded' : 'spaces.linkWorksUntil', { date: calendarDate(invite.expiresAt) })}
+                                detail={t(hasExpired(invite) ? 'spaces.linkEnded' : 'spaces.linkWorksUntil', {
+                                    date: calendarDate(invite.expiresAt),
+                                })}
                                 end={hasExpired(invite) && <Pill label={t('spaces.expired')} tone={tones.red} />}
                                 onPress={() => setShown(invite)}
                             />

@@ -21,7 +21,11 @@ export function OtherSpaces() {
     if (others.length === 0) return null;
 
     async function join({ id, name }) {
-        const question = { title: t('spaces.joinTitle', { name }), message: t('spaces.joinWarning'), action: t('spaces.join') };
+        const question = {
+            title: t('spaces.joinTitle', { name }),
+            message: t('spaces.joinWarning'),
+            action: t('spaces.join'),
+        };
         if (!(await confirm(question))) return;
         await perform(spacesApi.join(id));
         openScreen('Space', { id });

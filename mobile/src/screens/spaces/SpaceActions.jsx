@@ -41,7 +41,12 @@ function SpaceMenu({ space, onSheet, onClose }) {
     const { id, name, archived } = space;
 
     const asks = (key, call, isDestructive) => async () => {
-        const question = { title: t(`spaces.${key}Title`, { name }), message: t(`spaces.${key}Warning`), action: t(`spaces.${key}`), isDestructive };
+        const question = {
+            title: t(`spaces.${key}Title`, { name }),
+            message: t(`spaces.${key}Warning`),
+            action: t(`spaces.${key}`),
+            isDestructive,
+        };
         if (await confirm(question)) await perform(call).catch(showError);
     };
 
@@ -55,7 +60,12 @@ function SpaceMenu({ space, onSheet, onClose }) {
             title: t(archived ? 'spaces.reopen' : 'spaces.archive'),
             onPress: asks(archived ? 'reopen' : 'archive', spacesApi.edit(id, { archived: !archived })),
         },
-        { icon: 'log-out', title: t('spaces.leave'), isDanger: true, onPress: asks('leave', spacesApi.removeMember(id, memberId), true) },
+        {
+            icon: 'log-out',
+            title: t('spaces.leave'),
+            isDanger: true,
+            onPress: asks('leave', spacesApi.removeMember(id, memberId), true),
+        },
     ];
     return <MenuSheet title={name} items={items} onClose={onClose} />;
 }
@@ -72,7 +82,13 @@ export function SpaceActions({ space }) {
     const [sheet, setSheet] = useState(null);
     const OpenSheet = SHEETS[sheet];
     if (isGuest) {
-        return <RoundButton icon="users" label={t('spaces.people')} onPress={() => openScreen('SpacePeople', { id: space.id })} />;
+        return (
+            <RoundButton
+                icon="users"
+                label={t('spaces.people')}
+                onPress={() => openScreen('SpacePeople', { id: space.id })}
+            />
+        );
     }
     return (
         <>

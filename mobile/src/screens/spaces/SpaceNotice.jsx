@@ -36,7 +36,13 @@ export function SpaceNotice({ space }) {
     return (
         <>
             {isAdmin && space.guestIds.length === 0 && (
-                <Notice icon="user-plus" tone={tones.violet} text={t('spaces.noGuests')} action={t('spaces.invite')} onPress={() => setIsInviting(true)} />
+                <Notice
+                    icon="user-plus"
+                    tone={tones.violet}
+                    text={t('spaces.noGuests')}
+                    action={t('spaces.invite')}
+                    onPress={() => setIsInviting(true)}
+                />
             )}
             {isInviting && <InviteGuestsSheet space={space} onClose={() => setIsInviting(false)} />}
         </>
@@ -44,7 +50,13 @@ export function SpaceNotice({ space }) {
 }
 
 const styles = StyleSheet.create({
-    column: { width: '100%', maxWidth: sizes.content, alignSelf: 'center', paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+    column: {
+        width: '100%',
+        maxWidth: sizes.content,
+        alignSelf: 'center',
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.md,
+    },
     notice: {
         minHeight: sizes.touch,
         flexDirection: 'row',

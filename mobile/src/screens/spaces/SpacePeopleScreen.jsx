@@ -35,7 +35,11 @@ function People({ space }) {
                     )}
                 </Section>
                 {isAdmin && <InvitedGuests spaceId={space.id} />}
-                <Section title={t('spaces.staff')} action={t('spaces.changeStaff')} onAction={canEdit ? () => setSheet('edit') : undefined}>
+                <Section
+                    title={t('spaces.staff')}
+                    action={t('spaces.changeStaff')}
+                    onAction={canEdit ? () => setSheet('edit') : undefined}
+                >
                     <RowCard>
                         {staff.map(({ id, displayName, email }) => (
                             <Row key={id} start={<Avatar name={displayName} />} title={displayName} detail={email} />

@@ -1,7 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '../../components/Awaiting';
 import { Page } from '../../components/Page';
+import { SegmentPager } from '../../components/SegmentPager';
+import { Segments } from '../../components/Segments';
 import { useSpace } from '../../hooks/useSpaces';
+import { panesOf } from './panes';
 import { SpaceActions } from './SpaceActions';
 import { SpaceNotice } from './SpaceNotice';
 import { useSpaceSubtitle } from './useSpaceSubtitle';
@@ -11,6 +15,7 @@ export function SpaceScreen({ route }) {
     const query = useSpace(route.params.id);
     const space = query.record;
     const subtitle = useSpaceSubtitle(space);
+    const [chosen, setChosen] = useState(route.params.segment);
 
     if (!space) {
         return (
@@ -19,9 +24,12 @@ export function SpaceScreen({ route }) {
             </Page>
         );
     }
+    const segments = panesOf(space.id).map((pane) => ({ ...pane, label: t(`spaces.${pane.value}`) }));
+    const value = (segments.find((segment) => segment.value === chosen) ?? segments[0])?.value;
     return (
-        <Page title={space.name} subtitle={subtitle} actions={<SpaceActions space={space} />}>
+        <Page title={space.name} subtitle={subtitle} actions={<SpaceActions space={space} />} below={<Segments options={segments} value={value} onChange={setChosen} />}>
             <SpaceNotice space={space} />
+            <SegmentPager segments={segments} value={value} onChange={setChosen} />
         </Page>
     );
 }

@@ -6,6 +6,8 @@ import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { PeopleField } from '../../components/forms/PeopleField';
 import { TextField } from '../../components/forms/TextField';
+import { StatusSetField } from '../../components/status/StatusSetField';
+import { useReassignment } from '../../components/status/useReassignment';
 import { newId } from '../../device/ids';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useColleagues } from '../../hooks/useMembers';
@@ -22,6 +24,8 @@ export function SpaceSheet({ space, onClose }) {
     const [before] = useState(() => space ?? { id: newId(), name: '', kind: SPACE_KINDS[0], staffIds: [] });
     const { id, name, kind, statusSetId, staffIds } = before;
 
+    const { withReassignment, sheet } = useReassignment();
+
     async function create(fields) {
         await perform(spacesApi.create({ id, ...fields }));
         openScreen('Space', { id });
@@ -29,16 +33,25 @@ export function SpaceSheet({ space, onClose }) {
     }
 
     async function edit({ memberIds, ...fields }) {
-        await perform(spacesApi.edit(id, { ...changedFields(before, fields), ...memberChanges(staffIds, memberIds) }));
+        const changes = { ...changedFields(before, fields), ...memberChanges(staffIds, memberIds) };
+        await withReassignment({ fromSetId: statusSetId, toSetId: fields.statusSetId }, (reassign) =>
+            perform(spacesApi.edit(id, { ...changes, reassign })),
+        );
         onClose();
     }
 
     const form = useSchemaForm(newSpaceSchema, { name, kind, statusSetId, memberIds: staffIds }, space ? edit : create);
     const kinds = SPACE_KINDS.map((value) => ({ value, label: t(`spaces.kinds.${value}`) }));
     return (
-        <FormSheet title={t(space ? 'spaces.edit' : 'spaces.new')} form={form} action={space ? undefined : t('spaces.create')} onClose={onClose}>
+        <FormSheet
+            title={t(space ? 'spaces.edit' : 'spaces.new')}
+            form={form}
+            action={space ? undefined : t('spaces.create')}
+            onClose={onClose}
+        >
             <TextField name="name" label={t('common.name')} hint={t('spaces.nameHint')} />
             <ChoiceField name="kind" label={t('spaces.kind')} options={kinds} />
+            <StatusSetField name="statusSetId" label={t('spaces.statusSet')} />
             <PeopleField
                 name="memberIds"
                 label={t('spaces.staff')}
@@ -46,6 +59,7 @@ export function SpaceSheet({ space, onClose }) {
                 hint={t('spaces.staffHint')}
                 emptyHint={t('members.nobodyYet')}
             />
+        {sheet}
         </FormSheet>
     );
 }

@@ -35,7 +35,11 @@ export function SpaceTile({ space, summary }) {
     const open = usePills(summary);
     const pills = space.archived ? [{ label: t('spaces.archived'), icon: 'archive', tone: tones.grey }] : open;
     return (
-        <Card isSelected={useOpenBeside()?.id === space.id} onPress={() => openScreen('Space', { id: space.id })} style={styles.tile}>
+        <Card
+            isSelected={useOpenBeside()?.id === space.id}
+            onPress={() => openScreen('Space', { id: space.id })}
+            style={styles.tile}
+        >
             <View style={styles.heading}>
                 <Avatar icon="globe" tone={space.archived ? tones.grey : tones.violet} />
                 <View style={styles.words}>

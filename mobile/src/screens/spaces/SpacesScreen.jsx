@@ -18,9 +18,23 @@ function NoSpaces({ onCreate }) {
     const { t } = useTranslation();
     const { isGuest } = useWorkspace();
     if (!onCreate) {
-        return <Prompt icon="globe" title={t('spaces.noneTitle')} message={t(isGuest ? 'spaces.noneForGuest' : 'spaces.none')} />;
+        return (
+            <Prompt
+                icon="globe"
+                title={t('spaces.noneTitle')}
+                message={t(isGuest ? 'spaces.noneForGuest' : 'spaces.none')}
+            />
+        );
     }
-    return <Prompt icon="globe" title={t('spaces.firstTitle')} message={t('spaces.first')} action={t('spaces.new')} onAction={onCreate} />;
+    return (
+        <Prompt
+            icon="globe"
+            title={t('spaces.firstTitle')}
+            message={t('spaces.first')}
+            action={t('spaces.new')}
+            onAction={onCreate}
+        />
+    );
 }
 
 export function SpacesScreen() {
@@ -33,7 +47,10 @@ export function SpacesScreen() {
     const [isCreating, setIsCreating] = useState(false);
     const create = () => setIsCreating(true);
     return (
-        <Page title={t(isGuest ? 'spaces.guestTitle' : 'spaces.title')} actions={isGuest ? !viewAs && <InboxBell /> : <SearchButton />}>
+        <Page
+            title={t(isGuest ? 'spaces.guestTitle' : 'spaces.title')}
+            actions={isGuest ? !viewAs && <InboxBell /> : <SearchButton />}
+        >
             <QueryList
                 isCards
                 hasAddButton={canCreate}

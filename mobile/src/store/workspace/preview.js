@@ -14,13 +14,21 @@ function nothing() {}
 export function openPreview(host, { spaceId, guestId }, onGuestGone) {
     const { serverUrl, userId, workspaceId } = host;
     const lifetime = new AbortController();
-    const identity = { serverUrl, userId, workspaceId, memberId: guestId, isGuest: true, viewAs: `${spaceId}.${guestId}` };
+    const identity = {
+        serverUrl,
+        userId,
+        workspaceId,
+        memberId: guestId,
+        isGuest: true,
+        viewAs: `${spaceId}.${guestId}`,
+    };
     const preview = createCore(identity, lifetime.signal, onGuestGone);
     const { store } = preview;
 
     preview.savedCache = { saveNow: nothing };
     preview.drafts = {
-        set: (placeId, draft) => store.setState({ drafts: { ...store.getState().drafts, [placeId]: draft || undefined } }),
+        set: (placeId, draft) =>
+            store.setState({ drafts: { ...store.getState().drafts, [placeId]: draft || undefined } }),
     };
     preview.outbox = {
         async add(call) {
@@ -28,10 +36,16 @@ export function openPreview(host, { spaceId, guestId }, onGuestGone) {
             throw new ApiError({ status: 403, code: 'forbidden', message: t('spaces.previewIsReadOnly') });
         },
     };
-    preview.connection = { tryNow: host.connection.tryNow, now: host.connection.now, send: nothing, listen: () => nothing };
+    preview.connection = {
+        tryNow: host.connection.tryNow,
+        now: host.connection.now,
+        send: nothing,
+        listen: () => nothing,
+    };
     preview.close = () => lifetime.abort();
 
-    const followConnection = ({ connection }) => connection === store.getState().connection || store.setState({ connection });
+    const followConnection = ({ connection }) =>
+        connection === store.getState().connection || store.setState({ connection });
     const catchUp = () => preview.sync.catchUp().catch((error) => error.isRefusal && onGuestGone());
     followConnection(host.store.getState());
     preview.onClose(host.store.subscribe(followConnection));

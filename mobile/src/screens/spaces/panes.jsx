@@ -1,0 +1,2 @@
+/** The segments of a space, in order. Each `value` names its label in the locale, and can be the address's `?segment=`. */
+export const panesOf = (spaceId) => [];
