@@ -24,7 +24,9 @@ async function joinedBy(db, memberIds, table, audienceOf) {
     const rows = await db
         .selectFrom('audienceMembers')
         .innerJoin(table, (join) =>
-            join.on(`${table}.id`, '=', (eb) => eb.fn('substr', ['audienceMembers.audience', eb.lit(audienceOf('').length + 1)])),
+            join.on(`${table}.id`, '=', (eb) =>
+                eb.fn('substr', ['audienceMembers.audience', eb.lit(audienceOf('').length + 1)]),
+            ),
         )
         .select(['memberId', `${table}.id`])
         .where('memberId', 'in', memberIds)

@@ -27,7 +27,12 @@ export function SpaceScreen({ route }) {
     const segments = panesOf(space.id).map((pane) => ({ ...pane, label: t(`spaces.${pane.value}`) }));
     const value = (segments.find((segment) => segment.value === chosen) ?? segments[0])?.value;
     return (
-        <Page title={space.name} subtitle={subtitle} actions={<SpaceActions space={space} />} below={<Segments options={segments} value={value} onChange={setChosen} />}>
+        <Page
+            title={space.name}
+            subtitle={subtitle}
+            actions={<SpaceActions space={space} />}
+            below={<Segments options={segments} value={value} onChange={setChosen} />}
+        >
             <SpaceNotice space={space} />
             <SegmentPager segments={segments} value={value} onChange={setChosen} />
         </Page>

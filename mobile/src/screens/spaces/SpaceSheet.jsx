@@ -59,7 +59,7 @@ export function SpaceSheet({ space, onClose }) {
                 hint={t('spaces.staffHint')}
                 emptyHint={t('members.nobodyYet')}
             />
-        {sheet}
+            {sheet}
         </FormSheet>
     );
 }
