@@ -8,6 +8,7 @@ test('two people mention, reply, react, edit, pin, forward and delete', async ({
     const direct = await team.sam.post('/threads', { type: 'direct', memberIds: [team.jo.id] });
     const [mina, sam] = await bothInThread(open, team);
 
+    await sam.text('Say hello to get things going.').waitFor();
     await mina.field('Message').pressSequentially('**Leak** at example.com/wall @s');
     await expect(sam.text('Mina Park is typing…')).toBeVisible();
     await mina.button('@Sam Lee').click();
