@@ -3,6 +3,8 @@ export const audiences = {
     /** Staff and guests alike. */
     everyone: (workspaceId) => `everyone:${workspaceId}`,
     staff: (workspaceId) => `staff:${workspaceId}`,
+    /** Staff of level 7 and up. */
+    managers: (workspaceId) => `managers:${workspaceId}`,
     member: (memberId) => `member:${memberId}`,
     project: (projectId) => `project:${projectId}`,
     thread: (threadId) => `thread:${threadId}`,

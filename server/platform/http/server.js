@@ -59,7 +59,13 @@ export async function createHttpServer(services, { routes, frames }) {
     await http.register(multipart);
     await serveOpenApi(http);
     await serveSockets(http, services, frames);
-    for (const route of routes) addRoute(http, services, route);
+    for (const route of routes.filter((each) => !each.rawBody)) addRoute(http, services, route);
+    // A signature covers the bytes as they were sent, so these routes get a Buffer, whatever its type.
+    await http.register(async (unparsed) => {
+        unparsed.removeAllContentTypeParsers();
+        unparsed.addContentTypeParser('*', { parseAs: 'buffer' }, async (request, bytes) => bytes);
+        for (const route of routes.filter((each) => each.rawBody)) addRoute(unparsed, services, route);
+    });
     await serveWebApp(http, config.webRoot);
     return http;
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { RoundButton } from '../RoundButton';
 import { useField } from './Form';
 import { Labelled } from './Labelled';
@@ -13,6 +14,8 @@ const KINDS = {
     name: { autoComplete: 'name', autoCapitalize: 'words' },
     email: { ...VERBATIM, autoComplete: 'email', inputMode: 'email' },
     url: { ...VERBATIM, inputMode: 'url' },
+    // The decimal pad of iOS has no minus, and in some regions no point.
+    number: { ...VERBATIM, keyboardType: Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' }) },
     code: { ...VERBATIM, autoComplete: 'one-time-code' },
     password: { ...VERBATIM, autoComplete: 'current-password', isSecret: true },
     newPassword: { ...VERBATIM, autoComplete: 'new-password', isSecret: true },

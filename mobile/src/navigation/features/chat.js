@@ -19,10 +19,10 @@ export const chat = {
         },
     ],
     screens: [
-        { name: 'Thread', path: 'chat/:id', component: ThreadScreen, section: 'Chat' },
-        { name: 'ThreadDetails', path: 'chat/:id/details', component: ThreadDetailsScreen },
-        { name: 'ThreadSearch', path: 'chat/:id/search', component: ThreadSearchScreen },
-        { name: 'Groups', path: 'groups', component: GroupsScreen },
-        { name: 'MeetingService', path: 'meeting-service', component: MeetingServiceScreen },
+        { name: 'Thread', path: 'chat/:id', component: ThreadScreen, isForStaff: true, section: 'Chat' },
+        { name: 'ThreadDetails', path: 'chat/:id/details', component: ThreadDetailsScreen, isForStaff: true },
+        { name: 'ThreadSearch', path: 'chat/:id/search', component: ThreadSearchScreen, isForStaff: true },
+        { name: 'Groups', path: 'groups', component: GroupsScreen, isForStaff: true },
+        { name: 'MeetingService', path: 'meeting-service', component: MeetingServiceScreen, isForStaff: true },
     ],
 };

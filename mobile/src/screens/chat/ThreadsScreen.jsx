@@ -5,6 +5,7 @@ import { Prompt } from '../../components/Prompt';
 import { QueryList } from '../../components/QueryList';
 import { RefusedWork } from '../../components/RefusedWork';
 import { RoundButton } from '../../components/RoundButton';
+import { SearchButton } from '../../components/SearchButton';
 import { Segments } from '../../components/Segments';
 import { useThreads } from '../../hooks/useThreads';
 import { NewThreadSheet } from './NewThreadSheet';
@@ -24,7 +25,12 @@ export function ThreadsScreen() {
     return (
         <Page
             title={t('chat.title')}
-            actions={<RoundButton icon="edit" label={t('chat.newThread')} onPress={start} />}
+            actions={
+                <>
+                    <SearchButton />
+                    <RoundButton icon="edit" label={t('chat.newThread')} onPress={start} />
+                </>
+            }
             below={<Segments options={filters} value={filter} onChange={setFilter} />}
         >
             <QueryList
