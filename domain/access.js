@@ -27,6 +27,8 @@ const RESOURCES_IN_A_SPACE = ['topic', 'task', 'file', 'form'];
 
 export const isAdmin = (member) => !member.isGuest && member.level === LEVELS.admin;
 
+export const isManager = (member) => !member.isGuest && member.level >= LEVELS.manager;
+
 /** Whether the matrix gives this right. Guests ignore the matrix, so it gives them nothing. */
 export const can = (viewer, right, resource) => !viewer.isGuest && viewer.level >= viewer.permissions[resource][right];
 
@@ -44,6 +46,7 @@ export function audiencesOf(viewer, joined) {
         audiences.everyone(viewer.workspaceId),
         audiences.member(viewer.id),
         ...(viewer.isGuest ? [] : [audiences.staff(viewer.workspaceId)]),
+        ...(isManager(viewer) ? [audiences.managers(viewer.workspaceId)] : []),
         ...joined.filter(counts),
     ]);
 }

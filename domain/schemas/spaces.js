@@ -34,9 +34,15 @@ export const guestInviteSchema = z.object({ id: id.optional(), email, accessEnds
 
 /** Reads addresses as people paste them: one to a line, or with commas, or as `Ana Ruiz <ana@example.com>`. */
 export function addressesIn(pasted) {
-    const withoutNames = pasted.normalize('NFKC').replace(/(?:"[^"\n]*"\s*|[^,;\n<>@"]*)<([^<>\s]*)>/g, ' $1 ');
-    const typed = withoutNames.split(/[\s,;、]+/).filter(Boolean);
-    return [...new Set(typed.map((address) => address.toLowerCase().replace(/^mailto:/, '')))];
+    const typed = pasted
+        .normalize('NFKC')
+        .split(/[;\n]/)
+        .flatMap((line) => {
+            const words = line.split(/[\s,、]+|(?=<)/).filter(Boolean);
+            // Beside an address in brackets, the words that look nothing like one are a name.
+            return line.includes('<') ? words.filter((word) => /^<|^[^"]*(@|\w\.\w\w)[^"]*$/.test(word)) : words;
+        });
+    return [...new Set(typed.map((address) => address.toLowerCase().replace(/^<?(mailto:)?|>$/g, '')))];
 }
 
 const NO_ADDRESS = 'Enter at least one email address';

@@ -1,4 +1,4 @@
-import { isAdmin } from '@tcb/domain/access';
+import { isAdmin, isManager } from '@tcb/domain/access';
 import { dateIn } from '@tcb/domain/dates';
 import { prepared } from './database/prepared.js';
 import { forbidden, invalid, notAMember, notFound, notSignedIn } from './errors.js';
@@ -20,6 +20,10 @@ export const ACCESS_RULES = {
     member() {},
     staff(viewer) {
         if (viewer.isGuest) throw notFound();
+    },
+    manager(viewer) {
+        ACCESS_RULES.staff(viewer);
+        if (!isManager(viewer)) throw forbidden('Only a manager may do this');
     },
     admin(viewer) {
         ACCESS_RULES.staff(viewer);

@@ -6,6 +6,7 @@ const WHO = {
     account: 'Anyone who is signed in.',
     member: 'Staff and guests of the workspace.',
     staff: 'Staff of the workspace.',
+    manager: 'Managers: staff of level 7 and up.',
     admin: 'Workspace admins.',
 };
 
