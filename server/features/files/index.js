@@ -50,5 +50,12 @@ export const files = {
             query: schemas.thumbnailSchema,
             read: downloadThumbnail,
         },
+        {
+            method: 'GET',
+            path: '/cache-wipe',
+            summary: 'Make this browser drop the files and pictures that it has cached',
+            access: 'public',
+            handle: (services, { reply }) => void reply.header('clear-site-data', '"cache"'),
+        },
     ],
 };
