@@ -26,6 +26,12 @@ export function pickedFileName(name) {
     return cleanFileName(stem.slice(0, LIMITS.nameLength - extension.length)) + extension;
 }
 
+/** A file's name with the extension of one of its versions. An earlier version also gets its number. */
+export function versionName(file, { number, extension }) {
+    const suffix = number < file.versionNumber ? ` (v${number})` : '';
+    return splitFileName(file.name)[0] + suffix + extension;
+}
+
 /** Names with the same key count as the same. Keys sort as people expect: `plan 2` before `Plan 10`. */
 export const nameKeyOf = (name) =>
     foldText(name)
@@ -39,6 +45,8 @@ export const isShowableImage = (mime) => /^image\/(jpeg|png|gif|webp)$/.test(mim
 // A share (`sourceId`) follows its project's file, so it is renamed and given versions only there.
 
 const owns = (viewer, file) => file.ownerId === viewer.id;
+
+export const mayViewFiles = (viewer) => viewer.isGuest || can(viewer, 'view', 'file');
 
 export const mayUpload = (viewer) => viewer.isGuest || can(viewer, 'create', 'file');
 

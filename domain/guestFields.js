@@ -26,6 +26,9 @@ export const GUEST_FIELDS = {
     file: fields(`
         id ownerId containerType containerId folderId sourceId name mime sizeBytes url width height hasThumbnail
         versionNumber approval origin createdAt updatedAt deletedAt version`),
+    fileVersion: fields(
+        'versionNumber name mime sizeBytes width height hasThumbnail note uploaderId createdAt approval',
+    ),
     folder: fields('id containerType containerId parentId name createdAt version'),
     fileComment: fields('id fileId authorId body versionNumber createdAt editedAt version'),
     fileApproval: fields('id fileId versionNumber approverId askedBy message state comment askedAt decidedAt version'),

@@ -58,7 +58,9 @@ export const containerPageSchema = paging.extend({ containerType, containerId: i
 
 export const archiveSchema = z.object({ containerType, containerId: id, folderId: id.optional() });
 
-export const thumbnailSchema = z.object({ version: z.coerce.number().pipe(versionNumber).optional() });
+export const thumbnailSchema = z.object({
+    version: z.coerce.number().pipe(versionNumber).optional().describe('The current one, if left out'),
+});
 
 export const contentSchema = thumbnailSchema.extend({
     download: z.stringbool().default(false).describe('Save it, even if a browser could show it'),

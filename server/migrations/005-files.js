@@ -61,7 +61,7 @@ export async function createFiles(db) {
         {
             fileId: belongsTo('files'),
             number: required('integer'),
-            name: required('text'),
+            extension: required('text'),
             ...CONTENT,
             note: required('text'),
             uploaderId: optional('text'),
@@ -132,6 +132,7 @@ export async function createFiles(db) {
         {
             indexes: [
                 ['fileId', 'versionNumber'],
+                ['state', 'fileId'],
                 ['approverId', 'state', 'askedAt'],
             ],
         },

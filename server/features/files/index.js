@@ -1,61 +1,27 @@
-import * as schemas from '@tcb/domain/schemas/files';
-import { downloadContent, downloadThumbnail } from './downloading.js';
-import { listFiles } from './listing.js';
-import { receiveUpload } from './receiving.js';
+import { approvalType } from './approvals.js';
+import { commentType } from './comments.js';
+import { folderType } from './folders.js';
+import { libraryRoutes } from './libraryRoutes.js';
+import { pipelineRoutes } from './pipelineRoutes.js';
+import { receiptsType } from './receipts.js';
 import { fileType } from './record.js';
+import { eraseContainerFiles } from './removing.js';
+import { requestType } from './requests.js';
+import { reviewRoutes } from './reviewRoutes.js';
+import { shareFile, unshareFile } from './sharing.js';
 import { sweepFiles } from './sweeping.js';
+import { versionType } from './versions.js';
 
 export const files = {
-    recordTypes: [fileType],
-    jobs: [{ name: 'Erase expired files', everyMs: 10 * 60 * 1000, run: sweepFiles }],
-    routes: [
-        {
-            method: 'POST',
-            path: '/files',
-            summary: 'Upload a file, a new version or an attachment',
-            access: 'member',
-            form: schemas.uploadSchema,
-            handle: receiveUpload,
-        },
-        {
-            method: 'GET',
-            path: '/files',
-            summary: 'List the files of a container, a thread or a project, or all that I may see',
-            access: 'member',
-            query: schemas.fileListSchema,
-            read: listFiles,
-        },
-        {
-            method: 'GET',
-            path: '/files/:id',
-            summary: 'Read a file',
-            access: 'member',
-            read: (scope, { params }) => scope.record('file', params.id),
-        },
-        {
-            method: 'GET',
-            path: '/files/:id/content',
-            summary: 'Download a file, whole or by `Range`',
-            access: 'member',
-            download: true,
-            query: schemas.contentSchema,
-            read: downloadContent,
-        },
-        {
-            method: 'GET',
-            path: '/files/:id/thumbnail',
-            summary: "Download a picture's thumbnail",
-            access: 'member',
-            download: true,
-            query: schemas.thumbnailSchema,
-            read: downloadThumbnail,
-        },
-        {
-            method: 'GET',
-            path: '/cache-wipe',
-            summary: 'Make this browser drop the files and pictures that it has cached',
-            access: 'public',
-            handle: (services, { reply }) => void reply.header('clear-site-data', '"cache"'),
-        },
+    recordTypes: [
+        { ...fileType, share: shareFile, unshare: unshareFile, containerDeleted: eraseContainerFiles },
+        folderType,
+        versionType,
+        commentType,
+        approvalType,
+        requestType,
+        receiptsType,
     ],
+    jobs: [{ name: 'Erase expired files', everyMs: 10 * 60 * 1000, run: sweepFiles }],
+    routes: [...pipelineRoutes, ...libraryRoutes, ...reviewRoutes],
 };

@@ -1,6 +1,6 @@
-import { can } from '@tcb/domain/access';
-import { nameKeyOf } from '@tcb/domain/files';
+import { mayViewFiles, nameKeyOf } from '@tcb/domain/files';
 import { findContainer } from '../projects/containers.js';
+import { findPlace } from './finding.js';
 
 const ORDERS = {
     name: { by: 'nameKey' },
@@ -8,15 +8,16 @@ const ORDERS = {
     largest: { by: 'sizeBytes', direction: 'desc', kind: 'number' },
 };
 
-const mayViewFiles = (viewer) => viewer.isGuest || can(viewer, 'view', 'file');
+/** Leaves nothing of a query to staff whose level may not view files. */
+export const ifViewable = (query, viewer) =>
+    query.$if(!mayViewFiles(viewer), (all) => all.where((eb) => eb.lit(false)));
 
 async function inContainer(scope, files, { containerType, containerId, folderId, name }) {
-    const { audience } = await findContainer(scope, containerType, containerId);
-    const placeId = folderId === 'top' ? containerId : folderId;
-    return files
-        .where('state', 'in', mayViewFiles(scope.viewer) ? ['listed'] : [])
-        .where('audience', '=', audience)
-        .$if(Boolean(placeId), (all) => all.where('placeId', '=', placeId).where('state', '=', 'listed'))
+    const container = await findContainer(scope, containerType, containerId);
+    const placeId = folderId && (await findPlace(scope, container, folderId === 'top' ? null : folderId));
+    return ifViewable(files, scope.viewer)
+        .where(placeId ? 'placeId' : 'containerId', '=', placeId ?? containerId)
+        .where('state', '=', 'listed')
         .$if(Boolean(name), (all) => all.where('nameKey', '=', nameKeyOf(name)));
 }
 
@@ -39,7 +40,25 @@ async function anywhere(scope, files, { projectId }) {
     const within = projectId
         ? files.where('audience', '=', (await scope.row('project', projectId)).audience)
         : files.where('workspaceId', '=', scope.viewer.workspaceId).where('audience', 'in', scope.audiences);
-    return within.where('state', 'in', mayViewFiles(scope.viewer) ? ['attachment', 'listed'] : ['attachment']);
+    const sourceInSight = ({ selectFrom }) =>
+        selectFrom('files as source')
+            .select('source.id')
+            .whereRef('source.id', '=', 'files.sourceId')
+            .where('source.audience', 'in', scope.audiences);
+    return within
+        .where('state', 'not in', ['upload', 'binned', 'withdrawn', ...(mayViewFiles(scope.viewer) ? [] : ['listed'])])
+        .where((eb) => eb.or([eb('sourceId', 'is', null), eb.not(eb.exists(sourceInSight))]));
+}
+
+/** Staff see a container's whole bin, and guests what they put there themselves. */
+export async function listBin(scope, { query }) {
+    const { viewer } = scope;
+    const container = await findContainer(scope, query.containerType, query.containerId);
+    const binned = ifViewable(scope.db.selectFrom('files'), viewer)
+        .where('containerId', '=', container.id)
+        .where('state', '=', 'binned')
+        .$if(viewer.isGuest, (all) => all.where('deletedBy', '=', viewer.id));
+    return scope.page('file', binned, query, { by: 'deletedAt', direction: 'desc' });
 }
 
 export async function listFiles(scope, { query }) {

@@ -1,5 +1,7 @@
-import { can } from '@tcb/domain/access';
+import { approvalStateOf, mayViewFiles } from '@tcb/domain/files';
 import { groupRows, pick, rowsById } from '../../platform/database/rows.js';
+import { folderIdOf } from './finding.js';
+import { containerAudienceOf, sharesOf } from './rows.js';
 
 const FIELDS = [
     'id',
@@ -20,6 +22,8 @@ const FIELDS = [
     'version',
 ];
 
+const idsOf = (rows) => rows.map((row) => row.id);
+
 const recordType = (records, name) => records.types.find((type) => type.name === name);
 
 /** A function from an attachment to the row of its parent. */
@@ -34,8 +38,35 @@ async function loadParents(db, files, readerIds, records) {
     return (file) => parents.get(file.parentType)?.get(file.parentId);
 }
 
+/** A function from a container's file to its `shares`, its `source`, and the `approvals` of it and its shares. */
+async function loadRelatives(db, files) {
+    if (files.length === 0) return () => ({ shares: [], approvals: [] });
+    const shares = await sharesOf(db, idsOf(files));
+    const sources = await rowsById(db, 'files', files.map((file) => file.sourceId).filter(Boolean));
+    const approvals = await db
+        .selectFrom('fileApprovals')
+        .innerJoin('files', 'files.id', 'fileApprovals.fileId')
+        .select(['fileId', 'approverId', 'fileApprovals.state', 'fileApprovals.versionNumber', 'audience'])
+        .where('fileId', 'in', idsOf([...files, ...shares]))
+        .orderBy('askedAt')
+        .execute();
+    const [sharesFor, sourceFor] = [groupRows(shares, 'sourceId'), groupRows(sources, 'id')];
+    const approvalsFor = groupRows(approvals, 'fileId');
+    return (file) => ({
+        shares: sharesFor(file.id),
+        source: sourceFor(file.sourceId)[0],
+        approvals: idsOf([file, ...sharesFor(file.id)]).flatMap(approvalsFor),
+    });
+}
+
+/** Where one version stands, counting the spaces that the viewer is in. */
+export const approvalOf = (file, viewer, number) =>
+    approvalStateOf(
+        file.approvals.filter((each) => each.versionNumber === number && viewer.audiences.has(each.audience)),
+    );
+
 function canView(viewer, file, records) {
-    if (file.containerId) return viewer.isGuest || can(viewer, 'view', 'file');
+    if (file.containerId) return mayViewFiles(viewer);
     if (!recordType(records, file.parentType)) return true;
     return Boolean(file.parent) && records.isVisible(viewer, file.parentType, file.parent);
 }
@@ -49,20 +80,42 @@ function originOf({ parent, parentType }, viewer, records) {
 export const fileType = {
     name: 'file',
     async load(db, ids, readerIds, records) {
-        const files = await rowsById(db, 'files', ids);
+        const files = (await rowsById(db, 'files', ids)).filter((file) => file.state !== 'withdrawn');
         const parentOf = await loadParents(db, files, readerIds, records);
-        return files.map((file) => ({ ...file, parent: parentOf(file) }));
+        const relativesOf = await loadRelatives(
+            db,
+            files.filter((file) => file.containerId),
+        );
+        return files.map((file) => ({ ...file, ...relativesOf(file), parent: parentOf(file) }));
     },
+    // A space's bin is its staff's, but a guest keeps sight of what they put there.
+    reaches: (viewer, row) => row.deletedBy === viewer.id && viewer.audiences.has(containerAudienceOf(row)),
     canView,
     present: (row, viewer, records) => ({
         ...pick(row, FIELDS),
+        folderId: folderIdOf(row),
         url: `/api/files/${row.id}/content`,
+        approval: approvalOf(row, viewer, row.versionNumber),
+        shareCount: row.shares.length,
         origin: originOf(row, viewer, records),
     }),
     searchGroup: 'files',
     searchText: (row) => row.name,
+    isSearchHit: (viewer, row) => !viewer.audiences.has(row.source?.audience),
     describe(row, viewer, records) {
         const origin = originOf(row, viewer, records);
-        return { title: row.name, text: origin?.title ?? '', link: origin?.link ?? `/files/${row.id}` };
+        if (origin) return { title: row.name, text: origin.title, link: origin.link };
+        return { title: row.name, text: `Version ${row.versionNumber}`, link: `/files/${row.id}` };
     },
 };
+
+/** The `load` of a type whose rows belong to a file. They are out of everyone's sight while it is not listed. */
+export const loadWithFile = (table) => (db, ids) =>
+    db
+        .selectFrom(table)
+        .innerJoin('files', 'files.id', `${table}.fileId`)
+        .selectAll(table)
+        .select(['files.audience', 'files.name as fileName', 'files.containerType', 'files.containerId'])
+        .where(`${table}.id`, 'in', ids)
+        .where('files.state', '=', 'listed')
+        .execute();

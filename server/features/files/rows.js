@@ -1,6 +1,18 @@
+import { audiences } from '@tcb/domain/audiences';
 import { nameKeyOf } from '@tcb/domain/files';
 import { pick } from '../../platform/database/rows.js';
 import { CONTENT_FIELDS, releaseBlobs } from './blobs.js';
+
+export const spaceIdOf = (file) => (file.containerType === 'extranet' ? file.containerId : null);
+
+/** Everyone in the file's container, wherever the file itself is now. */
+export const containerAudienceOf = (file) => (spaceIdOf(file) ? audiences.space : audiences.project)(file.containerId);
+
+export const staffAudienceOf = (file) => (spaceIdOf(file) ? audiences.spaceStaff : audiences.project)(file.containerId);
+
+/** The live shares of these project files. */
+export const sharesOf = (db, fileIds) =>
+    db.selectFrom('files').selectAll().where('sourceId', 'in', fileIds).where('state', '!=', 'withdrawn').execute();
 
 export const named = (name) => ({ name, nameKey: nameKeyOf(name) });
 
@@ -36,8 +48,8 @@ export async function eraseFiles(tx, files) {
         tx,
         [...files, ...versions].map((row) => row.blobId),
     );
-    for (const { id, audience } of files) {
-        tx.changed('file', id, audience);
-        tx.unindex('file', id);
+    for (const file of files) {
+        tx.changed('file', file.id, file.containerId ? containerAudienceOf(file) : file.audience);
+        tx.unindex('file', file.id);
     }
 }

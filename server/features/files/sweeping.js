@@ -1,7 +1,7 @@
 import { FILE_LIMITS } from '@tcb/domain/files';
 import { groupRows } from '../../platform/database/rows.js';
 import { eraseUnusedBlobs } from './blobs.js';
-import { eraseFiles } from './rows.js';
+import { eraseWithShares } from './removing.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const BATCH = 200;
@@ -12,7 +12,11 @@ const expiredFiles = (db, now) =>
         .selectFrom('files')
         .selectAll()
         .where('state', 'in', ['upload', 'binned'])
-        .where('updatedAt', '<', new Date(now - FILE_LIMITS.binDays * DAY_MS).toISOString());
+        .where(
+            ({ fn }) => fn.coalesce('deletedAt', 'createdAt'),
+            '<',
+            new Date(now - FILE_LIMITS.binDays * DAY_MS).toISOString(),
+        );
 
 async function eraseExpiredFiles(services, now) {
     const files = await expiredFiles(services.db, now).limit(BATCH).execute();
@@ -21,7 +25,7 @@ async function eraseExpiredFiles(services, now) {
         const ids = filesOf(workspaceId).map((file) => file.id);
         // Read again, since one may have been attached or restored meanwhile.
         await services.write(workspaceId, async (tx) =>
-            eraseFiles(tx, await expiredFiles(tx.db, now).where('id', 'in', ids).execute()),
+            eraseWithShares(tx, await expiredFiles(tx.db, now).where('id', 'in', ids).execute()),
         );
     }
     return files.length;
