@@ -1,2 +1,6 @@
+import { TopicsPane } from '../topics/TopicsPane';
+
 /** The segments of a space, in order. Each `value` names its label in the locale, and can be the address's `?segment=`. */
-export const panesOf = (spaceId) => [];
+export const panesOf = (spaceId) => [
+    { value: 'topics', content: <TopicsPane containerType="extranet" containerId={spaceId} /> },
+];

@@ -1,0 +1,19 @@
+import { answerQuery } from './queries';
+
+/** The record types that can wait on someone, and those that decide whether they do. */
+const SOURCES = [
+    'topic',
+    'statusSet',
+    'project',
+    'space',
+    'task',
+    'sharedTask',
+    'taskReport',
+    'file',
+    'fileApproval',
+    'fileRequest',
+];
+
+export const waitingApi = {
+    list: () => answerQuery('/waiting', undefined, SOURCES),
+};

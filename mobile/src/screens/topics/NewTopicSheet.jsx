@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { excerptOf } from '@tcb/domain/chat';
+import { newTopicSchema } from '@tcb/domain/schemas/topics';
+import { isSharedTopic } from '@tcb/domain/topics';
+import { topicsApi } from '../../api/topics';
+import { FormSheet } from '../../components/forms/FormSheet';
+import { TopicStatusField } from '../../components/status/TopicStatusField';
+import { newId } from '../../device/ids';
+import { useAttachmentTray } from '../../hooks/useAttachmentTray';
+import { useOpenScreen } from '../../hooks/useLayout';
+import { useRecord } from '../../hooks/useRecords';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useContainer, useContainerPeople } from '../../hooks/useTopics';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { plainText } from '../../utils/formatting';
+import { PlaceField } from './PlaceField';
+import { PlanFields } from './PlanFields';
+import { PostFields } from './PostFields';
+
+const SUGGESTED_TITLE_LENGTH = 80;
+
+/** A message's first line becomes the title, and the body holds all of it unless that would only repeat the title. */
+function wordsOf({ text }) {
+    const title = excerptOf(plainText(text.split('\n')[0]), SUGGESTED_TITLE_LENGTH).trim();
+    return { title, body: title === text ? '' : text };
+}
+
+/** Posts a topic in the given container, or turns `fromMessage` into one and leaves its card in the thread. */
+export function NewTopicSheet({ containerType = 'project', containerId, fromMessage, onClose }) {
+    const { t } = useTranslation();
+    const { perform, isGuest } = useWorkspace();
+    const openScreen = useOpenScreen();
+    const thread = useRecord('thread', fromMessage?.threadId);
+    const tray = useAttachmentTray({ initial: fromMessage?.attachments });
+    const [id] = useState(newId);
+
+    const form = useSchemaForm(
+        newTopicSchema,
+        {
+            containerType,
+            containerId: containerId ?? (thread?.type === 'project' ? thread.refId : ''),
+            ...wordsOf(fromMessage ?? { text: '' }),
+            ownerId: null,
+            dueDate: null,
+            statusSetId: undefined,
+            buttons: null,
+        },
+        async (fields) => {
+            const attachmentIds = (await tray.upload()).map((attachment) => attachment.id);
+            await perform(topicsApi.create({ ...fields, id, attachmentIds, fromMessageId: fromMessage?.id }));
+            if (!fromMessage) openScreen('Topic', { id });
+            onClose();
+        },
+    );
+    const chosen = useWatch({ control: form.control, name: ['containerType', 'containerId'] });
+    const place = { containerType: chosen[0], containerId: chosen[1] };
+    const container = useContainer(place);
+    const { people } = useContainerPeople(container);
+
+    const words = isSharedTopic(place) && !fromMessage ? 'topics.requests' : 'topics.plain';
+    return (
+        <FormSheet
+            title={t(`${words}.new`)}
+            form={{ ...form, isDirty: form.isDirty || tray.isChanged }}
+            action={t(`${words}.post`)}
+            onClose={onClose}
+        >
+            {fromMessage && <PlaceField />}
+            <PostFields place={place} people={people} tray={tray} />
+            {!isGuest && container && (
+                <>
+                    <TopicStatusField container={container} />
+                    <PlanFields people={people} />
+                </>
+            )}
+        </FormSheet>
+    );
+}

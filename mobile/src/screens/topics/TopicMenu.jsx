@@ -1,0 +1,74 @@
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isSharedTopic, mayDeletePost, mayEditTopic, mayPinTopics, mayPlanTopic } from '@tcb/domain/topics';
+import { topicsApi } from '../../api/topics';
+import { MenuSheet } from '../../components/MenuSheet';
+import { GoBackContext } from '../../components/Page';
+import { useOpenScreen } from '../../hooks/useLayout';
+import { useViewer } from '../../hooks/useViewer';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { confirm } from '../../store/confirm';
+import { showDone, showError } from '../../utils/feedback';
+import { headingOf } from './wording';
+
+export function TopicMenu({ topic, container, openSheet, onClose }) {
+    const { t } = useTranslation();
+    const { perform, outbox } = useWorkspace();
+    const viewer = useViewer();
+    const goBack = useContext(GoBackContext);
+    const openScreen = useOpenScreen();
+    const { id, isFollowing, isPinned } = topic;
+    const isOpen = !topic.deletedAt && !container?.archived;
+
+    async function follow() {
+        await outbox.add(topicsApi.follow(id, !isFollowing));
+        showDone(t(isFollowing ? 'topics.unfollowed' : 'topics.followed'));
+    }
+
+    async function remove() {
+        const question = { title: t('topics.deleteTitle'), message: t('topics.deleteWarning'), isDestructive: true };
+        if (!(await confirm({ ...question, action: t('topics.deleteAction') }))) return;
+        const placeholder = await perform(topicsApi.remove(id));
+        if (!placeholder) goBack?.();
+    }
+
+    const items = [
+        !topic.deletedAt && {
+            icon: isFollowing ? 'bell-off' : 'bell',
+            title: t(isFollowing ? 'topics.unfollow' : 'topics.follow'),
+            onPress: () => follow().catch(showError),
+        },
+        ...(isOpen
+            ? [
+                  mayEditTopic(viewer, topic) && {
+                      icon: 'edit-2',
+                      title: t('topics.edit'),
+                      onPress: () => openSheet({ name: 'topicEditor' }),
+                  },
+                  mayPlanTopic(viewer, topic) && {
+                      icon: 'user-check',
+                      title: t('topics.plan'),
+                      onPress: () => openSheet({ name: 'topicPlan' }),
+                  },
+                  mayPinTopics(viewer) && {
+                      icon: 'bookmark',
+                      title: t(isPinned ? 'topics.unpin' : 'topics.pin'),
+                      onPress: () => perform(topicsApi.edit(id, { isPinned: !isPinned })).catch(showError),
+                  },
+              ]
+            : []),
+        container && {
+            icon: isSharedTopic(topic) ? 'globe' : 'briefcase',
+            title: t('topics.goTo', { name: container.name }),
+            onPress: () => openScreen(isSharedTopic(topic) ? 'Space' : 'Project', { id: container.id }),
+        },
+        isOpen &&
+            mayDeletePost(viewer, topic) && {
+                icon: 'trash-2',
+                title: t('topics.delete'),
+                isDanger: true,
+                onPress: () => remove().catch(showError),
+            },
+    ];
+    return <MenuSheet title={headingOf(topic)} items={items} onClose={onClose} />;
+}
