@@ -7,6 +7,10 @@ import { attachmentIds, id, ids, instant, level, name, paging, position, text } 
 export const MOST_BUTTONS = 30;
 export const MOST_MOVED_AT_ONCE = 100;
 
+// The board's figures read this many rows a column at most, however many topics there are.
+export const MOST_STUCK_COUNTED = 100;
+export const STAYS_IN_A_MEDIAN = 200;
+
 const color = text(20, 'Choose a colour')
     .regex(/^#?([0-9a-f]{3}){1,2}$/i, 'Enter a colour like #3B82F6')
     .overwrite((value) => {
@@ -121,4 +125,7 @@ export const boardScopeSchema = z.object({
     containerId: id.optional(),
 });
 
-export const boardColumnSchema = boardScopeSchema.extend(paging.shape);
+export const boardColumnSchema = boardScopeSchema.extend({
+    ...paging.shape,
+    stuck: z.stringbool().default(false).describe('Only those that are stuck, the longest first'),
+});

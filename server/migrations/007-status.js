@@ -100,7 +100,7 @@ export async function createStatus(db) {
             note: required('text'),
             attachments: required('json'),
             overruledId: optional('text'),
-            // The stay that this change ended.
+            // The button that a topic left by a press, and when the item had come to it.
             leftId: optional('text'),
             enteredAt: optional('text'),
         },

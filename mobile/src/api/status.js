@@ -26,9 +26,10 @@ const BOARD_INPUTS = ['topic', 'statusSet', 'project', 'space'];
 
 /** `scope` is `{ containerType, containerId }`, or empty for everything. */
 export const boardApi = {
-    counts: (scope) => answerQuery('/board', scope, BOARD_INPUTS),
+    sets: (scope) => answerQuery('/board', scope, BOARD_INPUTS),
+    counts: (setId, scope) => answerQuery(`/board/sets/${setId}`, scope, BOARD_INPUTS),
     column: (statusId, scope) =>
         listQuery('topic', `/board/columns/${statusId}`, { ...scope, limit: 20 }, BOARD_INPUTS),
-    chart: (setId, scope) => answerQuery(`/board/charts/${setId}`, scope, BOARD_INPUTS),
+    chart: (setId, scope) => answerQuery(`/board/sets/${setId}/chart`, scope, BOARD_INPUTS),
     move: (body) => ({ method: 'POST', path: '/board/moves', body }),
 };

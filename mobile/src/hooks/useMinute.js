@@ -7,7 +7,7 @@ function subscribe(onChange) {
     return () => clearInterval(timer);
 }
 
-const thisMinute = () => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+const thisMinute = () => Math.ceil(Date.now() / MINUTE_MS) * MINUTE_MS;
 
-/** The time in milliseconds, to the minute, for whatever shows an age. */
+/** The time in milliseconds, rounded up to the minute, for whatever shows an age. */
 export const useMinute = () => useSyncExternalStore(subscribe, thisMinute);

@@ -1,5 +1,7 @@
 import { paging } from '@tcb/domain/schemas/fields';
 import * as schemas from '@tcb/domain/schemas/status';
+import { chartSet, countColumns, countSets, listColumn } from './board.js';
+import { moveTopics } from './boardMoves.js';
 import { changeType } from './changeRecord.js';
 import { dropContainerStatus } from './items.js';
 import { listSets, setType } from './setRecord.js';
@@ -57,6 +59,46 @@ export const status = {
             body: schemas.keptSetSchema,
             answers: 'statusSet',
             write: keepSet,
+        },
+        {
+            method: 'GET',
+            path: '/board',
+            summary: 'Count the topics that use each set',
+            access: 'staff',
+            query: schemas.boardScopeSchema,
+            read: countSets,
+        },
+        {
+            method: 'GET',
+            path: '/board/sets/:id',
+            summary: "Count the topics at each of a set's buttons, and those that are stuck",
+            access: 'staff',
+            query: schemas.boardScopeSchema,
+            read: countColumns,
+        },
+        {
+            method: 'GET',
+            path: '/board/sets/:id/chart',
+            summary: "The topics at each of a set's buttons, and the median time spent there",
+            access: 'staff',
+            query: schemas.boardScopeSchema,
+            read: chartSet,
+        },
+        {
+            method: 'GET',
+            path: '/board/columns/:id',
+            summary: 'List the topics at a button, the latest to arrive first',
+            access: 'staff',
+            query: schemas.boardColumnSchema,
+            read: listColumn,
+        },
+        {
+            method: 'POST',
+            path: '/board/moves',
+            summary: 'Press one button on several topics, and report those that were refused',
+            access: 'staff',
+            body: schemas.boardMoveSchema,
+            handle: moveTopics,
         },
     ],
 };

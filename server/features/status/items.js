@@ -2,7 +2,7 @@ import { findButton, mayChangeButtons, wordingFor } from '@tcb/domain/status';
 import { rowsById } from '../../platform/database/rows.js';
 import { forbidden } from '../../platform/errors.js';
 import { setAttachments } from '../files/attachments.js';
-import { retract } from '../notifications/notify.js';
+import { refreshNotices, retract } from '../notifications/notify.js';
 import { addUse, endUses, moveUses } from './guestUses.js';
 import { addToTally, itemTypes, moveItems, statusOfType } from './moving.js';
 import { demandPress } from './pressing.js';
@@ -72,6 +72,12 @@ async function eraseHistory(tx, column, value) {
     }
 }
 
+/** The notifications of an item's presses carry its title, so this follows a change of that. */
+export async function refreshStatusNotices(tx, itemId) {
+    const entries = await tx.db.selectFrom('statusChanges').select('id').where('itemId', '=', itemId).execute();
+    await refreshNotices(tx, { type: 'statusChange', ids: entries.map((entry) => entry.id) });
+}
+
 /** For an item that is about to be deleted, or with `keepHistory` to become a placeholder. */
 export async function dropStatus(tx, type, item, { keepHistory = false } = {}) {
     const set = await loadSet(tx.db, item.statusSetId);
@@ -79,7 +85,7 @@ export async function dropStatus(tx, type, item, { keepHistory = false } = {}) {
     await tx.db.updateTable(statusOfType(tx, type).table).set(NO_STATUS).where('id', '=', item.id).execute();
     await endUses(tx, heldBy(item.id));
     if (set?.topicId) await eraseSet(tx, set);
-    if (!keepHistory) await eraseHistory(tx, 'itemId', item.id);
+    await (keepHistory ? refreshStatusNotices(tx, item.id) : eraseHistory(tx, 'itemId', item.id));
 }
 
 /** For a project or space that is about to be deleted with all that it holds. */

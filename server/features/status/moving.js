@@ -55,7 +55,7 @@ export async function moveItems(tx, type, items, { from, to, entry, statusAt = t
         toButton: copyOf(to),
         note: '',
         attachments: [],
-        leftId: entry.kind === 'press' ? from.id : null,
+        leftId: type === 'topic' && entry.kind === 'press' ? from.id : null,
         enteredAt: item.statusAt,
         ...entry,
     }));

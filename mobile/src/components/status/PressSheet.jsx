@@ -2,24 +2,25 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { note } from '@tcb/domain/schemas/status';
 import { findButton, isPhoto, refusePress } from '@tcb/domain/status';
+import { useAttachmentTray } from '../../hooks/useAttachmentTray';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { queuePress } from '../../store/presses';
+import { AttachmentsField } from '../attachments/AttachmentsField';
 import { useField } from '../forms/Form';
 import { FormSheet } from '../forms/FormSheet';
-import { FieldError } from '../forms/Labelled';
 import { TextField } from '../forms/TextField';
 
-function PhotoError({ isMet }) {
+function PhotoField({ tray, label }) {
     const { error } = useField('photo');
-    return <FieldError message={!isMet && error} />;
+    return <AttachmentsField tray={tray} label={label} error={!tray.items.some(isPhoto) && error} />;
 }
 
 /** Asks for the note and the photos that go with a press of `to`. */
 export function PressSheet({ context, to, onClose }) {
     const { t } = useTranslation();
     const workspace = useWorkspace();
-    const tray = { items: [], queue: async () => [] };
+    const tray = useAttachmentTray();
     const { type, item, set, viewer } = context;
 
     const schema = z.object({ note }).superRefine((values, issues) => {
@@ -42,7 +43,7 @@ export function PressSheet({ context, to, onClose }) {
             onClose={onClose}
         >
             <TextField name="note" label={t('status.note')} hint={guestsRead && t('status.guestsReadNote')} multiline />
-            <PhotoError isMet={tray.items.some(isPhoto)} />
+            <PhotoField tray={tray} label={t(to.needsPhoto ? 'status.photo' : 'status.attachments')} />
         </FormSheet>
     );
 }

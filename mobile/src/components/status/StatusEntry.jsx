@@ -4,6 +4,7 @@ import { colors, space } from '../../constants/theme';
 import { useMemberName } from '../../hooks/useMembers';
 import { briefTime } from '../../utils/dates';
 import { Caption } from '../AppText';
+import { Attachments } from '../attachments/Attachments';
 import { Glyph } from '../Glyph';
 import { RichText } from '../RichText';
 import { ButtonPill } from './ButtonPill';
@@ -11,7 +12,7 @@ import { ButtonPill } from './ButtonPill';
 const ICONS = { press: 'git-commit', undo: 'rotate-ccw', reassign: 'shuffle', switch: 'sliders' };
 
 /** One line of an item's history, with the labels as they were then. */
-export function StatusEntry({ entry: { kind, byId, at, from, to, note, isPending } }) {
+export function StatusEntry({ entry: { kind, byId, at, from, to, note, attachments, isPending } }) {
     const { t } = useTranslation();
     const name = useMemberName(byId) || t('status.someone');
     return (
@@ -24,6 +25,7 @@ export function StatusEntry({ entry: { kind, byId, at, from, to, note, isPending
                     <Caption>{isPending ? t('common.pending') : briefTime(at)}</Caption>
                 </View>
                 {Boolean(note) && <RichText text={note} />}
+                {attachments.length > 0 && <Attachments attachments={attachments} />}
             </View>
         </View>
     );

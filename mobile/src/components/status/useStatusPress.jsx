@@ -8,8 +8,6 @@ import { showError } from '../../utils/feedback';
 import { ChoicesSheet } from './ChoicesSheet';
 import { PressSheet } from './PressSheet';
 
-export const needsEvidence = (button) => button.needsNote || button.needsPhoto;
-
 /** `press(button)` presses one of `choices`, asking for a note or photo if it must; `choose()` lists them. Render `sheet`. */
 export function useStatusPress(type, item) {
     const workspace = useWorkspace();
@@ -20,7 +18,7 @@ export function useStatusPress(type, item) {
     const describe = (to) => setOpen({ context, to });
 
     function press(to) {
-        if (needsEvidence(to)) return describe(to);
+        if (to.needsNote || to.needsPhoto) return describe(to);
         close();
         feelTap();
         queuePress(workspace, { type, item, from: findButton(set, item.statusId), to }).catch(showError);
@@ -35,6 +33,7 @@ export function useStatusPress(type, item) {
     return {
         set,
         button,
+        context,
         choices: context ? nextSteps(context) : [],
         press,
         choose: () => setOpen({ context }),

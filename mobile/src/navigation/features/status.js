@@ -1,7 +1,11 @@
 import { PressNotices } from '../../components/status/PressNotices';
+import { BoardScreen } from '../../screens/board/BoardScreen';
 import { StatusSetsScreen } from '../../screens/status/StatusSetsScreen';
 
 export const status = {
-    screens: [{ name: 'StatusSets', path: 'status-sets', component: StatusSetsScreen }],
+    screens: [
+        { name: 'StatusSets', path: 'status-sets', component: StatusSetsScreen, isForStaff: true },
+        { name: 'Board', path: 'board', component: BoardScreen, isForStaff: true },
+    ],
     listeners: [PressNotices],
 };

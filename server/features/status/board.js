@@ -1,0 +1,111 @@
+import { can } from '@tcb/domain/access';
+import { audienceKind } from '@tcb/domain/audiences';
+import { MOST_STUCK_COUNTED, STAYS_IN_A_MEDIAN } from '@tcb/domain/schemas/status';
+import { findButton, stuckBefore } from '@tcb/domain/status';
+import { notFound } from '../../platform/errors.js';
+import { findContainer } from '../projects/containers.js';
+
+/** The audiences on a board: one container's, or those of all the viewer's that are not archived. */
+async function audiencesOnBoard(scope, { containerType, containerId }) {
+    const container = containerId && (await findContainer(scope, containerType, containerId));
+    if (!can(scope.viewer, 'view', 'topic')) return [];
+    if (container) return [container.audience];
+    const archivedIn = (table) =>
+        scope.db
+            .selectFrom(table)
+            .select('audience')
+            .where('workspaceId', '=', scope.viewer.workspaceId)
+            .where('archived', '=', true);
+    const archived = new Set(
+        (await archivedIn('projects').unionAll(archivedIn('spaces')).execute()).map((row) => row.audience),
+    );
+    return scope.audiences.filter((each) => ['project', 'space'].includes(audienceKind(each)) && !archived.has(each));
+}
+
+/** How many topics there are for each value of `column`, a button's `id` or `setId`. It reads tallies, not topics. */
+async function countBy(db, audiences, column) {
+    const rows = await db
+        .selectFrom('statusTallies')
+        .innerJoin('statusButtons', 'statusButtons.id', 'statusTallies.statusId')
+        .innerJoin('statusSets', 'statusSets.id', 'statusButtons.setId')
+        .select((eb) => [`statusButtons.${column} as key`, eb.fn.sum('count').as('count')])
+        .where('statusTallies.audience', 'in', audiences)
+        .where('itemType', '=', 'topic')
+        .where('topicId', 'is', null)
+        .groupBy(`statusButtons.${column}`)
+        .execute();
+    return Object.fromEntries(rows.map(({ key, count }) => [key, count]));
+}
+
+const topicsAt = (db, audiences, button) =>
+    db.selectFrom('topics').where('statusId', '=', button.id).where('audience', 'in', audiences);
+
+const stuckAt = (db, audiences, button) =>
+    topicsAt(db, audiences, button).where('statusAt', '<', stuckBefore(button, Date.now()) ?? '');
+
+export async function countSets(scope, { query }) {
+    return { topicsBySet: await countBy(scope.db, await audiencesOnBoard(scope, query), 'setId') };
+}
+
+/** Answers with each button of a set: its `count`, and whatever `measure(db, audiences, button)` adds. */
+const perButton =
+    (measure) =>
+    async (scope, { params, query }) => {
+        const set = await scope.row('statusSet', params.id);
+        const audiences = await audiencesOnBoard(scope, query);
+        const counts = await countBy(scope.db, audiences, 'id');
+        const describe = async (button) => ({
+            id: button.id,
+            count: counts[button.id] ?? 0,
+            ...(await measure(scope.db, audiences, button)),
+        });
+        return { buttons: await Promise.all(set.buttons.map(describe)) };
+    };
+
+export const countColumns = perButton(async (db, audiences, button) => {
+    if (!button.stuckAfterHours) return { stuckCount: 0 };
+    const stuck = stuckAt(db, audiences, button).select('id').limit(MOST_STUCK_COUNTED);
+    return db
+        .selectFrom(stuck.as('stuck'))
+        .select((eb) => eb.fn.countAll().as('stuckCount'))
+        .executeTakeFirstOrThrow();
+});
+
+function medianOf(values) {
+    const sorted = values.toSorted((a, b) => a - b);
+    const middle = (sorted.length - 1) / 2;
+    return sorted.length > 0 ? Math.round((sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2) : null;
+}
+
+/** A stay ends with a press. One whose press was undone goes on. */
+export const chartSet = perButton(async (db, audiences, button) => {
+    const undoOfIt = (eb) =>
+        eb
+            .selectFrom('statusChanges as next')
+            .select('next.kind')
+            .whereRef('next.itemId', '=', 'stay.itemId')
+            .where('next.seq', '=', eb('stay.seq', '+', 1));
+    const stays = await db
+        .selectFrom('statusChanges as stay')
+        .select((eb) => ['enteredAt', 'at', undoOfIt(eb).as('followedBy')])
+        .where('leftId', '=', button.id)
+        .where('audience', 'in', audiences)
+        .orderBy('at', 'desc')
+        .limit(STAYS_IN_A_MEDIAN)
+        .execute();
+    const ended = stays.filter((stay) => stay.followedBy !== 'undo');
+    return { medianMs: medianOf(ended.map((stay) => Date.parse(stay.at) - Date.parse(stay.enteredAt))) };
+});
+
+export async function listColumn(scope, { params, query }) {
+    const found = await scope.db
+        .selectFrom('statusButtons')
+        .select('setId')
+        .where('id', '=', params.id)
+        .executeTakeFirst();
+    if (!found) throw notFound();
+    const button = findButton(await scope.row('statusSet', found.setId), params.id);
+    if (!button) throw notFound();
+    const topics = (query.stuck ? stuckAt : topicsAt)(scope.db, await audiencesOnBoard(scope, query), button);
+    return scope.page('topic', topics, query, { by: 'statusAt', direction: query.stuck ? 'asc' : 'desc' });
+}
