@@ -7,9 +7,12 @@ import { text as textSchema } from '@tcb/domain/schemas/fields';
 import { colors, radii, shadows, sizes, space } from '../constants/theme';
 import { textStyles } from '../constants/typography';
 import { feelTap } from '../device/haptics';
-import { fitToContent, sendOnEnter } from '../device/inputs';
+import { composerProps, fitToContent, takesEnter } from '../device/inputs';
+import { useAttachmentTray, useDroppedFiles } from '../hooks/useAttachmentTray';
 import { useMentionPicker } from '../hooks/useMentions';
 import { useWorkspace, useWorkspaceState } from '../hooks/useWorkspace';
+import { AttachButton } from './attachments/AttachButton';
+import { AttachmentTray } from './attachments/AttachmentTray';
 import { FieldError } from './forms/Labelled';
 import { MentionSuggestions } from './MentionSuggestions';
 import { RoundButton } from './RoundButton';
@@ -23,6 +26,9 @@ export function Composer({ draftId, placeholder, people, above, focusKey, onType
     const draft = useWorkspaceState((state) => state.drafts[draftId] ?? '');
     const [error, setError] = useState(null);
     const input = useRef(null);
+    const isQueueingFiles = useRef(false);
+    const tray = useAttachmentTray();
+    useDroppedFiles(tray);
     useLayoutEffect(() => fitToContent(input.current), [draft]);
 
     useEffect(() => {
@@ -45,22 +51,32 @@ export function Composer({ draftId, placeholder, people, above, focusKey, onType
     async function send() {
         const parsed = schema.safeParse(draft);
         if (!parsed.success) return setError(parsed.error.issues[0].message);
-        if (!parsed.data) return;
+        const hasFiles = tray.items.length > 0;
+        if (isQueueingFiles.current || !(parsed.data || hasFiles)) return;
         feelTap();
-        const keeping = onSend({ text: parsed.data, attachments: [] });
+        isQueueingFiles.current = hasFiles;
         change('');
-        await keeping.catch(() => {
+        try {
+            // Without files nothing is awaited first, so the message is in the very next frame.
+            await onSend({ text: parsed.data, attachments: hasFiles ? await tray.queue() : [] });
+            if (hasFiles) tray.clear();
+        } catch {
             change(draft);
             setError(t('errors.deviceFull'));
-        });
+        }
+        isQueueingFiles.current = false;
     }
 
     return (
         <View style={[styles.composer, { paddingBottom: useSafeAreaInsets().bottom + space.md }]}>
             <MentionSuggestions suggestions={mentions.suggestions} onPick={pickMention} />
             {above}
+            <AttachmentTray tray={tray} />
             <FieldError message={error} />
             <View style={styles.line}>
+                <View style={styles.attach}>
+                    <AttachButton tray={tray} />
+                </View>
                 <TextInput
                     ref={input}
                     multiline
@@ -70,7 +86,10 @@ export function Composer({ draftId, placeholder, people, above, focusKey, onType
                     value={draft}
                     onChangeText={mentions.onChangeText}
                     style={styles.input}
-                    {...sendOnEnter(() => (mentions.suggestions[0] ? mentions.pick(mentions.suggestions[0]) : send()))}
+                    {...composerProps}
+                    onKeyPress={(event) =>
+                        takesEnter(event) && (mentions.suggestions[0] ? mentions.pick(mentions.suggestions[0]) : send())
+                    }
                 />
                 <RoundButton look="solid" icon="send" label={t('common.send')} onPress={send} />
             </View>
@@ -89,6 +108,7 @@ const styles = StyleSheet.create({
         boxShadow: shadows.upward,
     },
     line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+    attach: { marginHorizontal: -space.sm },
     input: {
         ...textStyles.input,
         flex: 1,

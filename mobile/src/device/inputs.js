@@ -1,7 +1,9 @@
 export { BottomSheetTextInput as SheetTextInput } from '@gorhom/bottom-sheet';
 
 /** On a phone the return key makes a new line, and the button sends. */
-export const sendOnEnter = () => ({});
+export const takesEnter = () => false;
+
+export const composerProps = {};
 
 /** A phone's multiline field grows by itself. */
 export function fitToContent() {}

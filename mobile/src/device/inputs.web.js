@@ -4,15 +4,15 @@ export { TextInput as SheetTextInput } from 'react-native';
 const INPUT_METHOD_KEY = 229;
 
 /** Enter sends and Shift+Enter breaks the line. The Enter that ends a composition only does that. */
-export const sendOnEnter = (send) => ({
-    rows: 1,
-    onKeyPress(event) {
-        const { key, shiftKey, isComposing, keyCode } = event.nativeEvent;
-        if (key !== 'Enter' || shiftKey || isComposing || keyCode === INPUT_METHOD_KEY) return;
-        event.preventDefault();
-        send();
-    },
-});
+export function takesEnter(event) {
+    const { key, shiftKey, isComposing, keyCode } = event.nativeEvent;
+    // A phone's browser has no Shift key to break the line with.
+    const sends = canHover && key === 'Enter' && !shiftKey && !isComposing && keyCode !== INPUT_METHOD_KEY;
+    if (sends) event.preventDefault();
+    return sends;
+}
+
+export const composerProps = { rows: 1 };
 
 export function fitToContent(textarea) {
     textarea.style.height = 'auto';

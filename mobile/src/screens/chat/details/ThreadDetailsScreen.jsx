@@ -5,10 +5,11 @@ import { SegmentPager } from '../../../components/SegmentPager';
 import { Segments } from '../../../components/Segments';
 import { useThreadName } from '../../../hooks/useThreads';
 import { withThread } from '../withThread';
+import { DocumentsPane, PicturesPane } from './FilePanes';
 import { LinksPane, PinsPane } from './MessagePanes';
 import { PeoplePane } from './PeoplePane';
 
-const PANES = { people: PeoplePane, pins: PinsPane, links: LinksPane };
+const PANES = { people: PeoplePane, pins: PinsPane, pictures: PicturesPane, files: DocumentsPane, links: LinksPane };
 
 export const ThreadDetailsScreen = withThread(function ThreadDetails({ thread, route }) {
     const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../../components/AppText';
+import { Attachments } from '../../../components/attachments/Attachments';
 import { RichText } from '../../../components/RichText';
 import { RoundButton } from '../../../components/RoundButton';
 import { colors, radii, sizes, space } from '../../../constants/theme';
@@ -37,9 +38,7 @@ function Content({ message, isMine, onLongPress }) {
             )}
             {quote && <Quote quote={quote} color={ink} onPress={() => jumpTo(quote.seq)} onLongPress={onLongPress} />}
             {attachments?.length > 0 && (
-                <View style={styles.attachments}>
-                    <Caption>ATTACH</Caption>
-                </View>
+                <Attachments attachments={attachments} onLongPress={onLongPress} style={styles.attachments} />
             )}
             {Boolean(text) && <RichText text={text} color={ink} />}
         </View>
@@ -112,5 +111,5 @@ const styles = StyleSheet.create({
         borderBottomLeftRadius: radii.tail,
     },
     deleted: { borderWidth: 1, borderColor: colors.line, fontStyle: 'italic' },
-    attachments: { marginHorizontal: -space.sm, marginVertical: -space.xxs },
+    attachments: { maxWidth: undefined, marginHorizontal: -space.sm, marginVertical: -space.xxs },
 });
