@@ -22,7 +22,8 @@ import { tasks } from './features/tasks/index.js';
 import { topics } from './features/topics/index.js';
 import { website } from './features/website/index.js';
 import { workspaces } from './features/workspaces/index.js';
-import { migrations } from './migrations/index.js';
+import { migrations as allMigrations } from './migrations/index.js';
+import { joinCluster } from './platform/cluster/index.js';
 import { openDatabase } from './platform/database/index.js';
 import { createHttpServer } from './platform/http/server.js';
 import { startJobs } from './platform/jobs.js';
@@ -30,9 +31,10 @@ import { createMailer } from './platform/mail.js';
 import { createRateLimits } from './platform/rateLimits.js';
 import { createRecords } from './platform/records.js';
 import { createSearchIndex } from './platform/search/index.js';
+import { loadSecret } from './platform/secret.js';
 import { createHub } from './platform/sockets/hub.js';
-import { createFileStore } from './platform/fileStore.js';
-import { createTokens, loadSecret } from './platform/tokens.js';
+
+import { createTokens } from './platform/tokens.js';
 import { createViewers } from './platform/viewers.js';
 import { createWriter } from './platform/writing/writer.js';
 
@@ -62,32 +64,42 @@ const FEATURES = [
     sync,
 ];
 
+const LONGEST_STOP_MS = 10_000;
+
 const allOf = (part) => FEATURES.flatMap((feature) => feature[part] ?? []);
 
 // Database errors carry the offending values in other properties, and those may be secret.
 const describeError = ({ message, code, stack }) => ({ message, code, stack });
 
-export async function openServices(config, logStream) {
+export async function openServices(config, { logStream, migrations = allMigrations } = {}) {
     await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
     const log = pino({ level: config.logLevel, serializers: { err: describeError } }, logStream);
+    const { createFileStore } = await (config.s3Url
+        ? import('./platform/s3FileStore.js')
+        : import('./platform/fileStore.js'));
+    const fileStore = await createFileStore(config);
     const database = await openDatabase(config, migrations, log);
     const services = {
         config,
         log,
+        database,
         db: database.reader,
-        tokens: createTokens(await loadSecret(config.dataDir), config),
+        tokens: createTokens(await loadSecret(config, database.writer), config),
         mailer: createMailer(config, log),
-        fileStore: await createFileStore(config),
+        fileStore,
         rateLimits: createRateLimits(config),
         records: createRecords(allOf('recordTypes'), config),
         viewers: createViewers(),
         searchIndex: createSearchIndex(database.dialect),
     };
     services.hub = createHub(services);
+    services.cluster = await joinCluster(services);
     const writer = createWriter(database.writer, services);
     services.write = writer.write;
+    services.finishWrites = writer.drain;
     services.close = async () => {
         await writer.drain();
+        await services.cluster.close();
         await services.hub.drain();
         await services.mailer.close();
         await database.close();
@@ -96,7 +108,7 @@ export async function openServices(config, logStream) {
 }
 
 export async function startServer(config, logStream) {
-    const services = await openServices({ ...config }, logStream);
+    const services = await openServices({ ...config }, { logStream });
     try {
         const http = await createHttpServer(services, { routes: allOf('routes'), frames: allOf('frames') });
         const address = await http.listen({ host: config.host, port: config.port });
@@ -107,12 +119,17 @@ export async function startServer(config, logStream) {
             port: http.server.address().port,
             services,
             async close() {
+                // A slow download must not keep the server from stopping.
+                const deadline = setTimeout(() => http.server.closeAllConnections(), LONGEST_STOP_MS);
                 await Promise.all([http.close(), stopJobs()]);
+                clearTimeout(deadline);
                 await services.close();
             },
         };
     } catch (error) {
         await services.close();
+        if (error.code === 'EADDRINUSE')
+            throw new Error(`Port ${config.port} is taken. Stop what uses it, or set PORT.`);
         throw error;
     }
 }

@@ -1,37 +1,46 @@
 #!/usr/bin/env node
+import { readFileSync } from 'node:fs';
 import { program } from 'commander';
-import { formatCode } from '@tcb/domain/codes';
-import { email as emailSchema } from '@tcb/domain/schemas/fields';
-import { openServices, startServer } from './app.js';
-import { readConfig } from './config.js';
-import { issueCode } from './features/auth/codes.js';
-import { findUserByEmail } from './features/auth/users.js';
+import { startServer } from './app.js';
+import { signInCodeCommand } from './commands/signInCode.js';
+import { addSiteCommand } from './commands/site.js';
+import { describeSettings, readConfig } from './config.js';
 
-program.name('tcb').description('Team Collaboration Builder. Settings come from the environment.');
+const { version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
+
+program
+    .name('tcb')
+    .version(version)
+    .description('Team Collaboration Builder: a self-hosted workspace.')
+    .addHelpText('after', () => `\nSettings, as environment variables:\n${describeSettings()}`);
 
 program
     .command('serve')
     .description('serve the API and the web app')
     .action(async () => {
         const server = await startServer(readConfig(process.env));
-        console.log(`Team Collaboration Builder is running at ${server.url}`);
         for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.close);
+        console.log(`Team Collaboration Builder is running at ${server.url}`);
     });
 
 program
     .command('sign-in-code')
     .description('issue a code with which someone signs in or resets their password')
     .argument('<email>', "the account's address")
-    .action(async (email) => {
-        const services = await openServices(readConfig(process.env));
-        try {
-            const user = await findUserByEmail(services.db, emailSchema.safeParse(email).data ?? email);
-            if (!user) throw new Error(`No account has the address ${email}`);
-            const { code } = await issueCode(services, user.id, 'operator');
-            console.log(`${formatCode(code)} (works once, for 10 minutes)`);
-        } finally {
-            await services.close();
-        }
-    });
+    .action(signInCodeCommand);
+
+program
+    .command('backup')
+    .description('save the database and the files to one archive; the server may keep running')
+    .argument('<file>', 'such as team.tar.gz')
+    .action(async (file) => (await import('./commands/backups.js')).backupCommand(file));
+
+program
+    .command('restore')
+    .description('load an archive into an empty installation, on SQLite or PostgreSQL')
+    .argument('<file>')
+    .action(async (file) => (await import('./commands/backups.js')).restoreCommand(file));
+
+addSiteCommand(program);
 
 await program.parseAsync().catch((error) => program.error(`tcb: ${error.message || error.code}`));

@@ -44,5 +44,6 @@ export async function createPlatform(db, dialect) {
         action: required('text'),
         recordId: optional('text'),
     });
+    await createTable(db, 'secrets', { name: key, value: required('text') });
     for (const statement of SEARCH_TABLES[dialect]) await statement.execute(db);
 }

@@ -29,6 +29,9 @@ export const keyTaken = () => conflict('This id is already in use');
 
 export const tooLarge = (message) => new Refusal(413, 'too_large', message);
 
+export const unavailable = () =>
+    new Refusal(503, 'unavailable', 'The server cannot reach its storage. Try again in a moment.');
+
 export function schemaRefusal(zodError) {
     const fields = fieldErrors(zodError);
     return new Refusal(400, 'invalid', Object.values(fields)[0], { fields });
@@ -36,10 +39,19 @@ export function schemaRefusal(zodError) {
 
 const DUPLICATE_KEY = new Set(['SQLITE_CONSTRAINT_PRIMARYKEY', 'SQLITE_CONSTRAINT_UNIQUE', '23505']);
 
+// Node's, SQLite's and PostgreSQL's codes for each.
+const OUT_OF_SPACE = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_WRITE|53100)$/;
+const UNREACHABLE = /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|57P0\d|08\w{3})$/;
+const CONNECTION_LOST =
+    /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
 /** What the caller is told. Faults are logged and their details stay on the server. */
 export function asRefusal(error, log) {
     if (error instanceof Refusal) return error;
     if (DUPLICATE_KEY.has(error.code)) return keyTaken();
     log.error(error);
+    if (OUT_OF_SPACE.test(error.code))
+        return new Refusal(507, 'disk_full', "The server's disk is full, so this was not saved. Tell whoever runs it.");
+    if (UNREACHABLE.test(error.code) || CONNECTION_LOST.test(error.message)) return unavailable();
     return new Refusal(500, 'server_error', 'The server could not finish this. Try again in a moment.');
 }

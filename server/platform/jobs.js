@@ -1,5 +1,5 @@
 /**
- * Runs each job's `run(services)` at start-up and then every `everyMs`, never two of a kind at once.
+ * Runs each job's `run(services)` at start-up and then every `everyMs`, never two of a kind at once on any server.
  * A job finds its work in the database, so it makes up for any time that the server was down.
  * Returns a function that stops them.
  */
@@ -8,8 +8,8 @@ export function startJobs(services, jobs) {
 
     function start(job) {
         if (running.has(job)) return;
-        const run = Promise.resolve(services)
-            .then(job.run)
+        const run = services.cluster
+            .alone(job.name, async () => job.run(services))
             .catch((error) => services.log.error(error, `The job "${job.name}" failed`))
             .finally(() => running.delete(job));
         running.set(job, run);

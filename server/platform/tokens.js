@@ -1,18 +1,6 @@
-import { createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
-import { readFile, writeFile } from 'node:fs/promises';
-import path from 'node:path';
+import { createHmac, timingSafeEqual } from 'node:crypto';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { notSignedIn } from './errors.js';
-
-export async function loadSecret(dataDir) {
-    const file = path.join(dataDir, 'secret');
-    try {
-        await writeFile(file, randomBytes(32).toString('hex'), { flag: 'wx', mode: 0o600, flush: true });
-    } catch (error) {
-        if (error.code !== 'EEXIST') throw error;
-    }
-    return readFile(file, 'utf8');
-}
 
 export function isSameSecret(a, b) {
     const [left, right] = [Buffer.from(a), Buffer.from(b)];
@@ -41,7 +29,7 @@ export function createTokens(secret, { accessTokenSeconds }) {
         access: tokenKind('api', { expiresIn: accessTokenSeconds * 1000 }),
         refresh: tokenKind('refresh', { noTimestamp: true }),
         download: tokenKind('download', { noTimestamp: true }),
-        /** For short codes, whose plain hash could be guessed from a copy of the database. */
+        /** For short codes, whose plain hash could be guessed from a backup. */
         digest: (text) => createHmac('sha256', secret).update(`code:${text}`).digest('hex'),
     };
 }

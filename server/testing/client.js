@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import http from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -8,7 +8,7 @@ import WebSocket from 'ws';
 export const PASSWORD = 'correct horse battery';
 
 /** Polls until `check` returns something truthy, and returns that. */
-export async function eventually(check, timeoutMs = 10_000) {
+export async function eventually(check, timeoutMs = 30_000) {
     const deadline = Date.now() + timeoutMs;
     for (;;) {
         const result = await check();
@@ -80,6 +80,7 @@ export class Client {
     async connect() {
         const webSocket = new WebSocket(`${this.url.replace('http', 'ws')}/api/ws`);
         const frames = [];
+        const answers = new EventEmitter().setMaxListeners(0);
         const socket = {
             webSocket,
             frames,
@@ -89,10 +90,16 @@ export class Client {
             close: () => webSocket.terminate(),
             sendMessage(threadId, text, id = randomUUID()) {
                 socket.send({ type: 'message.send', id, threadId, text });
-                return socket.next((frame) => frame.id === id);
+                return once(answers, id, { signal: AbortSignal.timeout(60_000) }).then(([frame]) => frame);
             },
         };
-        webSocket.on('error', () => {}).on('message', (data) => frames.push(JSON.parse(data)));
+        webSocket
+            .on('error', () => {})
+            .on('message', (data) => {
+                const frame = JSON.parse(data);
+                frames.push(frame);
+                if (frame.id) answers.emit(frame.id, frame);
+            });
         await once(webSocket, 'open');
         socket.send({ type: 'auth', token: this.accessToken, workspaceId: this.workspaceId });
         await once(webSocket, 'message');

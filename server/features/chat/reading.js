@@ -63,7 +63,11 @@ export async function listReadPositions(scope, { params }) {
     return { items, next: null };
 }
 
-export async function announceTyping({ db, hub }, { viewer, body: { threadId } }) {
+export async function announceTyping({ db, cluster }, { viewer, body: { threadId } }) {
     const { audience } = await findThread({ db, viewer }, threadId);
-    hub.broadcast(viewer.workspaceId, audience, { type: 'typing', threadId, memberId: viewer.id });
+    await cluster.announce({
+        workspaceId: viewer.workspaceId,
+        audience,
+        frame: { type: 'typing', threadId, memberId: viewer.id },
+    });
 }

@@ -51,7 +51,11 @@ export async function createHttpServer(services, { routes, frames }) {
     }
 
     // Fastify's own log stays off: addresses can hold invite codes and what people search for.
-    const http = Fastify({ bodyLimit: LIMITS.jsonBytes, frameworkErrors: refuse });
+    const http = Fastify({
+        bodyLimit: LIMITS.jsonBytes,
+        frameworkErrors: refuse,
+        trustProxy: config.trustedProxies ?? false,
+    });
     http.setValidatorCompiler(validatorCompiler);
     http.setErrorHandler(refuse);
     await http.register(helmet, securityHeaders(config));

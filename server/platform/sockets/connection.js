@@ -3,7 +3,7 @@ import { Sender, WebSocket } from 'ws';
 const LARGEST_BACKLOG = 4 * 1024 * 1024;
 const TEXT_FRAME = { fin: true, opcode: 1, mask: false, readOnly: true, rsv1: false };
 
-export const CLOSE = { notSignedIn: 4401, notAMember: 4404, serverError: 1011 };
+export const CLOSE = { notSignedIn: 4401, notAMember: 4404, goingAway: 1001, serverError: 1011 };
 
 /** A frame as it goes on the wire, so that one event is serialised once for any number of sockets. */
 export const encodeFrame = (frame) => Buffer.concat(Sender.frame(Buffer.from(JSON.stringify(frame)), TEXT_FRAME));

@@ -1,4 +1,5 @@
 import { enterWorkspace, identify } from '../callers.js';
+import { unavailable } from '../errors.js';
 import { CLOSE } from './connection.js';
 import { Room } from './room.js';
 
@@ -41,6 +42,7 @@ export function createHub(services) {
                     await identify(services.db, token),
                     workspaceId,
                 );
+                if (!services.cluster.isListening()) throw unavailable();
                 if (!connection.isOpen) return connections.delete(connection);
                 if (!rooms.has(workspaceId)) rooms.set(workspaceId, new Room(services));
                 const room = rooms.get(workspaceId);
@@ -57,16 +59,23 @@ export function createHub(services) {
             if (room?.connections.size === 0) rooms.delete(workspaceId);
         },
 
-        publish(commit) {
-            if (commit.endedDeviceIds.length > 0) {
-                const ended = new Set(commit.endedDeviceIds);
+        /** Takes a commit, or a passing frame such as typing, from the cluster. */
+        receive(event) {
+            if (event.frame) {
+                inTurn(event.workspaceId, () => rooms.get(event.workspaceId)?.broadcast(event.audience, event.frame));
+                return;
+            }
+            if (event.endedDeviceIds.length > 0) {
+                const ended = new Set(event.endedDeviceIds);
                 for (const each of connections) if (ended.has(each.deviceId)) each.close(CLOSE.notSignedIn);
             }
-            inTurn(commit.feed.workspaceId, () => deliver(commit));
+            inTurn(event.feed.workspaceId, () => deliver(event));
         },
 
-        /** For what is never stored, such as typing. */
-        broadcast: (workspaceId, audience, frame) => rooms.get(workspaceId)?.broadcast(audience, frame),
+        /** For when events may have been missed. Each device catches up as it reconnects. */
+        closeAll() {
+            for (const connection of connections) connection.close(CLOSE.serverError);
+        },
 
         deliveredPosition: (workspaceId) => rooms.get(workspaceId)?.position ?? 0,
 

@@ -46,7 +46,7 @@ export class Room {
         for (const { audience, frame } of frames) this.broadcast(audience, { ...frame, at: feed.position });
         await this.#pushChanges(
             feed,
-            changes.filter((change) => !change.quiet && this.#byAudience.has(change.audience)),
+            changes.filter((change) => this.#byAudience.has(change.audience)),
         );
         this.position = feed.position;
     }

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import websocket from '@fastify/websocket';
 import { z } from 'zod';
 import { LIMITS } from '@tcb/domain/limits';
@@ -53,7 +54,7 @@ function serveConnection(services, routes, webSocket, stream) {
         const frameId = typeof frame?.id === 'string' ? frame.id : undefined;
         connection.send({ type: 'error', id: frameId, error: { ...body.error, status, retryAfter } });
         if (!connection.viewer)
-            connection.close({ 404: CLOSE.notAMember, 500: CLOSE.serverError }[status] ?? CLOSE.notSignedIn);
+            connection.close(status >= 500 ? CLOSE.serverError : status === 404 ? CLOSE.notAMember : CLOSE.notSignedIn);
     }
 
     webSocket.on('message', async (data) => {
@@ -94,6 +95,15 @@ export async function serveSockets(http, services, frames) {
     const routes = new Map(frames.map((route) => [route.type, route]));
     await http.register(websocket, {
         options: { maxPayload: LIMITS.jsonBytes, perMessageDeflate: false, closeTimeout: 2000 },
+        /** Stops reading, answers the frames in hand, and only then hangs up. */
+        async preClose() {
+            const { clients } = http.websocketServer;
+            for (const webSocket of clients) webSocket.removeAllListeners('message');
+            await nextTurn();
+            await services.finishWrites();
+            await nextTurn();
+            for (const webSocket of clients) webSocket.close(CLOSE.goingAway);
+        },
     });
     const heartbeat = dropSilentSockets(http.websocketServer);
     http.addHook('onClose', async () => clearInterval(heartbeat));

@@ -51,13 +51,25 @@ export function createWriter(writerDb, services) {
                 succeeded.push(tx);
             } catch (error) {
                 job.error = error;
-                await executor.executeQuery(ROLL_BACK);
+                // A full disk or a lost connection has ended the whole transaction, and that is the cause to report.
+                await executor.executeQuery(ROLL_BACK).catch(() => Promise.reject(error));
             }
             await executor.executeQuery(RELEASE);
         }
         const effects = mergeEffects(succeeded);
         await services.searchIndex.store(db, effects.searchEntries);
-        return { ...effects, feed: await appendToFeed(db, batch.feed, effects) };
+        const feed = await appendToFeed(db, batch.feed, effects);
+        const { changes, frames, accessChangedIds, endedDeviceIds, callbacks } = effects;
+        const event = {
+            feed,
+            changes: changes.filter(({ quiet }) => !quiet),
+            frames,
+            accessChangedIds,
+            endedDeviceIds,
+        };
+        const isNews = feed !== batch.feed || frames.length > 0 || endedDeviceIds.length > 0;
+        if (isNews) await services.cluster.beforeCommit(db, event);
+        return { feed, callbacks, event: isNews && event };
     }
 
     async function commitBatch(workspaceId, jobs) {
@@ -72,7 +84,7 @@ export function createWriter(writerDb, services) {
             if (error) reject(error);
             else resolve({ result, feed: commit.feed });
         }
-        services.hub.publish(commit);
+        if (commit.event) services.cluster.afterCommit(commit.event);
         for (const callback of commit.callbacks) {
             Promise.resolve()
                 .then(callback)

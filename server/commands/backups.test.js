@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { readFile, writeFile } from 'node:fs/promises';
+import { after, test } from 'node:test';
+import { seedDemo } from '../../scripts/demo/index.js';
+import { Client, PASSWORD } from '../testing/client.js';
+import { emptyInstallation } from '../testing/databases.js';
+import { spawnNode } from '../testing/process.js';
+import { useServer } from '../testing/server.js';
+import { ROOT, tcb } from '../testing/tcb.js';
+
+const server = useServer();
+const installations = [];
+let demo, file;
+
+after(() => Promise.all(installations.map((installation) => installation.remove())));
+
+async function newInstallation(postgresUrl) {
+    const installation = await emptyInstallation(postgresUrl);
+    installations.push(installation);
+    return installation.settings;
+}
+
+async function whatIsSeenBy(person) {
+    const seen = {};
+    for (const path of ['/members', '/projects', '/threads', '/spaces', '/status-sets', '/topics', '/files'])
+        seen[path] = await person.all(path);
+    for (const { id } of seen['/threads']) seen[id] = await person.all(`/threads/${id}/messages`);
+    for (const { id, hasThumbnail } of seen['/files']) {
+        seen[id] = (await person.request('GET', `/files/${id}/content`)).bytes;
+        if (hasThumbnail) assert.equal(await person.status('GET', `/files/${id}/thumbnail`), 200);
+    }
+    return { ...seen, search: await person.get('/search?q=wall') };
+}
+
+// With PostgreSQL configured, this moves a team to SQLite and back.
+test('a backup of a running server restores whole, from one database to the other', async () => {
+    demo = await seedDemo(server);
+    file = `${server.settings.DATA_DIR}/backup.tar.gz`;
+    const { mina } = demo.people;
+    const expected = await whatIsSeenBy(mina);
+    const { cursor } = await mina.get('/changes');
+    assert.ok(expected['/files'].length > 0 && expected.search.messages.length > 0);
+
+    let source = server.settings;
+    for (const [hop, postgresUrl] of [null, process.env.TEST_DATABASE_URL].entries()) {
+        const target = await newInstallation(postgresUrl ?? null);
+        assert.match((await tcb(['backup', file + hop], source)).stdout, /^Saved [\d,]+ rows, \d+ files/);
+        assert.match((await tcb(['restore', file + hop], target)).stdout, /^Restored/);
+        source = target;
+    }
+
+    const restored = await spawnNode(ROOT, source);
+    try {
+        const again = new Client(
+            restored.url,
+            await new Client(restored.url).post('/auth/login', { email: mina.email, password: PASSWORD }),
+        );
+        assert.deepEqual(await whatIsSeenBy(again), expected);
+        assert.ok((await again.get(`/changes?cursor=${cursor}`)).reset);
+        await again.post(`/threads/${demo.projects.riverside.threadId}/messages`, { text: 'Life goes on' });
+    } finally {
+        await restored.stop();
+    }
+});
+
+test('a backup that is taken under load is of one instant', async () => {
+    const { sam } = demo.people;
+    const { threadId } = demo.projects.showroom;
+    let isBusy = true;
+    const load = (async () => {
+        for (let n = 0; isBusy && n < 20_000; n++)
+            await sam.post(`/threads/${threadId}/messages`, { text: `Busy ${n}` });
+    })();
+    await tcb(['backup', file], server.settings);
+    isBusy = false;
+    await load;
+
+    const target = await newInstallation(null);
+    await tcb(['restore', file], target);
+    const restored = await spawnNode(ROOT, target);
+    try {
+        const again = new Client(
+            restored.url,
+            await new Client(restored.url).post('/auth/login', { email: sam.email, password: PASSWORD }),
+        );
+        const { lastSeq, lastMessage } = await again.get(`/threads/${threadId}`);
+        assert.match(lastMessage.text, /^Busy/);
+        assert.equal((await again.post(`/threads/${threadId}/messages`, { text: 'Next' })).seq, lastSeq + 1);
+    } finally {
+        await restored.stop();
+    }
+});
+
+test('nothing is overwritten, and a cut archive restores nothing', async () => {
+    assert.match((await tcb(['backup', file], server.settings)).stderr, /already exists/);
+    assert.match((await tcb(['restore', file], server.settings)).stderr, /already has accounts/);
+
+    const target = await newInstallation();
+    await writeFile(`${file}.cut`, (await readFile(file)).subarray(0, -300));
+    assert.match((await tcb(['restore', `${file}.cut`], target)).stderr, /not a whole backup/);
+    assert.equal((await tcb(['restore', file], target)).code, 0);
+});
