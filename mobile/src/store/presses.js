@@ -2,8 +2,14 @@ import { create } from 'zustand';
 import { statusApi } from '../api/status';
 import { newId } from '../device/ids';
 
-/** `undoable` is my latest press while it may be undone. `putOff` holds the keys of refusals left for later. */
-export const usePresses = create(() => ({ undoable: null, putOff: [] }));
+export const usePresses = create(() => ({
+    /** A press that waits for its note, with the item as it was seen. It outlives a row that moves away meanwhile. */
+    draft: null,
+    /** My latest press, while it may be undone. */
+    undoable: null,
+    /** The keys of refused writes that were left for later. */
+    putOff: [],
+}));
 
 export const isStatusWrite = (write) => write.kind === 'press' || write.kind === 'undo';
 

@@ -1,42 +1,42 @@
 import { useState } from 'react';
-import { findButton, nextSteps } from '@tcb/domain/status';
+import { nextSteps } from '@tcb/domain/status';
 import { feelTap } from '../../device/haptics';
 import { usePressContext } from '../../hooks/useStatus';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { queuePress } from '../../store/presses';
+import { queuePress, usePresses } from '../../store/presses';
 import { showError } from '../../utils/feedback';
 import { ChoicesSheet } from './ChoicesSheet';
-import { PressSheet } from './PressSheet';
 
 /** `press(button)` presses one of `choices`, asking for a note or photo if it must; `choose()` lists them. Render `sheet`. */
 export function useStatusPress(type, item) {
     const workspace = useWorkspace();
     const { set, button, context } = usePressContext(type, item);
-    // It holds the item as it was seen: a list may recycle the row, and the status may move while a note is typed.
-    const [open, setOpen] = useState(null);
-    const close = () => setOpen(null);
-    const describe = (to) => setOpen({ context, to });
+    // An id rather than a flag, because a list may recycle the row for another item.
+    const [choosingFor, setChoosingFor] = useState(null);
+    const close = () => setChoosingFor(null);
 
-    function press(to) {
-        if (to.needsNote || to.needsPhoto) return describe(to);
+    function pressNow(to) {
         close();
         feelTap();
-        queuePress(workspace, { type, item, from: findButton(set, item.statusId), to }).catch(showError);
+        queuePress(workspace, { type, item, from: button, to }).catch(showError);
     }
 
-    function sheetOf() {
-        if (open?.to) return <PressSheet {...open} onClose={close} />;
-        if (!open || !context || open.context.item.id !== item.id) return null;
-        return <ChoicesSheet context={context} onPress={press} onPressWithNote={describe} onClose={close} />;
+    function pressWithNote(to) {
+        // A guest's view is read-only, which the outbox says.
+        if (workspace.viewAs) return pressNow(to);
+        close();
+        usePresses.setState({ draft: { context, to }, undoable: null });
     }
 
-    return {
-        set,
-        button,
-        context,
-        choices: context ? nextSteps(context) : [],
-        press,
-        choose: () => setOpen({ context }),
-        sheet: sheetOf(),
-    };
+    function choose() {
+        // The undo bar would lie over the choices.
+        usePresses.setState({ undoable: null });
+        setChoosingFor(item.id);
+    }
+
+    const press = (to) => (to.needsNote || to.needsPhoto ? pressWithNote(to) : pressNow(to));
+    const sheet = context && choosingFor === item.id && (
+        <ChoicesSheet context={context} onPress={press} onPressWithNote={pressWithNote} onClose={close} />
+    );
+    return { set, button, context, choices: context ? nextSteps(context) : [], press, choose, sheet };
 }

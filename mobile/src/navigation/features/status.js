@@ -1,4 +1,4 @@
-import { PressNotices } from '../../components/status/PressNotices';
+import { PressHost } from '../../components/status/PressHost';
 import { BoardScreen } from '../../screens/board/BoardScreen';
 import { StatusSetsScreen } from '../../screens/status/StatusSetsScreen';
 
@@ -7,5 +7,5 @@ export const status = {
         { name: 'StatusSets', path: 'status-sets', component: StatusSetsScreen, isForStaff: true },
         { name: 'Board', path: 'board', component: BoardScreen, isForStaff: true },
     ],
-    listeners: [PressNotices],
+    listeners: [PressHost],
 };
