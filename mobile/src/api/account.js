@@ -1,5 +1,6 @@
 import { deviceName } from '../device/launch';
 import { refreshToken } from '../device/refreshToken';
+import { answerQuery } from './queries';
 
 const authCall = (path, body) => ({ method: 'POST', path, body, isPublic: true, headers: refreshToken.headers });
 
@@ -12,6 +13,9 @@ export const accountApi = {
     refresh: (token) => authCall('/auth/refresh', { refreshToken: token }),
     signOut: (token) => authCall('/auth/logout', { refreshToken: token }),
     read: () => ({ path: '/me' }),
+    rename: (body) => ({ method: 'PATCH', path: '/me', body }),
+    devices: () => answerQuery('/me/devices'),
+    revokeDevice: (id) => ({ method: 'DELETE', path: `/me/devices/${id}` }),
     changePassword: (body) => ({ method: 'POST', path: '/me/password', body }),
     issueSignInCode: () => ({ method: 'POST', path: '/me/sign-in-code' }),
     mailAddressProof: () => ({ method: 'POST', path: '/me/address-mail' }),

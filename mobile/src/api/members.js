@@ -3,4 +3,5 @@ import { allQuery } from './queries';
 export const membersApi = {
     all: () => allQuery('member', '/members'),
     edit: (id, body) => ({ method: 'PATCH', path: `/members/${id}`, body, type: 'member' }),
+    place: (id, body) => ({ method: 'PATCH', path: `/members/${id}/placement`, body, type: 'member' }),
 };

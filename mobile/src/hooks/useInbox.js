@@ -3,27 +3,28 @@ import { useEffect, useState } from 'react';
 import { notificationsApi } from '../api/notifications';
 import { systemAlerts } from '../device/alerts';
 import { createLocalPushChannel } from '../store/alerts/pushChannel';
-import { showError } from '../utils/feedback';
 import { useIsInFront } from './useIsInFront';
 import { useAnswer, useOne } from './useQuery';
+import { useQueue } from './useQueue';
 import { useWorkspace } from './useWorkspace';
 
 export const useInboxCount = () => useAnswer(notificationsApi.count()).answer?.unread ?? 0;
 
 /** Returns a function that marks a notification as read and opens what it is about. It works offline. */
 export function useOpenNotification() {
-    const { outbox } = useWorkspace();
+    const queue = useQueue();
     const linkTo = useLinkTo();
     return (notification) => {
-        if (notification.unread !== false) outbox.add(notificationsApi.markRead(notification)).catch(showError);
+        if (notification.unread !== false) queue(notificationsApi.markRead(notification));
         linkTo(notification.link);
     };
 }
 
 export function useNotificationSettings() {
-    const { outbox, memberId } = useWorkspace();
+    const { memberId } = useWorkspace();
+    const queue = useQueue();
     const settings = useOne(notificationsApi.settings(memberId));
-    const edit = (body, patch) => outbox.add(notificationsApi.editSettings(memberId, body, patch)).catch(showError);
+    const edit = (body, patch) => queue(notificationsApi.editSettings(memberId, body, patch));
     return {
         ...settings,
         setMail: (mail) => edit({ mail }, { mail }),

@@ -151,6 +151,9 @@ export async function resumeInBackground() {
     return getState().account;
 }
 
+/** A guest starts in the space that they were invited to. */
+const arrivalOf = ({ workspaceId, spaceId }) => ({ workspaceId, startPath: spaceId ? `/spaces/${spaceId}` : null });
+
 /** Signs in by any call that answers with tokens, and follows the invite if there is one. */
 export async function signInBy(call, inviteCode) {
     const { data: tokens } = await send(call);
@@ -158,7 +161,7 @@ export async function signInBy(call, inviteCode) {
     await accessToken.accept(tokens);
     // If the invite fails here, its own screen opens next and says why.
     const member = inviteCode && (await send(workspacesApi.join(inviteCode)).catch(() => null))?.data;
-    const joined = member && { workspaceId: member.workspaceId, startPath: null };
+    const joined = member && arrivalOf(member);
     await refreshAccount({ wasSignedOut: false, owesSignOut: false, ...joined });
 }
 
@@ -174,6 +177,14 @@ export async function chooseWorkspace(workspaceId, startPath = null) {
     await enterChosenWorkspace();
 }
 
+/** What was unsent there can never be sent, so it goes with the cache. */
+export async function leaveWorkspace(workspaceId) {
+    const prefixes = allPrefixesOf({ ...owner(), workspaceId });
+    await send(workspacesApi.leave(), { workspaceId });
+    await refreshAccount({ startPath: null });
+    await Promise.all(prefixes.map(storage.removeUnder));
+}
+
 export async function createWorkspace(fields) {
     const { data: workspace } = await send(workspacesApi.create(fields));
     await refreshAccount({ workspaceId: workspace.id, startPath: null });
@@ -181,5 +192,6 @@ export async function createWorkspace(fields) {
 
 export async function joinWorkspace(code) {
     const { data: member } = await send(workspacesApi.join(code));
-    await refreshAccount({ workspaceId: member.workspaceId, startPath: null });
+    await refreshAccount(arrivalOf(member));
+    return member;
 }

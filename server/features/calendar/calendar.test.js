@@ -112,3 +112,19 @@ test('a member may change their own event whatever their level', async () => {
     await sam.delete(`/events/${id}`);
     assert.equal(await sam.status('GET', `/events/${id}`), 404);
 });
+
+test("a group's events are for its members alone, and go with the group", async () => {
+    const { admin, sam, jo } = await smallTeam(server);
+    const group = await admin.post('/groups', { name: 'Safety', memberIds: [sam.id, jo.id] });
+    const { id } = await sam.post('/events', {
+        ...MEETING,
+        visibility: 'group',
+        scopeId: group.id,
+        attendeeIds: [jo.id],
+    });
+    assert.deepEqual([(await jo.all('/events')).length, (await admin.all('/events')).length], [1, 0]);
+    assert.equal(await admin.status('DELETE', `/events/${id}`), 404);
+
+    await admin.delete(`/groups/${group.id}`);
+    assert.deepEqual(await server.services.db.selectFrom('events').select('id').where('id', '=', id).execute(), []);
+});

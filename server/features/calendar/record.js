@@ -29,13 +29,16 @@ function whenText({ allDay, start, end }, timeZone) {
     return format.formatRange(new Date(start), new Date(end));
 }
 
+const removeEventsOf = (tx, { id }) => removeEvents(tx, { scopeId: id });
+
 export const eventType = {
     name: 'event',
     load: (db, ids) => rowsById(db, 'events', ids),
     canView: (viewer) => can(viewer, 'view', 'event'),
     present: (row) => pick(row, FIELDS),
     describe: (row, viewer) => ({ title: row.title, text: whenText(row, viewer.timeZone), link: `/events/${row.id}` }),
-    containerDeleted: (tx, container) => removeEvents(tx, { scopeId: container.id }),
+    containerDeleted: removeEventsOf,
+    groupDeleted: removeEventsOf,
 };
 
 export function listEvents(scope, { query: { from, to, timeZone = scope.viewer.timeZone, ...paging } }) {

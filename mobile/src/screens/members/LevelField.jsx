@@ -4,7 +4,15 @@ import { ChoiceField } from '../../components/forms/ChoiceField';
 
 const OPTIONS = Array.from({ length: LEVELS.admin }, (_, index) => ({ value: index + 1, label: String(index + 1) }));
 
-export function LevelField() {
+export function LevelField(props) {
     const { t } = useTranslation();
-    return <ChoiceField name="level" label={t('members.levelField')} hint={t('members.levelHint')} options={OPTIONS} />;
+    return (
+        <ChoiceField
+            name="level"
+            label={t('members.levelField')}
+            hint={t('members.levelHint')}
+            options={OPTIONS}
+            {...props}
+        />
+    );
 }

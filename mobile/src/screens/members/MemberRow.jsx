@@ -5,17 +5,23 @@ import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { tones } from '../../constants/theme';
 
-export function MemberRow({ member, onPress }) {
+export function StandingPill({ member }) {
     const { t } = useTranslation();
-    const standing = member.active
-        ? { label: t('members.level', { level: member.level }), tone: isAdmin(member) ? tones.blue : tones.grey }
-        : { label: t('members.deactivated'), tone: tones.red };
+    if (!member.active) return <Pill label={t('members.deactivated')} tone={tones.red} />;
+    if (member.isGuest) return <Pill label={t('members.guest')} tone={tones.violet} />;
+    return (
+        <Pill label={t('members.level', { level: member.level })} tone={isAdmin(member) ? tones.blue : tones.grey} />
+    );
+}
+
+/** `placement` comes from `usePlacements`. */
+export function MemberRow({ member, placement, onPress }) {
     return (
         <Row
             start={<Avatar name={member.displayName} />}
             title={member.displayName}
-            detail={member.email}
-            end={<Pill {...standing} />}
+            detail={[placement, member.email].filter(Boolean).join(' · ')}
+            end={<StandingPill member={member} />}
             onPress={onPress}
         />
     );

@@ -1,14 +1,16 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { matchesQuery } from '@tcb/domain/search';
 import { membersApi } from '../../api/members';
 import { AddButton } from '../../components/AddButton';
 import { SearchBox } from '../../components/forms/TextBox';
 import { Page } from '../../components/Page';
 import { Prompt } from '../../components/Prompt';
 import { QueryList } from '../../components/QueryList';
+import { usePlacements } from '../../hooks/useOrganisation';
 import { useList } from '../../hooks/useQuery';
 import { useIsAdmin } from '../../hooks/useViewer';
-import { byName, filterPeople } from '../../utils/people';
+import { byName } from '../../utils/people';
 import { InviteSheet } from './InviteSheet';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
@@ -25,6 +27,9 @@ export function MembersScreen() {
         () => members.items.filter(({ active }) => active || isAdmin).sort(byName),
         [members.items, isAdmin],
     );
+    const placementOf = usePlacements();
+    const matches = (member) =>
+        matchesQuery(`${member.displayName} ${member.email ?? ''} ${placementOf(member)}`, query);
     return (
         <Page
             title={t('members.title')}
@@ -32,10 +37,14 @@ export function MembersScreen() {
         >
             <QueryList
                 hasAddButton={isAdmin}
-                list={{ ...members, items: filterPeople(listed, query) }}
+                list={{ ...members, items: query.trim() ? listed.filter(matches) : listed }}
                 header={isAdmin && !query ? <OpenInvites /> : null}
                 renderRow={(member) => (
-                    <MemberRow member={member} onPress={isAdmin ? () => setEdited(member) : undefined} />
+                    <MemberRow
+                        member={member}
+                        placement={placementOf(member)}
+                        onPress={isAdmin ? () => setEdited(member) : undefined}
+                    />
                 )}
                 empty={<Prompt icon="search" title={t('common.nobodyMatches')} />}
             />

@@ -5,10 +5,13 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { colors, radii, space } from '../../constants/theme';
 import { briefTime } from '../../utils/dates';
+import { plainText } from '../../utils/formatting';
 import { KIND_LOOKS } from './kinds';
 
-export function InboxEntry({ notification: { kind, title, text, unread, createdAt }, onPress }) {
+export function InboxEntry({ notification, onPress }) {
     const { t } = useTranslation();
+    const { kind, title, unread, createdAt } = notification;
+    const text = plainText(notification.text);
     const reason = t(`notifications.kinds.${kind}`);
     const label = [unread && t('notifications.unread'), reason, title, text].filter(Boolean).join(', ');
     return (

@@ -1,63 +1,86 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Caption } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { RowCard } from '../../components/Card';
-import { Glyph } from '../../components/Glyph';
+import { Card, RowCard } from '../../components/Card';
+import { LinkRow } from '../../components/LinkRow';
 import { Page, PageScroll } from '../../components/Page';
-import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
-import { useOpenScreen } from '../../hooks/useLayout';
+import { space } from '../../constants/theme';
+import { usePlacements } from '../../hooks/useOrganisation';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useViewer } from '../../hooks/useViewer';
-import { chooseWorkspace, useSession } from '../../store/session';
-import { MemberRow } from '../members/MemberRow';
+import { refreshAccount, useSession } from '../../store/session';
+import { StandingPill } from '../members/MemberRow';
 import { AddressProofSheet } from './AddressProofSheet';
+import { NameSheet } from './NameSheet';
 import { PasswordSheet } from './PasswordSheet';
 import { SignInCodeSheet } from './SignInCodeSheet';
+import { Workspaces } from './Workspaces';
+
+function WhoIAm({ user: { displayName, email } }) {
+    const viewer = useViewer();
+    const placementOf = usePlacements();
+    const placement = viewer && placementOf(viewer);
+    return (
+        <Card style={styles.me}>
+            <Avatar name={displayName} size={56} />
+            <View style={styles.words}>
+                <AppText variant="subheading" numberOfLines={2}>
+                    {displayName}
+                </AppText>
+                <Caption numberOfLines={1}>{email}</Caption>
+                {Boolean(placement) && <Caption>{placement}</Caption>}
+            </View>
+            {viewer && <StandingPill member={viewer} />}
+        </Card>
+    );
+}
 
 export function ProfileScreen() {
     const { t } = useTranslation();
-    const openScreen = useOpenScreen();
-    const { account, workspaceId } = useSession();
-    const viewer = useViewer();
+    const account = useSession((session) => session.account);
     const signOut = useSignOut();
     const [OpenSheet, setOpenSheet] = useState(null);
     const opens = (sheet) => () => setOpenSheet(() => sheet);
+
+    // The account is not in the change feed, and another device may have changed it.
+    useEffect(() => {
+        refreshAccount().catch(() => {});
+    }, []);
+
     if (!account) return null;
     return (
         <Page title={t('account.profile')}>
             <PageScroll>
-                {viewer && (
-                    <RowCard>
-                        <MemberRow member={viewer} />
-                    </RowCard>
-                )}
-                <Section title={t('account.workspaces')}>
-                    <RowCard>
-                        {account.workspaces.map(({ id, name }) => (
-                            <Row
-                                key={id}
-                                icon="grid"
-                                title={name}
-                                end={id === workspaceId && <Glyph name="check" />}
-                                onPress={id === workspaceId ? undefined : () => chooseWorkspace(id)}
-                            />
-                        ))}
-                        <Row icon="plus" title={t('account.addWorkspace')} onPress={() => openScreen('NewWorkspace')} />
-                    </RowCard>
-                </Section>
+                <WhoIAm user={account.user} />
                 <Section title={t('account.title')}>
                     <RowCard>
                         {account.sendsMail && !account.user.emailProved && (
-                            <Row icon="mail" title={t('account.confirmAddress')} onPress={opens(AddressProofSheet)} />
+                            <LinkRow
+                                icon="mail"
+                                title={t('account.confirmAddress')}
+                                onPress={opens(AddressProofSheet)}
+                            />
                         )}
-                        <Row icon="lock" title={t('account.changePassword')} onPress={opens(PasswordSheet)} />
-                        <Row icon="smartphone" title={t('account.otherDevice')} onPress={opens(SignInCodeSheet)} />
+                        <LinkRow icon="bell" title={t('notifications.settings')} screen="NotificationSettings" />
+                        <LinkRow icon="user" title={t('account.changeName')} onPress={opens(NameSheet)} />
+                        <LinkRow icon="lock" title={t('account.changePassword')} onPress={opens(PasswordSheet)} />
+                        <LinkRow icon="monitor" title={t('account.devices')} screen="Devices" />
+                        <LinkRow icon="smartphone" title={t('account.otherDevice')} onPress={opens(SignInCodeSheet)} />
                     </RowCard>
                 </Section>
+                <Workspaces workspaces={account.workspaces} />
                 <Button look="danger" icon="log-out" title={t('account.signOut')} {...signOut} />
             </PageScroll>
             {OpenSheet && <OpenSheet onClose={() => setOpenSheet(null)} />}
         </Page>
     );
 }
+
+const styles = StyleSheet.create({
+    me: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+    words: { flex: 1 },
+});

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { systemAlerts } from '../../device/alerts';
 import { storage } from '../../device/storage';
+import { plainText } from '../../utils/formatting';
 import { useSession } from '../session';
 import { prefixOf } from '../storageKeys';
 
@@ -9,7 +10,7 @@ import { prefixOf } from '../storageKeys';
 export const alertOf = ({ id, kind, title, text, link, createdAt }, workspaceId) => ({
     id,
     title: `${t(`notifications.kinds.${kind}`)} · ${title}`,
-    body: text,
+    body: plainText(text),
     data: { id, link, createdAt, workspaceId },
 });
 
