@@ -3,6 +3,7 @@ import { byOrder, checkParentsFor, ORGANISATION_LIMITS } from '@tcb/domain/organ
 import { foldText } from '@tcb/domain/search';
 import { rowsById } from '../../platform/database/rows.js';
 import { invalid } from '../../platform/errors.js';
+import { updateMember } from '../members/commands.js';
 
 // Departments and ranks are both "units": ordered names that a member can be given. Only departments nest.
 
@@ -68,21 +69,27 @@ export async function moveUnit(kind, tx, { params, body }) {
     return unit.id;
 }
 
-async function handOver(tx, { table, type }, column, unit) {
-    const moved = await tx.db
-        .updateTable(table)
-        .set((eb) => ({ [column]: unit.parentId ?? null, version: eb('version', '+', 1) }))
-        .where((eb) => eb.and({ workspaceId: tx.workspaceId, [column]: unit.id }))
-        .returning('id')
+async function membersOf(tx, kind, unit) {
+    const rows = await tx.db
+        .selectFrom('members')
+        .select('id')
+        .where((eb) => eb.and({ workspaceId: tx.workspaceId, [kind.memberColumn]: unit.id }))
         .execute();
-    for (const { id } of moved) tx.changed(type, id, unit.audience);
+    return tx.rows(
+        'member',
+        rows.map(({ id }) => id),
+    );
 }
 
 /** Its members and its departments pass to the department above it. */
 export async function deleteUnit(kind, tx, { params }) {
     const unit = await tx.row(kind.type, params.id);
-    await handOver(tx, { table: 'members', type: 'member' }, kind.memberColumn, unit);
-    if (kind === DEPARTMENT) await handOver(tx, kind, 'parentId', unit);
+    const { audience, parentId = null } = unit;
+    for (const member of await membersOf(tx, kind, unit))
+        await updateMember(tx, member, { [kind.memberColumn]: parentId });
+    for (const child of siblingsOf(await allUnits(tx, kind), { parentId: unit.id })) {
+        await tx.update(kind.table, kind.type, { id: child.id, audience }, { parentId });
+    }
     await tx.db.deleteFrom(kind.table).where('id', '=', unit.id).execute();
     tx.changed(kind.type, unit.id, unit.audience);
 }
@@ -95,6 +102,6 @@ export async function placeMember(tx, { params, body }) {
         const [unit] = await tx.rows(type, [body[memberColumn]]);
         if (!unit) throw invalid(memberColumn, `Choose a ${type} of this workspace`);
     }
-    await tx.update('members', 'member', member, body);
+    await updateMember(tx, member, body);
     return member.id;
 }

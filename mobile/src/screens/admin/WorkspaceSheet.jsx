@@ -16,7 +16,7 @@ export function WorkspaceSheet({ workspace: { name, timeZone }, onClose }) {
     const { perform } = useWorkspace();
     const [before] = useState({ name, timeZone });
     const allZones = useAnswer(workspacesApi.timeZones()).answer?.items ?? [];
-    const zones = [...new Set([timeZone, deviceTimeZone() ?? timeZone, ...allZones])];
+    const zones = [...new Set([deviceTimeZone() ?? timeZone, timeZone, ...allZones])];
     const form = useSchemaForm(workspaceEditSchema, before, async (fields) => {
         await perform(workspacesApi.edit(changedFields(before, fields)));
         onClose();

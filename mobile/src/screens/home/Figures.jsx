@@ -4,8 +4,8 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Glyph } from '../../components/Glyph';
 import { colors, radii, space } from '../../constants/theme';
+import { useTodaysEvents } from '../../hooks/useEvents';
 import { useOpenScreen } from '../../hooks/useLayout';
-import { useActiveMembers } from '../../hooks/useMembers';
 import { useUnreadMessages } from '../../hooks/useThreads';
 
 function Figure({ value, label, icon, color, onPress }) {
@@ -35,11 +35,11 @@ export function Figures() {
                 onPress={() => openScreen('Chat')}
             />
             <Figure
-                value={useActiveMembers().length}
-                label={t('home.people')}
-                icon="users"
+                value={useTodaysEvents().items.length}
+                label={t('home.eventsToday')}
+                icon="calendar"
                 color={colors.success}
-                onPress={() => openScreen('Members')}
+                onPress={() => openScreen('TodaysEvents')}
             />
         </View>
     );

@@ -4,15 +4,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { HeaderBackdrop } from '../../components/HeaderBackdrop';
+import { SearchButton } from '../../components/SearchButton';
 import { Tappable } from '../../components/Tappable';
 import { colors, sizes, space } from '../../constants/theme';
 import { useOpenScreen } from '../../hooks/useLayout';
+import { useMemberName } from '../../hooks/useMembers';
+import { useMinute } from '../../hooks/useMinute';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import { useSession } from '../../store/session';
 import { InboxBell } from '../notifications/InboxBell';
 
 const ON_HEADER = { ground: colors.card, ink: colors.primary };
 
-function partOfDay(hour = new Date().getHours()) {
+function partOfDay(time) {
+    const hour = new Date(time).getHours();
     if (hour < 12) return 'morning';
     return hour < 18 ? 'afternoon' : 'evening';
 }
@@ -21,18 +26,21 @@ function partOfDay(hour = new Date().getHours()) {
 export function HomeHeader({ children }) {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
-    const name = useSession((session) => session.account?.user.displayName);
+    const accountName = useSession((session) => session.account?.user.displayName);
+    const name = useMemberName(useWorkspace().memberId) || accountName;
+    const now = useMinute();
     return (
         <View style={{ paddingTop: useSafeAreaInsets().top + space.xl }}>
             <HeaderBackdrop style={styles.backdrop} />
             <View style={styles.column}>
                 <View style={styles.bar}>
                     <View style={styles.greeting}>
-                        <AppText color={colors.onDark}>{t(`home.${partOfDay()}`)}</AppText>
+                        <AppText color={colors.onDark}>{t(`home.${partOfDay(now)}`)}</AppText>
                         <AppText variant="title" color={colors.onDark} role="heading" numberOfLines={1}>
                             {name}
                         </AppText>
                     </View>
+                    <SearchButton />
                     <InboxBell />
                     <Tappable label={t('account.profile')} onPress={() => openScreen('Profile')}>
                         <Avatar name={name} tone={ON_HEADER} />

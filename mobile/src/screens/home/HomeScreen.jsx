@@ -1,12 +1,13 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { OfflineBanner } from '../../components/OfflineBanner';
+import { RefusedWork } from '../../components/RefusedWork';
 import { colors, sizes, space } from '../../constants/theme';
 import { useFootRoom } from '../../hooks/useFootRoom';
+import { TodaysEvents } from '../calendar/TodaysEvents';
 import { AddressReminder } from './AddressReminder';
 import { Figures } from './Figures';
+import { FirstProject } from './FirstProject';
 import { HomeHeader } from './HomeHeader';
-import { RecentChats } from './RecentChats';
-import { RecentProjects } from './RecentProjects';
 import { Shortcuts } from './Shortcuts';
 
 export function HomeScreen() {
@@ -17,10 +18,11 @@ export function HomeScreen() {
             </HomeHeader>
             <View style={styles.sections}>
                 <OfflineBanner style={styles.banner} />
+                <RefusedWork style={styles.banner} />
                 <Shortcuts />
                 <AddressReminder />
-                <RecentProjects />
-                <RecentChats />
+                <FirstProject />
+                <TodaysEvents />
             </View>
         </ScrollView>
     );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { can } from '@tcb/domain/access';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CountBadge } from '../../components/CountBadge';
@@ -8,11 +9,15 @@ import { Glyph } from '../../components/Glyph';
 import { Tappable } from '../../components/Tappable';
 import { radii, shadows, sizes, space, tones } from '../../constants/theme';
 import { useOpenScreen } from '../../hooks/useLayout';
-import { useIsAdmin } from '../../hooks/useViewer';
-import { NewThreadSheet } from '../chat/NewThreadSheet';
+import { useIsAdmin, useViewer } from '../../hooks/useViewer';
 import { InviteSheet } from '../members/InviteSheet';
+import { SHORTCUTS } from './shortcutList';
 
-function Shortcut({ icon, label, count, onPress }) {
+const useNoCount = () => 0;
+
+function Shortcut({ icon, title, count, onPress }) {
+    const { t } = useTranslation();
+    const label = count > 0 ? t('home.withCount', { title, count }) : title;
     return (
         <Tappable label={label} onPress={onPress} style={styles.shortcut}>
             <View style={styles.tile}>
@@ -20,25 +25,33 @@ function Shortcut({ icon, label, count, onPress }) {
                 <CountBadge count={count} isOnCorner />
             </View>
             <AppText variant="caption" numberOfLines={1}>
-                {label}
+                {title}
             </AppText>
         </Tappable>
     );
 }
 
-export function Shortcuts() {
+function ScreenShortcut({ screen, title, icon, useCount = useNoCount }) {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
+    return <Shortcut icon={icon} title={t(title)} count={useCount()} onPress={() => openScreen(screen)} />;
+}
+
+export function Shortcuts() {
+    const { t } = useTranslation();
+    const viewer = useViewer();
     const isAdmin = useIsAdmin();
-    const [sheet, setSheet] = useState(null);
-    const close = () => setSheet(null);
+    const [isInviting, setIsInviting] = useState(false);
+    if (!viewer) return null;
+    const isOffered = ({ resource, isForAdmins }) =>
+        (!resource || can(viewer, 'view', resource)) && (!isForAdmins || isAdmin);
     return (
         <Card style={styles.card}>
-            <Shortcut icon="edit" label={t('chat.newThread')} onPress={() => setSheet('thread')} />
-            <Shortcut icon="users" label={t('members.title')} onPress={() => openScreen('Members')} />
-            {isAdmin && <Shortcut icon="user-plus" label={t('members.invite')} onPress={() => setSheet('invite')} />}
-            {sheet === 'thread' && <NewThreadSheet onClose={close} />}
-            {sheet === 'invite' && <InviteSheet onClose={close} />}
+            {SHORTCUTS.filter(isOffered).map((shortcut) => (
+                <ScreenShortcut key={shortcut.screen} {...shortcut} />
+            ))}
+            {isAdmin && <Shortcut icon="user-plus" title={t('members.invite')} onPress={() => setIsInviting(true)} />}
+            {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
         </Card>
     );
 }
@@ -47,12 +60,12 @@ const styles = StyleSheet.create({
     card: {
         flexDirection: 'row',
         flexWrap: 'wrap',
-        justifyContent: 'space-evenly',
         paddingHorizontal: space.xs,
         paddingVertical: space.md,
         columnGap: 0,
     },
-    shortcut: { minWidth: 64, alignItems: 'center', gap: space.xs },
+    // Five to a row on a phone, and all in one row on a tablet.
+    shortcut: { width: '20%', maxWidth: 80, alignItems: 'center', gap: space.xs },
     tile: {
         width: sizes.field,
         height: sizes.field,

@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { projectsApi } from '../../api/projects';
+import { Awaiting } from '../../components/Awaiting';
+import { Card } from '../../components/Card';
+import { useList } from '../../hooks/useQuery';
+import { NoProjects } from '../projects/NoProjects';
+import { ProjectSheet } from '../projects/ProjectSheet';
+
+/** What Home shows until the member is in a project. It also stands for Home's own loading and failure. */
+export function FirstProject() {
+    const projects = useList(projectsApi.list());
+    const [isCreating, setIsCreating] = useState(false);
+    return (
+        <>
+            {projects.items.length === 0 && (
+                <Card>
+                    {projects.isLoaded ? (
+                        <NoProjects onCreate={() => setIsCreating(true)} />
+                    ) : (
+                        <Awaiting query={projects} />
+                    )}
+                </Card>
+            )}
+            {isCreating && <ProjectSheet onClose={() => setIsCreating(false)} />}
+        </>
+    );
+}
