@@ -51,11 +51,12 @@ test('an account follows an invite into a second workspace and switches back @ph
 
     await sam.button('Profile').click();
     await sam.button(/Acme/).click();
+    await sam.tab('Projects').click();
     await expect(sam.text('Riverside fit-out')).toBeVisible();
 });
 
 test('a deactivated member is put out at once, and the last admin is kept @phone', async ({ open, team }) => {
-    const [mina, sam] = [await open(team.admin, '/members'), await open(team.sam)];
+    const [mina, sam] = [await open(team.admin, '/members'), await open(team.sam, '/projects')];
     await expect(sam.text('Riverside fit-out')).toBeVisible();
     for (const name of ['Sam Lee', 'Mina Park']) {
         await mina.button(new RegExp(name)).click();
