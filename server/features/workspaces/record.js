@@ -10,5 +10,6 @@ export const workspaceType = {
     present: (row, viewer, records) => ({
         ...pick(row, ['id', 'name', 'timeZone', 'ownerId', 'permissions', 'createdAt', 'version']),
         maxFileBytes: records.config.maxFileBytes,
+        websiteLink: { siteId: row.siteId ?? null, connected: Boolean(row.siteId) },
     }),
 };

@@ -6,40 +6,50 @@ import { Glyph } from '../../components/Glyph';
 import { colors, radii, space } from '../../constants/theme';
 import { useTodaysEvents } from '../../hooks/useEvents';
 import { useOpenScreen } from '../../hooks/useLayout';
-import { useUnreadMessages } from '../../hooks/useThreads';
+import { useUnreadTopicCount } from '../../hooks/useTopics';
 
-function Figure({ value, label, icon, color, onPress }) {
+/** A `count` that has not been read yet is undefined, and shows as a dash so that it is not taken for none. */
+function Figure({ count, name, icon, color, screen, params }) {
+    const { t } = useTranslation();
+    const openScreen = useOpenScreen();
+    const title = t(`home.${name}`);
     return (
-        <Card label={`${label}: ${value}`} onPress={onPress} style={styles.figure}>
+        <Card
+            label={count === undefined ? title : `${title}: ${count}`}
+            onPress={() => openScreen(screen, params)}
+            style={styles.figure}
+        >
             <View style={styles.top}>
                 <AppText variant="figure" color={colors.primary}>
-                    {value}
+                    {count ?? '–'}
                 </AppText>
                 <Glyph name={icon} color={color} />
             </View>
-            <AppText variant="caption">{label}</AppText>
+            <AppText variant="caption">{title}</AppText>
         </Card>
     );
 }
 
+const countOf = (items, isLoaded) => (isLoaded ? items.length : undefined);
+
 export function Figures() {
-    const { t } = useTranslation();
-    const openScreen = useOpenScreen();
+    const unreadTopics = useUnreadTopicCount();
+    const events = useTodaysEvents();
     return (
         <View style={styles.grid}>
             <Figure
-                value={useUnreadMessages()}
-                label={t('home.unreadMessages')}
-                icon="message-circle"
+                name="unreadTopics"
+                count={unreadTopics}
+                icon="message-square"
                 color={colors.accent}
-                onPress={() => openScreen('Chat')}
+                screen="UnreadTopics"
             />
             <Figure
-                value={useTodaysEvents().items.length}
-                label={t('home.eventsToday')}
+                name="eventsToday"
+                count={countOf(events.items, events.isLoaded)}
                 icon="calendar"
                 color={colors.success}
-                onPress={() => openScreen('TodaysEvents')}
+                screen="TodaysEvents"
             />
         </View>
     );

@@ -4,6 +4,7 @@ import { RefusedWork } from '../../components/RefusedWork';
 import { colors, sizes, space } from '../../constants/theme';
 import { useFootRoom } from '../../hooks/useFootRoom';
 import { TodaysEvents } from '../calendar/TodaysEvents';
+import { WaitingOnMe } from '../topics/WaitingOnMe';
 import { AddressReminder } from './AddressReminder';
 import { Figures } from './Figures';
 import { FirstProject } from './FirstProject';
@@ -22,6 +23,7 @@ export function HomeScreen() {
                 <Shortcuts />
                 <AddressReminder />
                 <FirstProject />
+                <WaitingOnMe />
                 <TodaysEvents />
             </View>
         </ScrollView>

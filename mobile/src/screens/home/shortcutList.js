@@ -3,6 +3,7 @@ import { useUnreadInSpaces } from '../../hooks/useSpaces';
 /** Home's shortcuts, in order. One with a `resource` needs that view right. `useCount` gives its badge. */
 export const SHORTCUTS = [
     { screen: 'Extranet', title: 'spaces.title', icon: 'globe', resource: 'extranet', useCount: useUnreadInSpaces },
+    { screen: 'Board', title: 'status.board', icon: 'trello', resource: 'topic' },
     { screen: 'Members', title: 'members.title', icon: 'users' },
     { screen: 'Admin', title: 'admin.short', icon: 'settings', isForAdmins: true },
 ];
