@@ -1,4 +1,4 @@
-import { answerQuery, listQuery, recordQuery } from './queries';
+import { allQuery, answerQuery, listQuery, recordQuery } from './queries';
 
 const pathOf = (id) => `/files/${encodeURIComponent(id)}`;
 
@@ -30,7 +30,7 @@ export const filesApi = {
     edit: (id, body) => write('file', 'PATCH', pathOf(id), body, id),
     remove: (id) => write('file', 'DELETE', pathOf(id), undefined, id),
     restore: (id) => write('file', 'POST', `${pathOf(id)}/restore`, undefined, id),
-    share: (id, spaceId) => write('file', 'POST', `/spaces/${spaceId}/shares`, { itemType: 'file', itemId: id }),
+
     askApproval: (id, body) => write('file', 'POST', `${pathOf(id)}/approvals`, body, id),
     decide: (id, body) => write('fileApproval', 'POST', `/file-approvals/${id}/decision`, body, id),
     cancelApproval: (id) => write('fileApproval', 'DELETE', `/file-approvals/${id}`, undefined, id),
@@ -43,7 +43,7 @@ export const filesApi = {
 };
 
 export const foldersApi = {
-    all: (container) => listQuery('folder', '/folders', { ...container, limit: 200 }),
+    all: (container) => ({ ...allQuery('folder', '/folders'), params: { ...container, limit: 200 }, where: container }),
     create: (body) => write('folder', 'POST', '/folders', body),
     edit: (id, body) => write('folder', 'PATCH', `/folders/${id}`, body, id),
     remove: (id) => write('folder', 'DELETE', `/folders/${id}`, undefined, id),
@@ -57,7 +57,7 @@ export const fileCommentsApi = {
         creates: true,
         fileId,
     }),
-    edit: (id, body) => write('fileComment', 'PATCH', `/file-comments/${id}`, { body }, id),
+    edit: (id, body) => ({ ...write('fileComment', 'PATCH', `/file-comments/${id}`, { body }, id), patch: { body } }),
     remove: (id) => write('fileComment', 'DELETE', `/file-comments/${id}`, undefined, id),
 };
 

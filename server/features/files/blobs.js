@@ -8,14 +8,17 @@ import { inspect } from './inspecting.js';
 /** The columns that describe a blob, in both `files` and `fileVersions`. */
 export const CONTENT_FIELDS = ['blobId', 'mime', 'sizeBytes', 'width', 'height', 'hasThumbnail'];
 
-const LONGEST_UPLOAD_MS = 24 * 60 * 60 * 1000;
+// Longer than an upload takes, or a backup that began while the blob was still in use.
+const GRACE_MS = 24 * 60 * 60 * 1000;
 const SERVER_QUEUE = 'blobs';
 
 export const thumbnailKey = (blobId) => `${blobId}.thumbnail`;
 
+const looseRow = (id) => ({ id, dueAt: new Date(Date.now() + GRACE_MS).toISOString() });
+
 /** Notes a blob before its first byte is stored, so that even a crash leaves nothing unaccounted for. */
 export async function reserveBlob(services) {
-    const row = { id: randomUUID(), dueAt: new Date(Date.now() + LONGEST_UPLOAD_MS).toISOString() };
+    const row = looseRow(randomUUID());
     await services.write(SERVER_QUEUE, (tx) => tx.db.insertInto('looseBlobs').values(row).execute());
     return row.id;
 }
@@ -46,10 +49,10 @@ export async function eraseUnusedBlobs(services, blobIds) {
     await services.write(SERVER_QUEUE, (tx) => tx.db.deleteFrom('looseBlobs').where('id', 'in', blobIds).execute());
 }
 
-/** Call once the rows that held these blobs are deleted. The sweep erases those that nothing else holds. */
+/** Call once the rows that held these blobs are deleted. A day later the sweep erases those that nothing else holds. */
 export async function releaseBlobs(tx, blobIds) {
     const inUse = await blobsInUse(tx.db, blobIds);
-    const loose = [...new Set(blobIds)].filter((id) => !inUse.has(id)).map((id) => ({ id, dueAt: tx.now }));
+    const loose = [...new Set(blobIds)].filter((id) => !inUse.has(id)).map(looseRow);
     for (const chunk of inChunks(loose)) {
         await tx.db
             .insertInto('looseBlobs')

@@ -204,7 +204,7 @@ describe('the file pipeline', () => {
     });
 
     test('bytes stay while any record holds them, and go with the last', async () => {
-        await sweepFiles(server.services);
+        await sweepFiles(server.services, Date.now() + 2 * DAY_MS);
         const count = await storedCount();
         const file = await upload(sam, { bytes: await picture() });
         const [original, forward] = [parentIn(`project:${project.id}`), parentIn(`staff:${sam.workspaceId}`)];
@@ -216,10 +216,10 @@ describe('the file pipeline', () => {
         const [copy] = await as(sam, (tx) => copyAttachments(tx, forward, [file.id]));
 
         await as(sam, (tx) => setAttachments(tx, original, []));
-        await sweepFiles(server.services);
+        await sweepFiles(server.services, Date.now() + 2 * DAY_MS);
         assert.equal((await download(jo, copy)).bytes.length, file.sizeBytes);
         await as(sam, (tx) => setAttachments(tx, forward, []));
-        await sweepFiles(server.services);
+        await sweepFiles(server.services, Date.now() + 2 * DAY_MS);
         assert.equal(await storedCount(), count);
     });
 

@@ -97,6 +97,7 @@ export const fileType = {
         url: `/api/files/${row.id}/content`,
         approval: approvalOf(row, viewer, row.versionNumber),
         shareCount: row.shares.length,
+        sourceProjectId: viewer.audiences.has(row.source?.audience) ? row.source.containerId : null,
         origin: originOf(row, viewer, records),
     }),
     searchGroup: 'files',

@@ -35,7 +35,7 @@ async function eraseDueBlobs(services, now) {
     const due = await services.db
         .selectFrom('looseBlobs')
         .select('id')
-        .where('dueAt', '<=', new Date(Math.max(now, Date.now())).toISOString())
+        .where('dueAt', '<=', new Date(now).toISOString())
         .limit(BATCH)
         .execute();
     const ids = due.map((blob) => blob.id);

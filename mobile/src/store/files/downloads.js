@@ -42,10 +42,12 @@ export const thumbnailOf = (workspace, file) =>
         name: 'thumbnail.jpg',
     });
 
+export const archiveIdOf = ({ containerId }) => `archive ${containerId}`;
+
 export const archiveOf = (workspace, container, { folderId, name }) =>
     describe(workspace, filesApi.archive(container, folderId), {
         key: newId(),
         name: `${name.replace(/[/\\]/g, '-')}.zip`,
         mime: 'application/zip',
-        transferId: `archive ${container.containerId}`,
+        transferId: archiveIdOf(container),
     });

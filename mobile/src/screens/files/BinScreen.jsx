@@ -1,0 +1,62 @@
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+import { FILE_LIMITS, mayDeleteFile } from '@tcb/domain/files';
+import { filesApi } from '../../api/files';
+import { Thumbnail } from '../../components/attachments/Thumbnail';
+import { Button } from '../../components/Button';
+import { Page } from '../../components/Page';
+import { Prompt } from '../../components/Prompt';
+import { QueryList } from '../../components/QueryList';
+import { Row } from '../../components/Row';
+import { tones } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
+import { useLibrary } from '../../hooks/useLibrary';
+import { useList } from '../../hooks/useQuery';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { showDone } from '../../utils/feedback';
+import { sizeLabel } from '../../utils/files';
+
+export function useRestore(file) {
+    const { t } = useTranslation();
+    const { perform } = useWorkspace();
+    return useAction(() => perform(filesApi.restore(file.id)).then(() => showDone(t('files.restored', file))));
+}
+
+function BinnedRow({ file, canRestore }) {
+    const { t } = useTranslation();
+    const restore = useRestore(file);
+    const count = Math.max(0, FILE_LIMITS.binDays - moment().diff(file.deletedAt, 'days'));
+    return (
+        <Row
+            start={<Thumbnail file={file} />}
+            title={file.name}
+            detail={`${sizeLabel(file.sizeBytes)} · ${t('files.daysLeft', { count })}`}
+            end={
+                canRestore && (
+                    <Button
+                        look="tinted"
+                        title={t('files.restore')}
+                        label={t('files.restoreNamed', file)}
+                        {...restore}
+                    />
+                )
+            }
+        />
+    );
+}
+
+export function BinScreen({ route: { params } }) {
+    const { t } = useTranslation();
+    const { container, home, may } = useLibrary({ containerType: params.containerType, containerId: params.id });
+    const list = useList(filesApi.bin(container));
+    const hint = t('files.binHint', { days: FILE_LIMITS.binDays });
+    return (
+        <Page title={t('files.bin')} subtitle={home?.name}>
+            <QueryList
+                list={{ ...list, items: list.items.filter((file) => file.deletedAt) }}
+                renderRow={(file) => <BinnedRow file={file} canRestore={may(mayDeleteFile, file)} />}
+                empty={<Prompt icon="trash-2" tone={tones.grey} title={t('files.binEmpty')} message={hint} />}
+            />
+        </Page>
+    );
+}

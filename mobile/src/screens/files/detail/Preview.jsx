@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { PictureViewer } from '../../../components/attachments/PictureViewer';
+import { Thumbnail } from '../../../components/attachments/Thumbnail';
+import { TransferBar, useTransferButton } from '../../../components/attachments/TransferBar';
+import { RoundButton } from '../../../components/RoundButton';
+import { Tappable } from '../../../components/Tappable';
+import { fileSizes } from '../../../constants/files';
+import { radii, space, tones } from '../../../constants/theme';
+import { useFileActions } from '../../../hooks/useFileContent';
+import { useIsWide } from '../../../hooks/useLayout';
+import { kindAndSize } from '../../../utils/files';
+
+const ICON_SIZE = 40;
+
+/** A tap opens a picture in the viewer, and anything else in the platform's. */
+export function Preview({ file }) {
+    const { t } = useTranslation();
+    const { open, save } = useFileActions();
+    const [isViewing, setIsViewing] = useState(false);
+    const saving = { icon: 'download', label: t('files.saveNamed', file), onPress: () => save(file) };
+    const button = useTransferButton(file) ?? saving;
+    const height = useIsWide() && file.hasThumbnail ? fileSizes.widePreview : fileSizes.preview;
+    return (
+        <View>
+            <Tappable
+                label={t('files.openNamed', file)}
+                onPress={() => (file.hasThumbnail ? setIsViewing(true) : open(file))}
+            >
+                <Thumbnail file={file} iconSize={ICON_SIZE} style={[styles.box, { height }]}>
+                    {!file.hasThumbnail && (
+                        <AppText variant="label" color={tones.blue.ink}>
+                            {`${t('files.open')} · ${kindAndSize(file)}`}
+                        </AppText>
+                    )}
+                </Thumbnail>
+            </Tappable>
+            <RoundButton look="solid" style={styles.button} {...button} />
+            <TransferBar file={file} style={styles.bar} />
+            {isViewing && <PictureViewer pictures={[file]} onClose={() => setIsViewing(false)} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    box: { borderRadius: radii.card, gap: space.sm },
+    button: { position: 'absolute', top: space.sm, right: space.sm },
+    bar: { position: 'absolute', left: space.lg, right: space.lg, bottom: space.md },
+});

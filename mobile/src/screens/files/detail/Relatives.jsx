@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/Avatar';
+import { RowCard } from '../../../components/Card';
+import { Glyph } from '../../../components/Glyph';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { colors, tones } from '../../../constants/theme';
+import { useOpenScreen } from '../../../hooks/useLayout';
+import { useSpace } from '../../../hooks/useSpaces';
+
+const FACE = 36;
+
+function LeadsToFile({ id, icon, tone, ...row }) {
+    const openScreen = useOpenScreen();
+    return (
+        <Row
+            start={<Avatar icon={icon} size={FACE} tone={tone} />}
+            end={<Glyph name="chevron-right" color={colors.muted} />}
+            onPress={() => openScreen('File', { id })}
+            {...row}
+        />
+    );
+}
+
+function ShareRow({ file, share }) {
+    const { t } = useTranslation();
+    const number = share.versionNumber;
+    const detail = t(number < file.versionNumber ? 'files.staysOn' : 'files.shareDetail', { number });
+    const title = useSpace(share.containerId).record?.name;
+    return <LeadsToFile id={share.id} icon="globe" tone={tones.violet} title={title} detail={detail} />;
+}
+
+/** From a project's file to its shares, and from a share back to the project's file. */
+export function Relatives({ file, shares }) {
+    const { t } = useTranslation();
+    if (file.sourceProjectId) {
+        return (
+            <RowCard>
+                <LeadsToFile
+                    id={file.sourceId}
+                    icon="briefcase"
+                    title={t('files.source')}
+                    detail={t('files.sourceDetail')}
+                />
+            </RowCard>
+        );
+    }
+    if (shares.length === 0) return null;
+    return (
+        <Section title={t('files.sharedWithTitle')}>
+            <RowCard>
+                {shares.map((share) => (
+                    <ShareRow key={share.id} file={file} share={share} />
+                ))}
+            </RowCard>
+        </Section>
+    );
+}

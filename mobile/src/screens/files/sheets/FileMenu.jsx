@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { mayDeleteFile, mayEditFile, mayManageFile } from '@tcb/domain/files';
+import { filesApi } from '../../../api/files';
+import { usePickChoices } from '../../../components/attachments/AttachButton';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { canShareFiles } from '../../../device/downloads';
+import { useFileActions } from '../../../hooks/useFileContent';
+import { useFilePicker } from '../../../hooks/useFilePicker';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import { confirm } from '../../../store/confirm';
+import { showDone, showError } from '../../../utils/feedback';
+import { MoveSheet } from './MoveSheet';
+import { RenameSheet } from './NameSheets';
+import { ShareSheet, useWithdrawal } from './ShareSheet';
+import { VersionSheet } from './VersionSheet';
+
+export function VersionSourceMenu({ file, show, onClose }) {
+    const { t } = useTranslation();
+    const picker = useFilePicker({ multiple: false, onItems: ([item]) => show(VersionSheet, { file, item }) });
+    return <MenuSheet title={t('files.newVersion')} items={usePickChoices(picker)} onClose={onClose} />;
+}
+
+/** `onGone` is called once the file has left its place. */
+export function FileMenu({ library: { may, spaceId }, file, show, onGone, onClose }) {
+    const { t } = useTranslation();
+    const { perform } = useWorkspace();
+    const { save, share } = useFileActions();
+    const withdraw = useWithdrawal();
+    const isShare = Boolean(file.sourceId);
+    const [canEdit, canManage, canDelete] = [mayEditFile, mayManageFile, mayDeleteFile].map((rule) => may(rule, file));
+
+    async function moveToBin() {
+        const message = t('files.binShared', { count: file.shareCount });
+        const question = { title: t('files.binTitle', file), message, action: t('files.toBin'), isDestructive: true };
+        if (file.shareCount > 0 && !(await confirm(question))) return;
+        await perform(filesApi.remove(file.id));
+        showDone(t('files.binned', file));
+        onGone?.();
+    }
+
+    const leadsTo = (icon, title, Component) => ({
+        icon,
+        title: t(title),
+        onPress: () => show(Component, { file, entry: file }),
+    });
+    const items = [
+        { icon: 'download', title: t('files.save'), onPress: () => save(file) },
+        canShareFiles && { icon: 'share', title: t('files.sendCopy'), onPress: () => share(file) },
+        canManage && !isShare && leadsTo('upload', 'files.newVersion', VersionSourceMenu),
+        canManage && !spaceId && leadsTo('share-2', 'files.share', ShareSheet),
+        canEdit && !isShare && leadsTo('edit-2', 'files.rename', RenameSheet),
+        canEdit && leadsTo('corner-up-right', 'files.move', MoveSheet),
+        canDelete &&
+            !isShare && {
+                icon: 'trash-2',
+                title: t('files.toBin'),
+                isDanger: true,
+                onPress: () => moveToBin().catch(showError),
+            },
+        (canManage || canDelete) &&
+            isShare && {
+                icon: 'eye-off',
+                title: t('files.withdraw'),
+                isDanger: true,
+                onPress: () => withdraw(file).then((isDone) => isDone && onGone?.(), showError),
+            },
+    ];
+    return <MenuSheet title={file.name} items={items} onClose={onClose} />;
+}
