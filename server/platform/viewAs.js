@@ -13,7 +13,9 @@ export async function viewAsGuest({ db, viewers }, { viewer: staff, feed }, name
     const space = audiences.space(spaceId);
     const guest = await viewers.get(db, feed, memberId);
     if (!guest?.isGuest || !guest.audiences.has(space)) throw notFound();
-    return { ...guest, isPreview: true, audiences: new Set([audiences.everyone(guest.workspaceId), space]) };
+    const inThisSpace = new Set([audiences.everyone(guest.workspaceId), space]);
+    // `previewLevel` is for what only some staff may read, such as the guest's form submissions.
+    return { ...guest, isPreview: true, previewLevel: staff.level, audiences: inThisSpace };
 }
 
 /** A read may note something on the side, such as a download. In a preview that comes to nothing. */

@@ -10,10 +10,12 @@ const typeNamed = ({ records }, itemType) => records.types.find(({ name }) => na
 export const typeOfShare = (services, { body: { itemType } }) => typeNamed(services, itemType).shareType ?? itemType;
 
 export async function shareItem(tx, { params, body: { itemType, itemId } }) {
-    return typeNamed(tx.services, itemType).share(tx, await findOpenContainer(tx, 'extranet', params.id), itemId);
+    const space = await findOpenContainer(tx, 'extranet', params.id);
+    return typeNamed(tx.services, itemType).share(tx, space, itemId);
 }
 
 /** This works in an archived space too, since it only takes something away from guests. */
 export async function withdrawItem(tx, itemType, { id, itemId }) {
-    await typeNamed(tx.services, itemType).unshare(tx, await tx.row('space', id), itemId);
+    const space = await tx.row('space', id);
+    await typeNamed(tx.services, itemType).unshare(tx, space, itemId);
 }

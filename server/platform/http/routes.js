@@ -28,14 +28,15 @@ async function admit(services, request, route) {
     }
     const caller = await identify(services.db, readToken(services, request, route));
     await services.rateLimits.spend('accountCalls', caller.userId);
-    if (route.access === 'account') return { caller };
-
     // A browser cannot add a header to an image or a link.
     const option = (header, parameter) =>
         String(request.headers[header] || (route.download && request.query[parameter]) || '');
-    const entered = await enterWorkspace(services, caller, option('x-workspace-id', 'workspaceId'));
     const viewAs = option('x-view-as', 'viewAs');
     if (viewAs && route.method !== 'GET') throw forbidden('Nothing can be changed while you view as a guest');
+    if (viewAs && route.access === 'account') throw forbidden("A guest's account is not part of their view");
+    if (route.access === 'account') return { caller };
+
+    const entered = await enterWorkspace(services, caller, option('x-workspace-id', 'workspaceId'));
     const viewer = viewAs ? await viewAsGuest(services, entered, viewAs) : entered.viewer;
     ACCESS_RULES[route.access](viewer);
     return { caller, viewer, feed: entered.feed };
