@@ -1,9 +1,11 @@
 import { answerQuery, listQuery, recordQuery } from './queries';
 
+const NAMED_IN_TITLES = ['member', 'project', 'space'];
+
 const readCall = (body) => ({ method: 'POST', path: '/notifications/read', body });
 
 export const notificationsApi = {
-    list: (params) => listQuery('notification', '/notifications', params),
+    list: (params) => listQuery('notification', '/notifications', params, NAMED_IN_TITLES),
     one: (id) => recordQuery('notification', id, `/notifications/${encodeURIComponent(id)}`),
     count: () => answerQuery('/notifications/count', undefined, ['notification']),
     markRead: ({ id, createdAt }) => ({

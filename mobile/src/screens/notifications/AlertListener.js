@@ -10,6 +10,7 @@ import { chooseWorkspace } from '../../store/session';
 import { entriesOf } from '../../store/workspace/records';
 
 const TOAST_MS = 4000;
+const NO_TOAST = { until: 0 };
 
 /** Raises an alert for each new notification, and opens the one that is tapped. */
 export function AlertListener() {
@@ -17,7 +18,7 @@ export function AlertListener() {
     const { record: settings } = useNotificationSettings();
     const openNotification = useOpenNotification();
     const entries = useWorkspaceState((state) => entriesOf(state, 'notification'));
-    const toasted = useRef(null);
+    const toasted = useRef(NO_TOAST);
 
     const open = useEffectEvent((tapped) => {
         if (tapped.workspaceId === workspace.workspaceId) openNotification(tapped);
@@ -28,13 +29,12 @@ export function AlertListener() {
         if (settings?.mutedKinds.includes(notification.kind) || isQuiet(notification.group)) return;
         const alert = alertOf(notification, workspace.workspaceId);
         if (await systemAlerts.show(alert)) return;
+        toasted.current = { id: notification.id, until: Date.now() + TOAST_MS };
         Toast.show({
             type: 'info',
             text1: alert.title,
             text2: alert.body,
             visibilityTime: TOAST_MS,
-            onShow: () => (toasted.current = notification),
-            onHide: () => (toasted.current = null),
             onPress() {
                 Toast.hide();
                 open(alert.data);
@@ -44,7 +44,10 @@ export function AlertListener() {
 
     // A toast goes as soon as its notification is read or deleted.
     useEffect(() => {
-        if (toasted.current && !entries.get(toasted.current.id)?.record?.unread) Toast.hide();
+        const { id, until } = toasted.current;
+        if (Date.now() > until || entries.get(id)?.record?.unread) return;
+        toasted.current = NO_TOAST;
+        Toast.hide();
     }, [entries]);
 
     useEffect(() => {
