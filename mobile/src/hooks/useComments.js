@@ -5,9 +5,12 @@ import { useRecords } from './useRecords';
 
 const FROM_THE_START = '';
 
+// Not localeCompare, which is slow on Hermes.
+const placeOf = ({ createdAt, id }) => createdAt + id;
+
 const inOrderOfPosting = (a, b) =>
     Boolean(a.unsent) - Boolean(b.unsent) ||
-    (a.unsent ? a.unsent.order - b.unsent.order : a.createdAt.localeCompare(b.createdAt) || a.id.localeCompare(b.id));
+    (a.unsent ? a.unsent.order - b.unsent.order : placeOf(a) < placeOf(b) ? -1 : 1);
 
 /**
  * A topic's comments from `since` on, oldest first, then my unsent ones. They come from the cache, so that a

@@ -9,11 +9,17 @@ import { useWorkspace } from './useWorkspace';
 // A row is in view when half of it shows or, for a long one, when it fills a third of the list.
 const IN_VIEW = [{ itemVisiblePercentThreshold: 50 }, { viewAreaCoveragePercentThreshold: 33 }];
 
+/** A status change has no receipt of its own. Seeing one sends a batch all the same, which marks its notification read. */
+export const CHANGE_PREFIX = 'change:';
+
 /** A topic has one batch in the outbox, so a new batch takes in the one that it replaces. */
 function queueReceipts({ outbox, store }, topicId, ids) {
     const { path } = topicsApi.markRead(topicId);
     const waiting = store.getState().writes.find((write) => write.path === path)?.body;
-    const commentIds = [...(waiting?.commentIds ?? []), ...ids.filter((id) => id !== topicId)];
+    const commentIds = [
+        ...(waiting?.commentIds ?? []),
+        ...ids.filter((id) => id !== topicId && !id.startsWith(CHANGE_PREFIX)),
+    ];
     const body = {
         hasReadTopic: Boolean(waiting?.hasReadTopic) || ids.includes(topicId),
         commentIds: [...new Set(commentIds)].slice(-MOST_RECEIPTS_AT_ONCE),

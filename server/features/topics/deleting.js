@@ -2,32 +2,33 @@ import { audiences } from '@tcb/domain/audiences';
 import { mayDeletePost } from '@tcb/domain/topics';
 import { forbidden } from '../../platform/errors.js';
 import { setAttachments } from '../files/attachments.js';
-import { refreshNotices, retract } from '../notifications/notify.js';
+import { retract } from '../notifications/notify.js';
 import { dropStatus } from '../status/items.js';
 import { listOrderOf, tallyOwner } from './tallies.js';
+import { refreshHeadings } from './telling.js';
 import { findOpenTopic } from './topicRecord.js';
-
-const POST_COLUMNS = ['id', 'audience', 'attachments', 'authorId'];
 
 const idsOf = (posts) => posts.map(({ id }) => id);
 
 const commentsOn = ({ db }, topicIds) =>
     db
         .selectFrom('comments')
-        .select([...POST_COLUMNS, 'internal'])
+        .select(['id', 'audience', 'attachments', 'authorId', 'internal'])
         .where('topicId', 'in', topicIds)
         .execute();
 
-export const commentIdsOf = async (tx, topic) => idsOf(await commentsOn(tx, [topic.id]));
+async function unlist(tx, type, ids) {
+    for (const id of ids) tx.unindex(type, id);
+    await retract(tx, { type, ids });
+}
 
-/** Removes what stands for these posts elsewhere: files, search rows and notifications. */
+/** Removes what stands for these posts elsewhere: files, copies on devices, search rows and notifications. */
 async function withdraw(tx, type, posts) {
     for (const { id, audience, attachments } of posts) {
         if (attachments.length > 0) await setAttachments(tx, { type, id, audience }, []);
-        tx.unindex(type, id);
         tx.changed(type, id, audience);
     }
-    await retract(tx, { type, ids: idsOf(posts) });
+    await unlist(tx, type, idsOf(posts));
 }
 
 export async function eraseComments(tx, comments) {
@@ -56,7 +57,7 @@ async function leavePlaceholder(tx, topic, comments) {
         deletedAt: tx.now,
     });
     await tx.db.deleteFrom('unreadTopics').where('topicId', '=', topic.id).execute();
-    await refreshNotices(tx, { type: 'comment', ids: idsOf(comments) });
+    await refreshHeadings(tx, topic);
 }
 
 export async function deleteTopic(tx, { params }) {
@@ -77,11 +78,12 @@ export async function deleteTopic(tx, { params }) {
     return topic.id;
 }
 
+/** The container's files go with it, and its members' devices drop their caches. */
 export async function deleteTopicsIn(tx, container) {
     const inContainer = (query) => query.where('containerId', '=', container.id);
-    const topics = await inContainer(tx.db.selectFrom('topics')).select(POST_COLUMNS).execute();
-    await withdraw(tx, 'comment', await commentsOn(tx, idsOf(topics)));
-    await withdraw(tx, 'topic', topics);
+    const topicIds = idsOf(await inContainer(tx.db.selectFrom('topics')).select('id').execute());
+    await unlist(tx, 'comment', idsOf(await commentsOn(tx, topicIds)));
+    await unlist(tx, 'topic', topicIds);
     for (const table of ['topics', 'topicNumbers', 'topicOwnerTallies']) {
         await inContainer(tx.db.deleteFrom(table)).execute();
     }

@@ -8,6 +8,7 @@ import { countTopics, countTopicsInSpaces, countUnread, listTopics } from './lis
 import { createTopic, editTopic } from './posting.js';
 import { listReceipts, recordReading, remindReaders } from './receipts.js';
 import { refreshOpenDueDates } from './tallies.js';
+import { refreshPlaceNames } from './telling.js';
 import { findOpenTopic, topicRecord } from './topicRecord.js';
 import { listWaiting, waitingTopicIds } from './waiting.js';
 
@@ -16,6 +17,7 @@ const topicType = {
     status: { table: 'topics', findOpen: findOpenTopic, followerIds: followerIdsOf, afterMove: refreshOpenDueDates },
     waitingIds: waitingTopicIds,
     countInSpaces: countTopicsInSpaces,
+    containerChanged: refreshPlaceNames,
     containerDeleted: deleteTopicsIn,
 };
 

@@ -11,6 +11,10 @@ import { unreadMarksOf } from './unread.js';
 export const topicAudiences = (scope) =>
     scope.viewer.isGuest || can(scope.viewer, 'view', 'topic') ? scope.audiences : [];
 
+/** The cast keeps SQLite from reading them all by the audience's index, when another one is already in order. */
+export const topicsOf = (db, inSight) =>
+    db.selectFrom('topics').where((eb) => eb(eb.cast('topics.audience', 'text'), 'in', inSight));
+
 const today = ({ viewer }) => dateIn(viewer.timeZone);
 
 /** Each view starts from the table and order that have an index for it. */
@@ -21,8 +25,7 @@ function startOfList(scope, { containerId, unread, overdue }, inSight) {
             .innerJoin('topics', 'topics.id', 'unreadTopics.topicId');
         return [marked, { by: 'postedAt', direction: 'desc', idColumn: 'topicId' }];
     }
-    // Not by `audience in …`, which would tempt SQLite to read them all by that index and sort.
-    const topics = scope.db.selectFrom('topics').where((eb) => eb(eb.cast('topics.audience', 'text'), 'in', inSight));
+    const topics = topicsOf(scope.db, inSight);
     const inPlace = containerId
         ? topics.where('containerId', '=', containerId)
         : topics.where('workspaceId', '=', scope.viewer.workspaceId);
@@ -53,7 +56,7 @@ async function countUpToLimit({ db }, query) {
     return count;
 }
 
-const talliesOf = ({ db }, inSight) =>
+export const talliesOf = ({ db }, inSight) =>
     db
         .selectFrom('statusTallies')
         .innerJoin('statusButtons', 'statusButtons.id', 'statusTallies.statusId')

@@ -6,11 +6,10 @@ import { copyAttachments, setAttachments } from '../files/attachments.js';
 import { refreshNotices } from '../notifications/notify.js';
 import { findOpenContainer } from '../projects/containers.js';
 import { startStatus } from '../status/items.js';
-import { commentIdsOf } from './deleting.js';
 import { addFollowers } from './following.js';
 import { storeReceipts } from './receipts.js';
 import { listOrderOf, nextNumber, refreshOpenDueDates, tallyOwner } from './tallies.js';
-import { staffOnCall, tell, tellMentioned } from './telling.js';
+import { refreshHeadings, staffOnCall, tell, tellMentioned } from './telling.js';
 import { attachmentIdsOf, findOpenTopic } from './topicRecord.js';
 import { markUnread } from './unread.js';
 
@@ -108,7 +107,7 @@ function checkedChanges(tx, topic, { baseVersion = Infinity, ...edit }) {
 async function afterRewording(tx, before, topic) {
     tx.index('topic', topic);
     await refreshNotices(tx, { type: 'topic', id: topic.id });
-    if (topic.title !== before.title) await refreshNotices(tx, { type: 'comment', ids: await commentIdsOf(tx, topic) });
+    if (topic.title !== before.title) await refreshHeadings(tx, topic);
     await tell(tx, 'update', [topic.authorId], topic);
     await tellMentioned(tx, topic, topic, before.body);
 }

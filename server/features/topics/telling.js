@@ -2,7 +2,8 @@ import { audiences } from '@tcb/domain/audiences';
 import { topicGroup } from '@tcb/domain/topics';
 import { membersOfAudience } from '../../platform/audiences.js';
 import { mentionedIn } from '../members/mentions.js';
-import { notify } from '../notifications/notify.js';
+import { notify, refreshNotices } from '../notifications/notify.js';
+import { refreshStatusNotices } from '../status/items.js';
 
 /** Notifies people about `post`: the topic itself or one of its comments. */
 export const tell = (tx, kind, to, topic, post = topic) =>
@@ -20,6 +21,19 @@ export async function tellMentioned(tx, topic, post, earlierBody) {
     const fresh = named.filter((id) => !already.has(id));
     await tell(tx, 'mention', fresh, topic, post);
 }
+
+const idsIn = async (tx, table, column, value) =>
+    (await tx.db.selectFrom(table).select('id').where(column, '=', value).execute()).map(({ id }) => id);
+
+/** The notifications about a topic's comments and presses are headed by its title. */
+export async function refreshHeadings(tx, topic) {
+    await refreshNotices(tx, { type: 'comment', ids: await idsIn(tx, 'comments', 'topicId', topic.id) });
+    await refreshStatusNotices(tx, topic.id);
+}
+
+/** Those about a topic itself name its project or space. */
+export const refreshPlaceNames = async (tx, container) =>
+    refreshNotices(tx, { type: 'topic', ids: await idsIn(tx, 'topics', 'containerId', container.id) });
 
 /** What a guest writes in a topic that nobody owns yet goes to all of the space's staff. */
 export const staffOnCall = (tx, topic) =>

@@ -26,11 +26,6 @@ const FIELDS = [
     ...STATUS_FIELDS,
 ];
 
-export const withContainers = (query) =>
-    query
-        .leftJoin('projects', 'projects.id', 'topics.containerId')
-        .leftJoin('spaces', 'spaces.id', 'topics.containerId');
-
 export const attachmentIdsOf = (post) => post.attachments.map(({ id }) => id);
 
 export const headingOf = ({ number, title, deletedAt }) => `#${number} ${deletedAt ? 'Deleted topic' : title}`;
@@ -47,7 +42,10 @@ async function personalRows(db, table, topicIds, memberIds) {
 }
 
 async function load(db, ids, readerIds) {
-    const rows = await withContainers(db.selectFrom('topics'))
+    const rows = await db
+        .selectFrom('topics')
+        .leftJoin('projects', 'projects.id', 'topics.containerId')
+        .leftJoin('spaces', 'spaces.id', 'topics.containerId')
         .selectAll('topics')
         .select(['projects.name as projectName', 'projects.archived as isProjectArchived'])
         .select(['spaces.name as spaceName', 'spaces.archived as isSpaceArchived'])

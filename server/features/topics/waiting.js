@@ -1,27 +1,38 @@
 import { audienceKind } from '@tcb/domain/audiences';
-import { topicAudiences } from './listing.js';
-import { withContainers } from './topicRecord.js';
+import { talliesOf, topicAudiences, topicsOf } from './listing.js';
 
 const MOST_WAITING = 50;
 
 const oldestFirst = (items) => items.sort((a, b) => a.since.localeCompare(b.since));
 
+async function unarchivedAudiences(scope) {
+    const openIn = (table) =>
+        scope.db
+            .selectFrom(table)
+            .select('audience')
+            .where((eb) => eb.and({ workspaceId: scope.viewer.workspaceId, archived: false }))
+            .where('audience', 'in', topicAudiences(scope));
+    return (await openIn('projects').unionAll(openIn('spaces')).execute()).map(({ audience }) => audience);
+}
+
 /** The topics whose button makes it my turn. A request that nobody owns is the turn of all its space's staff. */
 export async function waitingTopicIds(scope) {
     const { db, viewer } = scope;
-    const inSight = topicAudiences(scope);
+    const inSight = await unarchivedAudiences(scope);
+    const inUse = await talliesOf(scope, inSight).select(['statusId', 'turn']).execute();
+    const statusIdsFor = (turn) => inUse.filter((each) => each.turn === turn).map(({ statusId }) => statusId);
     const onTurnOf = (turn, audiences = inSight) =>
-        withContainers(db.selectFrom('topics'))
-            .select(['topics.id', 'statusAt as since'])
-            .where('topics.statusId', 'in', db.selectFrom('statusButtons').select('id').where('turn', '=', turn))
-            .where('topics.audience', 'in', audiences)
-            .where((eb) => eb.or([eb('projects.archived', '=', false), eb('spaces.archived', '=', false)]))
+        topicsOf(db, audiences)
+            .select(['id', 'statusAt as since'])
+            .where('statusId', 'in', statusIdsFor(turn))
             .orderBy('statusAt')
             .limit(MOST_WAITING);
     const staffedSpaces = viewer.isGuest ? [] : inSight.filter((audience) => audienceKind(audience) === 'space');
     const found = [
         ...(await onTurnOf('owner').where('ownerId', '=', viewer.id).execute()),
-        ...(await onTurnOf('owner', staffedSpaces).where('ownerId', 'is', null).execute()),
+        ...(staffedSpaces.length > 0
+            ? await onTurnOf('owner', staffedSpaces).where('ownerId', 'is', null).execute()
+            : []),
         ...(await onTurnOf('requester').where('authorId', '=', viewer.id).execute()),
     ];
     return oldestFirst(found).slice(0, MOST_WAITING);

@@ -51,7 +51,9 @@ export function Conversation({ topic, container, commentId, isCovered, openSheet
     // What is new starts after the last comment that I have read.
     const lastRead = rows.reduce((last, row, place) => (row.kind === 'comment' && !row.receiptId ? place : last), 0);
     const foot = placesInView.length > 0 ? Math.max(lastRead, ...placesInView) : Infinity;
-    const newBelow = topic.isUnread ? rows.filter((row, place) => place > foot && row.receiptId) : [];
+    const newBelow = topic.isUnread
+        ? rows.filter((row, place) => place > foot && row.kind === 'comment' && row.receiptId)
+        : [];
 
     function contentOf({ kind, item }) {
         if (kind === 'post') return <OpeningPost topic={topic} openSheet={openSheet} />;

@@ -49,13 +49,13 @@ export function NewTopicSheet({ containerType = 'project', containerId, fromMess
         },
         async (fields) => {
             const attachmentIds = (await tray.upload()).map((attachment) => attachment.id);
-            await perform(topicsApi.create({ ...fields, id, attachmentIds, fromMessageId: fromMessage?.id }));
+            await perform(topicsApi.create({ ...fields, ...place, id, attachmentIds, fromMessageId: fromMessage?.id }));
             if (!fromMessage) openScreen('Topic', { id });
             onClose();
         },
     );
-    const chosen = useWatch({ control: form.control, name: ['containerType', 'containerId'] });
-    const place = { containerType: chosen[0], containerId: chosen[1] };
+    const chosenId = useWatch({ control: form.control, name: 'containerId' });
+    const place = { containerType: useRecord('space', chosenId) ? 'extranet' : containerType, containerId: chosenId };
     const container = useContainer(place);
     const { people } = useContainerPeople(container);
 

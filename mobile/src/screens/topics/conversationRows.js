@@ -1,3 +1,5 @@
+import { CHANGE_PREFIX } from '../../hooks/useReadReceipts';
+
 const isQueued = (item) => Boolean(item.unsent || item.isPending);
 
 /** What is still on its way comes last, whatever the device's clock says. */
@@ -18,7 +20,12 @@ export function toConversationRows(topic, comments, history) {
         })),
         ...history
             .filter((item) => isQueued(item) || item.at >= comments.since)
-            .map((item) => ({ kind: 'change', key: item.id, item })),
+            .map((item) => ({
+                kind: 'change',
+                key: item.id,
+                item,
+                receiptId: item.id === topic.statusChangeId ? CHANGE_PREFIX + item.id : undefined,
+            })),
     ];
     return [
         { kind: 'post', key: 'post', receiptId: topic.id },
