@@ -7,6 +7,7 @@ export const signUpSchema = z.object({
     displayName: name('Enter your name'),
     email,
     password: newPassword,
+    inviteCode: code.optional().describe('Needed on a server that admits by invite only'),
     deviceName,
 });
 

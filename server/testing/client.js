@@ -77,8 +77,8 @@ export class Client {
         return items;
     }
 
-    async connect() {
-        const webSocket = new WebSocket(`${this.url.replace('http', 'ws')}/api/ws`);
+    async connect(options) {
+        const webSocket = new WebSocket(`${this.url.replace('http', 'ws')}/api/ws`, options);
         const frames = [];
         const answers = new EventEmitter().setMaxListeners(0);
         const socket = {
@@ -102,7 +102,7 @@ export class Client {
             });
         await once(webSocket, 'open');
         socket.send({ type: 'auth', token: this.accessToken, workspaceId: this.workspaceId });
-        await once(webSocket, 'message');
+        await Promise.race([once(webSocket, 'message'), socket.closed]);
         return socket;
     }
 }

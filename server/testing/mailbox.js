@@ -4,7 +4,7 @@ import { SMTPServer } from 'smtp-server';
 import { eventually } from './client.js';
 
 /** A real SMTP server on loopback that keeps what it receives. */
-export async function startMailbox() {
+export async function startMailbox(port = 0) {
     const mails = [];
     const smtp = new SMTPServer({
         disabledCommands: ['AUTH', 'STARTTLS'],
@@ -17,7 +17,7 @@ export async function startMailbox() {
             done();
         },
     });
-    await once(smtp.listen(0, '127.0.0.1'), 'listening');
+    await once(smtp.listen(port, '127.0.0.1'), 'listening');
     const unread = (address) => mails.find((mail) => !mail.taken && mail.recipients.includes(address));
     const take = async (address) => Object.assign(await eventually(() => unread(address)), { taken: true });
     return {
