@@ -10,7 +10,7 @@ import { TopicStatusField } from '../../components/status/TopicStatusField';
 import { newId } from '../../device/ids';
 import { useAttachmentTray } from '../../hooks/useAttachmentTray';
 import { useOpenScreen } from '../../hooks/useLayout';
-import { useRecord } from '../../hooks/useRecords';
+import { useRecord, useRecords } from '../../hooks/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useContainer, useContainerPeople } from '../../hooks/useTopics';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -35,6 +35,11 @@ export function NewTopicSheet({ containerType = 'project', containerId, fromMess
     const thread = useRecord('thread', fromMessage?.threadId);
     const tray = useAttachmentTray({ initial: fromMessage?.attachments });
     const [id] = useState(newId);
+    const spaceIds = useRecords('space').map((space) => space.id);
+    const placeOf = (placeId) => ({
+        containerType: spaceIds.includes(placeId) ? 'extranet' : containerType,
+        containerId: placeId,
+    });
 
     const form = useSchemaForm(
         newTopicSchema,
@@ -49,13 +54,13 @@ export function NewTopicSheet({ containerType = 'project', containerId, fromMess
         },
         async (fields) => {
             const attachmentIds = (await tray.upload()).map((attachment) => attachment.id);
-            await perform(topicsApi.create({ ...fields, ...place, id, attachmentIds, fromMessageId: fromMessage?.id }));
+            const topic = { ...fields, ...placeOf(fields.containerId), id };
+            await perform(topicsApi.create({ ...topic, attachmentIds, fromMessageId: fromMessage?.id }));
             if (!fromMessage) openScreen('Topic', { id });
             onClose();
         },
     );
-    const chosenId = useWatch({ control: form.control, name: 'containerId' });
-    const place = { containerType: useRecord('space', chosenId) ? 'extranet' : containerType, containerId: chosenId };
+    const place = placeOf(useWatch({ control: form.control, name: 'containerId' }));
     const container = useContainer(place);
     const { people } = useContainerPeople(container);
 
