@@ -11,6 +11,7 @@ export async function createProjects(db) {
             name: required('text'),
             description: required('text'),
             threadId: required('text'),
+            statusSetId: required('text'),
             archived: withDefault('boolean', false),
             createdBy: belongsTo('members'),
             createdAt: required('text'),

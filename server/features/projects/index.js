@@ -1,6 +1,6 @@
 import { paging } from '@tcb/domain/schemas/fields';
-import { newProjectSchema, projectEditSchema } from '@tcb/domain/schemas/projects';
-import { createProject, editProject, joinProject } from './commands.js';
+import { newProjectSchema, projectEditSchema, projectListSchema } from '@tcb/domain/schemas/projects';
+import { createProject, deleteProject, editProject, joinProject } from './commands.js';
 import { listJoinableProjects, listProjects, projectType } from './record.js';
 
 export const projects = {
@@ -20,7 +20,7 @@ export const projects = {
             path: '/projects',
             summary: 'List my projects, newest first',
             access: 'staff',
-            query: paging,
+            query: projectListSchema,
             read: listProjects,
         },
         {
@@ -41,11 +41,18 @@ export const projects = {
         {
             method: 'PATCH',
             path: '/projects/:id',
-            summary: 'Edit a project or its members',
+            summary: 'Edit a project, its members or its status set; archive or restore it',
             access: 'staff',
             body: projectEditSchema,
             answers: 'project',
             write: editProject,
+        },
+        {
+            method: 'DELETE',
+            path: '/projects/:id',
+            summary: 'Delete a project with its tasks, topics, files and chat, and withdraw what it shared',
+            access: 'staff',
+            write: deleteProject,
         },
         {
             method: 'POST',

@@ -1,6 +1,7 @@
+import { percentDone } from '@tcb/domain/tasks';
 import { membersOfAudiences } from '../../platform/audiences.js';
 import { pageOfIds } from '../../platform/database/paging.js';
-import { pick, rowsById } from '../../platform/database/rows.js';
+import { groupRows, pick, rowsById } from '../../platform/database/rows.js';
 
 const FIELDS = [
     'id',
@@ -9,7 +10,11 @@ const FIELDS = [
     'description',
     'memberIds',
     'threadId',
+    'statusSetId',
     'archived',
+    'progress',
+    'taskCount',
+    'doneCount',
     'createdBy',
     'createdAt',
     'version',
@@ -17,23 +22,43 @@ const FIELDS = [
 
 const NEWEST_FIRST = { by: 'createdAt', direction: 'desc' };
 
+async function progressOfAudiences(db, audiences) {
+    const tallies = await db
+        .selectFrom('statusTallies')
+        .innerJoin('statusButtons', 'statusButtons.id', 'statusTallies.statusId')
+        .select(['statusTallies.audience', 'count', 'isDone'])
+        .where('itemType', '=', 'task')
+        .where('statusTallies.audience', 'in', audiences)
+        .execute();
+    const talliesOf = groupRows(tallies, 'audience');
+    const sum = (rows) => rows.reduce((total, row) => total + row.count, 0);
+    return (audience) => {
+        const taskCount = sum(talliesOf(audience));
+        const doneCount = sum(talliesOf(audience).filter((row) => row.isDone));
+        return { taskCount, doneCount, progress: percentDone(doneCount, taskCount) };
+    };
+}
+
 export const projectType = {
     name: 'project',
     async load(db, ids) {
         const rows = await rowsById(db, 'projects', ids);
-        const membersOf = await membersOfAudiences(
-            db,
-            rows.map((row) => row.audience),
-        );
-        return rows.map((row) => ({ ...row, memberIds: membersOf(row.audience) }));
+        const audiences = rows.map((row) => row.audience);
+        const membersOf = await membersOfAudiences(db, audiences);
+        const progressOf = await progressOfAudiences(db, audiences);
+        return rows.map((row) => ({ ...row, ...progressOf(row.audience), memberIds: membersOf(row.audience) }));
     },
     present: (row) => pick(row, FIELDS),
 };
 
 const allProjects = ({ db, viewer }) => db.selectFrom('projects').where('workspaceId', '=', viewer.workspaceId);
 
-export const listProjects = (scope, { query }) =>
-    scope.page('project', allProjects(scope).where('audience', 'in', scope.audiences), query, NEWEST_FIRST);
+export function listProjects(scope, { query }) {
+    const mine = allProjects(scope)
+        .where('audience', 'in', scope.audiences)
+        .$if(Boolean(query.archived), (projects) => projects.where('archived', '=', query.archived === 'true'));
+    return scope.page('project', mine, query, NEWEST_FIRST);
+}
 
 export async function listJoinableProjects(scope, { query }) {
     const others = allProjects(scope).where('audience', 'not in', scope.audiences);

@@ -1,1 +1,70 @@
-export const tasks = {};
+import { paging } from '@tcb/domain/schemas/fields';
+import { newTaskSchema, taskEditSchema, taskListSchema } from '@tcb/domain/schemas/tasks';
+import { listSharedTasks } from '../progress/lists.js';
+import { statusRoutes } from '../status/routes.js';
+import { createTask, deleteTask, editTask } from './commands.js';
+import { listTasks } from './lists.js';
+import { dismissLostEdit, listLostEdits, lostEditType } from './lostEdits.js';
+import { taskType } from './record.js';
+
+export const tasks = {
+    recordTypes: [taskType, lostEditType],
+    routes: [
+        {
+            method: 'POST',
+            path: '/tasks',
+            summary: 'Create a task in a project or a space',
+            access: 'staff',
+            body: newTaskSchema,
+            creates: 'task',
+            write: createTask,
+        },
+        {
+            method: 'GET',
+            path: '/tasks',
+            summary: 'List tasks, oldest first or by deadline. A guest gets what is shared with them.',
+            access: 'member',
+            query: taskListSchema,
+            read: (scope, call) => (scope.viewer.isGuest ? listSharedTasks : listTasks)(scope, call),
+        },
+        {
+            method: 'GET',
+            path: '/tasks/:id',
+            summary: 'Read a task',
+            access: 'staff',
+            read: (scope, { params }) => scope.record('task', params.id),
+        },
+        {
+            method: 'PATCH',
+            path: '/tasks/:id',
+            summary: 'Edit a task',
+            access: 'staff',
+            body: taskEditSchema,
+            answers: 'task',
+            write: editTask,
+        },
+        {
+            method: 'DELETE',
+            path: '/tasks/:id',
+            summary: 'Delete a task, and withdraw it from every space',
+            access: 'staff',
+            write: deleteTask,
+        },
+        ...statusRoutes('task'),
+        {
+            method: 'GET',
+            path: '/lost-edits',
+            summary: 'List my task edits that gave way to later ones',
+            access: 'staff',
+            query: paging,
+            read: listLostEdits,
+        },
+        {
+            method: 'DELETE',
+            path: '/lost-edits/:id',
+            summary: 'Dismiss a lost edit',
+            access: 'staff',
+            write: dismissLostEdit,
+        },
+    ],
+};

@@ -1,0 +1,70 @@
+import { dateIn } from '@tcb/domain/dates';
+import { summarise } from '@tcb/domain/progress';
+import { notFound } from '../../platform/errors.js';
+import { findContainer } from '../projects/containers.js';
+import { statusPill } from '../status/items.js';
+import { filterTasks } from '../tasks/lists.js';
+import { idsOf } from '../tasks/rows.js';
+
+const NEWEST_FIRST = { by: 'createdAt', direction: 'desc' };
+
+const findSpace = (scope, id) => findContainer(scope, 'extranet', id);
+
+export async function listSharedTasks(scope, { query }) {
+    const { projectId, spaceId, assigneeId } = query;
+    // A guest must not learn which project a task is from, or who else works on it.
+    if (projectId || (assigneeId && assigneeId !== scope.viewer.id)) throw notFound();
+    const audiences = spaceId ? [(await findSpace(scope, spaceId)).audience] : scope.audiences;
+    const shares = scope.db
+        .selectFrom('sharedTasks')
+        .innerJoin('tasks', 'tasks.id', 'sharedTasks.taskId')
+        .where('sharedTasks.audience', 'in', audiences);
+    const order = { by: 'sharedTasks.createdAt', idColumn: 'sharedTasks.id' };
+    return scope.page('sharedTask', filterTasks(scope.db, shares, query), query, order);
+}
+
+export async function readProgress(scope, { params }) {
+    const { db, viewer } = scope;
+    const space = await findSpace(scope, params.id);
+    const ids = await db
+        .selectFrom('sharedTasks')
+        .select('id')
+        .where('spaceId', '=', space.id)
+        .orderBy('createdAt')
+        .orderBy('id')
+        .execute();
+    const rows = await scope.rows('sharedTask', idsOf(ids));
+    const { late, next, ...counts } = summarise(rows, (row) => row.button.isDone, dateIn(viewer.timeZone));
+    return {
+        ...counts,
+        lateIds: idsOf(late),
+        nextId: next?.id ?? null,
+        tasks: rows.map((row) => ({
+            ...scope.present('sharedTask', row),
+            status: { ...statusPill(row, viewer), isDone: row.button.isDone },
+        })),
+    };
+}
+
+export async function listUpdates(scope, { params, query }) {
+    const space = await findSpace(scope, params.id);
+    const updates = scope.db.selectFrom('progressUpdates').where('spaceId', '=', space.id);
+    return scope.page('progressUpdate', updates, query, NEWEST_FIRST);
+}
+
+/** For staff, a space's reports include those that their other spaces made on the same tasks. */
+export async function listReports(scope, { query }) {
+    const { db, viewer } = scope;
+    const { spaceId, taskId, sharedTaskId } = query;
+    let reports = db.selectFrom('taskReports').where('audience', 'in', scope.audiences);
+    if (taskId) {
+        reports = reports.where('taskId', '=', (await scope.row('task', taskId)).id);
+    } else if (sharedTaskId) {
+        reports = reports.where('sharedTaskId', '=', (await scope.row('sharedTask', sharedTaskId)).id);
+    } else {
+        await findSpace(scope, spaceId);
+        const tasksHere = db.selectFrom('sharedTasks').select('taskId').where('spaceId', '=', spaceId);
+        reports = viewer.isGuest ? reports.where('spaceId', '=', spaceId) : reports.where('taskId', 'in', tasksHere);
+    }
+    return scope.page('taskReport', reports, query, NEWEST_FIRST);
+}

@@ -1,0 +1,46 @@
+import { groupRows } from '../../platform/database/rows.js';
+import { withButtons } from '../status/items.js';
+import { assigneesOfTasks } from './assignees.js';
+
+/** Tasks beside their project or space, as `projects` and `home`. One of the two is null. */
+export const tasksWithContainers = (db) =>
+    db
+        .selectFrom('tasks')
+        .leftJoin('projects', 'projects.id', 'tasks.containerId')
+        .leftJoin('spaces as home', 'home.id', 'tasks.containerId');
+
+export const isInOpenContainer = (eb) => eb.or([eb('projects.archived', '=', false), eb('home.archived', '=', false)]);
+
+export async function loadTasks(db, ids) {
+    const rows = await tasksWithContainers(db)
+        .selectAll('tasks')
+        .select(['projects.name as projectName', 'projects.archived as isProjectArchived'])
+        .select(['home.name as spaceName', 'home.archived as isSpaceArchived'])
+        .where('tasks.id', 'in', ids)
+        .execute();
+    const assigneesOf = await assigneesOfTasks(db, ids);
+    const shares = await db
+        .selectFrom('sharedTasks')
+        .selectAll()
+        .where('taskId', 'in', ids)
+        .orderBy('spaceId')
+        .execute();
+    const sharesOf = groupRows(shares, 'taskId');
+    return withButtons(
+        db,
+        rows.map((row) => ({
+            ...row,
+            containerName: row.projectName ?? row.spaceName,
+            archived: row.isProjectArchived ?? row.isSpaceArchived,
+            assigneeIds: assigneesOf(row.id),
+            shares: sharesOf(row.id),
+        })),
+    );
+}
+
+export const loadTask = async (db, id) => (await loadTasks(db, [id]))[0];
+
+export const tasksIn = (db, containerId) =>
+    db.selectFrom('tasks').select(['id', 'audience']).where('containerId', '=', containerId).execute();
+
+export const idsOf = (rows) => rows.map((row) => row.id);
