@@ -1,3 +1,4 @@
+import { ProjectAboutScreen } from '../../screens/projects/ProjectAboutScreen';
 import { ProjectScreen } from '../../screens/projects/ProjectScreen';
 import { ProjectsScreen } from '../../screens/projects/ProjectsScreen';
 
@@ -12,5 +13,8 @@ export const projects = {
             pickOne: 'projects.pickOne',
         },
     ],
-    screens: [{ name: 'Project', path: 'projects/:id', component: ProjectScreen, section: 'Projects' }],
+    screens: [
+        { name: 'Project', path: 'projects/:id', component: ProjectScreen, section: 'Projects', isForStaff: true },
+        { name: 'ProjectAbout', path: 'projects/:id/about', component: ProjectAboutScreen, isForStaff: true },
+    ],
 };

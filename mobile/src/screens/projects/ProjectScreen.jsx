@@ -1,31 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { projectsApi } from '../../api/projects';
-import { AppText } from '../../components/AppText';
 import { Awaiting } from '../../components/Awaiting';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Page } from '../../components/Page';
-import { QueryList } from '../../components/QueryList';
 import { RoundButton } from '../../components/RoundButton';
-import { Section } from '../../components/Section';
-import { space } from '../../constants/theme';
+import { SegmentPager } from '../../components/SegmentPager';
+import { Segments } from '../../components/Segments';
 import { useOpenScreen } from '../../hooks/useLayout';
-import { useActiveMembers } from '../../hooks/useMembers';
 import { useOne } from '../../hooks/useQuery';
-import { useCan } from '../../hooks/useViewer';
-import { MemberRow } from '../members/MemberRow';
-import { ProjectSheet } from './ProjectSheet';
+import { useRecord } from '../../hooks/useRecords';
+import { GanttPane } from '../tasks/GanttPane';
+import { TasksPane } from '../tasks/TasksPane';
+import { ProjectMenu } from './ProjectMenu';
+import { ProjectSummary } from './ProjectSummary';
 
 export function ProjectScreen({ route }) {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
     const query = useOne(projectsApi.one(route.params.id));
     const project = query.record;
-    const members = useActiveMembers(project?.memberIds);
-    const canEdit = useCan('edit', 'project');
-    const [isEditing, setIsEditing] = useState(false);
+    const thread = useRecord('thread', project?.threadId);
+    const [segment, setSegment] = useState(route.params.segment ?? 'tasks');
 
     if (!project) {
         return (
@@ -35,37 +30,32 @@ export function ProjectScreen({ route }) {
         );
     }
 
-    const about = (
-        <View style={styles.about}>
-            <Card>
-                {Boolean(project.description) && <AppText selectable>{project.description}</AppText>}
-                <Button
-                    icon="message-circle"
-                    title={t('projects.openChat')}
-                    onPress={() => openScreen('Thread', { id: project.threadId })}
-                />
-            </Card>
-            <Section title={t('members.title')} />
-        </View>
-    );
+    const container = { containerType: 'project', containerId: project.id };
+    const segments = [
+        { value: 'tasks', content: <TasksPane {...container} header={<ProjectSummary project={project} />} /> },
+        { value: 'gantt', content: <GanttPane {...container} />, scrollsSideways: true },
+    ].map((each) => ({ ...each, label: t(`projects.segments.${each.value}`) }));
+
     return (
         <Page
             title={project.name}
-            subtitle={t('common.members', { count: members.length })}
-            actions={
-                canEdit && <RoundButton icon="edit-2" label={t('projects.edit')} onPress={() => setIsEditing(true)} />
+            subtitle={
+                project.archived ? t('projects.isArchived') : t('common.members', { count: project.memberIds.length })
             }
+            actions={
+                <>
+                    <RoundButton
+                        icon="message-circle"
+                        label={t('projects.openChat')}
+                        count={thread?.unreadCount}
+                        onPress={() => openScreen('Thread', { id: project.threadId })}
+                    />
+                    <ProjectMenu project={project} />
+                </>
+            }
+            below={<Segments options={segments} value={segment} onChange={setSegment} />}
         >
-            <QueryList
-                list={{ ...query, items: members }}
-                header={about}
-                renderRow={(member) => <MemberRow member={member} />}
-            />
-            {isEditing && <ProjectSheet project={project} onClose={() => setIsEditing(false)} />}
+            <SegmentPager segments={segments} value={segment} onChange={setSegment} />
         </Page>
     );
 }
-
-const styles = StyleSheet.create({
-    about: { padding: space.sm, paddingBottom: 0, gap: space.md },
-});

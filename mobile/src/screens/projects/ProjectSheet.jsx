@@ -5,6 +5,8 @@ import { projectsApi } from '../../api/projects';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { PeopleField } from '../../components/forms/PeopleField';
 import { TextField } from '../../components/forms/TextField';
+import { StatusSetField } from '../../components/status/StatusSetField';
+import { useReassignment } from '../../components/status/useReassignment';
 import { newId } from '../../device/ids';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useColleagues } from '../../hooks/useMembers';
@@ -19,15 +21,17 @@ export function ProjectSheet({ project, onClose }) {
     const { perform, memberId } = useWorkspace();
     const openScreen = useOpenScreen();
     const [before] = useState(() => project ?? { id: newId(), name: '', description: '', memberIds: [] });
-    const { id, name, description, memberIds } = before;
+    const { id, name, description, memberIds, statusSetId } = before;
+    const { withReassignment, sheet } = useReassignment();
 
     const form = useSchemaForm(
         newProjectSchema,
-        { name, description, memberIds },
+        { name, description, memberIds, statusSetId },
         async ({ memberIds: chosen, ...fields }) => {
             if (project) {
-                await perform(
-                    projectsApi.edit(id, { ...changedFields(before, fields), ...memberChanges(memberIds, chosen) }),
+                const changes = { ...changedFields(before, fields), ...memberChanges(memberIds, chosen) };
+                await withReassignment({ fromSetId: statusSetId, toSetId: fields.statusSetId }, (reassign) =>
+                    perform(projectsApi.edit(id, { ...changes, reassign })),
                 );
             } else {
                 await perform(projectsApi.create({ id, ...fields, memberIds: chosen }));
@@ -53,6 +57,8 @@ export function ProjectSheet({ project, onClose }) {
                 hint={t('projects.membersHint')}
                 emptyHint={t('members.nobodyYet')}
             />
+            <StatusSetField name="statusSetId" label={t('projects.statusSet')} />
+            {sheet}
         </FormSheet>
     );
 }

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
 import { AvatarStack } from '../../components/AvatarStack';
 import { Card } from '../../components/Card';
+import { ProgressBar } from '../../components/ProgressBar';
 import { colors, space } from '../../constants/theme';
 import { useOpenBeside, useOpenScreen } from '../../hooks/useLayout';
+import { doneText } from '../../utils/taskWords';
 
-export function ProjectTile({ project: { id, name, description, memberIds } }) {
+export function ProjectTile({ project: { id, name, description, memberIds, progress, doneCount, taskCount } }) {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
     return (
@@ -19,14 +21,15 @@ export function ProjectTile({ project: { id, name, description, memberIds } }) {
                     {description}
                 </AppText>
             )}
+            <ProgressBar percent={progress} label={t('projects.progress')} />
             <View style={styles.people}>
                 <AvatarStack memberIds={memberIds} />
-                <Caption>{t('common.members', { count: memberIds.length })}</Caption>
+                <Caption>{doneText(doneCount, taskCount)}</Caption>
             </View>
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    people: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    people: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
 });

@@ -1,0 +1,52 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '../../components/Avatar';
+import { Chip, chipRow } from '../../components/Chip';
+import { MenuSheet } from '../../components/MenuSheet';
+import { useMemberName } from '../../hooks/useMembers';
+import { useRecords } from '../../hooks/useRecords';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { byName } from '../../utils/people';
+
+function AssigneeMenu({ tasks, onChange, onClose }) {
+    const { t } = useTranslation();
+    const ids = useMemo(() => [...new Set(tasks.flatMap((task) => task.assigneeIds))], [tasks]);
+    const items = [...useRecords('member', ids)].sort(byName).map(({ id, displayName }) => ({
+        start: <Avatar name={displayName} size={36} />,
+        title: displayName,
+        detail: t('tasks.count', { count: tasks.filter((task) => task.assigneeIds.includes(id)).length }),
+        onPress: () => onChange(id),
+    }));
+    return <MenuSheet title={t('tasks.assignee')} items={items} onClose={onClose} />;
+}
+
+/** `value` is a member's id, or null for everyone. */
+export function AssigneeFilter({ tasks, value, onChange }) {
+    const { t } = useTranslation();
+    const { memberId } = useWorkspace();
+    const [isChoosing, setIsChoosing] = useState(false);
+    const otherName = useMemberName(value === memberId ? null : value);
+    return (
+        <View style={chipRow}>
+            <View role="radiogroup" aria-label={t('tasks.whose')} style={chipRow}>
+                <Chip role="radio" title={t('tasks.everyone')} isOn={!value} onPress={() => onChange(null)} />
+                <Chip
+                    role="radio"
+                    title={t('tasks.mine')}
+                    isOn={value === memberId}
+                    onPress={() => onChange(memberId)}
+                />
+            </View>
+            {tasks.some((task) => task.assigneeIds.length > 0) && (
+                <Chip
+                    title={otherName || t('tasks.assignee')}
+                    endIcon="chevron-down"
+                    isOn={Boolean(otherName)}
+                    onPress={() => setIsChoosing(true)}
+                />
+            )}
+            {isChoosing && <AssigneeMenu tasks={tasks} onChange={onChange} onClose={() => setIsChoosing(false)} />}
+        </View>
+    );
+}

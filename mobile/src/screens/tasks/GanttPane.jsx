@@ -1,0 +1,30 @@
+import { useCallback } from 'react';
+import { taskEditSchema } from '@tcb/domain/schemas/tasks';
+import { shiftedDates } from '@tcb/domain/tasks';
+import { tasksApi } from '../../api/tasks';
+import { Awaiting } from '../../components/Awaiting';
+import { Gantt } from '../../components/gantt/Gantt';
+import { useOpenTask } from '../../hooks/useProgress';
+import { useTaskContainer, useTasksIn } from '../../hooks/useTasks';
+import { useCan } from '../../hooks/useViewer';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { showError } from '../../utils/feedback';
+
+export function GanttPane({ containerType, containerId }) {
+    const { outbox } = useWorkspace();
+    const container = useTaskContainer(containerType, containerId);
+    const tasks = useTasksIn(containerType, containerId);
+    const canMove = useCan('edit', 'task') && container?.archived === false;
+    const openTask = useOpenTask();
+    const move = useCallback(
+        (task, days) => {
+            const dates = shiftedDates(task, days);
+            if (!taskEditSchema.safeParse(dates).success) return showError({ code: 'unknown' });
+            outbox.add(tasksApi.edit(task, dates)).catch(showError);
+        },
+        [outbox],
+    );
+    // Until the list has loaded, the cache may hold a few of its tasks, and the chart would open at the wrong place.
+    if (!tasks.isLoaded && (!tasks.error || tasks.items.length === 0)) return <Awaiting query={tasks} />;
+    return <Gantt tasks={tasks.items} onOpen={openTask} onMove={canMove ? move : undefined} />;
+}

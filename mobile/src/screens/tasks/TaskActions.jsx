@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { canSteerProgress } from '@tcb/domain/progress';
+import { canDeleteTask, canEditTask } from '@tcb/domain/tasks';
+import { tasksApi } from '../../api/tasks';
+import { MenuSheet } from '../../components/MenuSheet';
+import { RoundButton } from '../../components/RoundButton';
+import { useAction } from '../../hooks/useAction';
+import { useOpenScreen } from '../../hooks/useLayout';
+import { useTaskContainer } from '../../hooks/useTasks';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { confirm } from '../../store/confirm';
+import { ShareTaskSheet } from '../progress/ShareTaskSheet';
+import { TaskEditor } from './TaskEditor';
+
+/** The buttons in a task's header, with the sheets behind them. */
+export function TaskActions({ task, viewer }) {
+    const { t } = useTranslation();
+    const { perform } = useWorkspace();
+    const navigation = useNavigation();
+    const openScreen = useOpenScreen();
+    const { containerType, containerId } = task;
+    const container = useTaskContainer(containerType, containerId);
+    const [sheet, setSheet] = useState(null);
+    const close = () => setSheet(null);
+
+    const remove = useAction(async () => {
+        const message = t(task.sharedSpaceIds.length > 0 ? 'tasks.deleteSharedNote' : 'tasks.deleteNote');
+        const question = { title: t('tasks.deleteTitle', { title: task.title }), message, action: t('tasks.delete') };
+        if (!(await confirm({ ...question, isDestructive: true }))) return;
+        await perform(tasksApi.remove(task.id));
+        navigation.goBack();
+    });
+
+    const isInProject = containerType === 'project';
+    const isStored = Boolean(task.version);
+    const items = [
+        {
+            icon: isInProject ? 'briefcase' : 'globe',
+            title: t('tasks.openContainer', { name: task.containerName }),
+            onPress: () => openScreen(isInProject ? 'Project' : 'Space', { id: containerId }),
+        },
+        isStored &&
+            isInProject &&
+            canSteerProgress(viewer) && {
+                icon: 'share-2',
+                title: t('progress.shareWithGuests'),
+                onPress: () => setSheet('share'),
+            },
+        isStored &&
+            canDeleteTask(viewer, task) && {
+                icon: 'trash-2',
+                title: t('tasks.delete'),
+                isDanger: true,
+                onPress: remove.onPress,
+            },
+    ];
+    return (
+        <>
+            {canEditTask(viewer, task) && (
+                <RoundButton icon="edit-2" label={t('tasks.edit')} onPress={() => setSheet('edit')} />
+            )}
+            <RoundButton icon="more-vertical" label={t('tasks.options')} onPress={() => setSheet('menu')} />
+            {sheet === 'menu' && <MenuSheet title={task.title} items={items} onClose={close} />}
+            {sheet === 'share' && <ShareTaskSheet task={task} onClose={close} />}
+            {sheet === 'edit' && (
+                <TaskEditor task={task} containerType={containerType} container={container} onClose={close} />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { isOverdue } from '@tcb/domain/tasks';
+import { AppText, Caption } from '../../components/AppText';
+import { Glyph } from '../../components/Glyph';
+import { StatusPill } from '../../components/status/StatusPill';
+import { Tappable } from '../../components/Tappable';
+import { colors, sizes, space, tones } from '../../constants/theme';
+import { isShare, useOpenTask } from '../../hooks/useProgress';
+import { useRecords } from '../../hooks/useRecords';
+import { useStatusOf } from '../../hooks/useStatus';
+import { useToday } from '../../hooks/useToday';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { dueText, spanText } from '../../utils/taskWords';
+
+/** A guest presses a share that is assigned to them, and staff one whose task they can see. */
+export const useCanPress = (item) => {
+    const { isGuest } = useWorkspace();
+    return (
+        Boolean(item) &&
+        !item.archived &&
+        (!isShare(item) || (isGuest ? item.assigneeIds.length > 0 : item.canOpenTask))
+    );
+};
+
+/** A task or a shared task. Beside its deadline stand its assignees, or its project if it `showsPlace`. */
+export function TaskRow({ task, showsPlace, onPress }) {
+    const { t } = useTranslation();
+    const openTask = useOpenTask();
+    const today = useToday();
+    const isDone = useStatusOf(task).button?.isDone;
+    const isLate = isOverdue(task, isDone, today);
+    const names = useRecords('member', task.assigneeIds).map((member) => member.displayName);
+    const who = isShare(task) ? names.length > 0 && t('progress.yours') : names.join(', ');
+    const when = isDone ? spanText(task) : dueText(task, today);
+    const rest = showsPlace ? task.containerName : who;
+    const isShared = task.containerType === 'project' && task.sharedSpaceIds.length > 0;
+    const unsent = task.unsent && t(task.unsent.failure ? 'tasks.notSent' : 'common.pending');
+    return (
+        <View testID="task" style={styles.row}>
+            <Tappable
+                label={[task.title, when, rest, isShared && t('tasks.shared'), unsent].filter(Boolean).join(', ')}
+                onPress={onPress ?? (() => openTask(task))}
+                style={styles.words}
+            >
+                <AppText variant="item" numberOfLines={2}>
+                    {task.title}
+                </AppText>
+                <View style={styles.details}>
+                    {isShared && <Glyph name="globe" size={12} color={tones.violet.ink} />}
+                    {isLate && <Glyph name="alert-circle" size={12} color={colors.errorText} />}
+                    <Caption numberOfLines={1} style={styles.line}>
+                        {Boolean(when) && <Caption color={isLate ? colors.errorText : colors.muted}>{when}</Caption>}
+                        {when && rest ? ' · ' : ''}
+                        {rest}
+                    </Caption>
+                </View>
+                {unsent && <Caption color={task.unsent.failure ? colors.errorText : colors.muted}>{unsent}</Caption>}
+            </Tappable>
+            <StatusPill
+                type={isShare(task) ? 'sharedTask' : 'task'}
+                item={task}
+                readOnly={!useCanPress(task)}
+                style={styles.pill}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.md },
+    words: { flex: 1, minHeight: sizes.field + space.md, justifyContent: 'center', paddingVertical: space.sm },
+    details: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    line: { flex: 1 },
+    pill: { maxWidth: '50%' },
+});
