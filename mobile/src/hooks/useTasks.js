@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useMemo } from 'react';
 import { byDeadline, isOverdue } from '@tcb/domain/tasks';
-import { projectsApi } from '../api/projects';
-import { spacesApi } from '../api/spaces';
+
 import { tasksApi } from '../api/tasks';
 import { useList, useOne } from './useQuery';
 import { useRecord } from './useRecords';
@@ -14,9 +13,6 @@ export function useListOf(query, belongs) {
     const list = useList(query, belongs);
     return { ...list, items: useMemo(() => list.items.filter(belongs), [list.items, belongs]) };
 }
-
-export const useTaskContainer = (containerType, id) =>
-    useOne(id && (containerType === 'project' ? projectsApi : spacesApi).one(id)).record;
 
 export const useTasksIn = (containerType, containerId) =>
     useListOf(

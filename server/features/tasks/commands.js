@@ -10,9 +10,9 @@ import { notify, refreshNotices, retract } from '../notifications/notify.js';
 import { addShare, removeShares, sharesChanged } from '../progress/shares.js';
 import { findOpenContainer } from '../projects/containers.js';
 import { logActivity } from '../spaces/activity.js';
-import { dropStatus, pressStatus, startStatus } from '../status/items.js';
+import { dropStatus, pressStatus, refreshStatusNotices, startStatus } from '../status/items.js';
 import { storeAssignees } from './assignees.js';
-import { eraseLostEdits, recordLosses } from './lostEdits.js';
+import { eraseLostEdits, recordLosses, refreshLostEditNotices } from './lostEdits.js';
 import { idsOf, loadTask } from './rows.js';
 
 const GUEST_VISIBLE = ['title', 'startDate', 'endDate', 'assigneeIds'];
@@ -121,7 +121,11 @@ async function applyEdit(tx, task, body) {
     });
     if (assigneeIds) await assign(tx, edited, assigneeIds, task.assigneeIds);
     if ('title' in changes || 'notes' in changes) tx.index('task', edited);
-    if ('title' in changes) await refreshNotices(tx, { type: 'task', id: task.id });
+    if ('title' in changes) {
+        await refreshNotices(tx, { type: 'task', id: task.id });
+        await refreshStatusNotices(tx, task.id);
+        await refreshLostEditNotices(tx, task.id);
+    }
     if (GUEST_VISIBLE.some((field) => field in changes)) await sharesChanged(tx, [task.id], { title: changes.title });
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { can } from '@tcb/domain/access';
 import { audiences } from '@tcb/domain/audiences';
 import { groupRows, pick } from '../../platform/database/rows.js';
-import { notify, retract } from '../notifications/notify.js';
+import { notify, refreshNotices, retract } from '../notifications/notify.js';
 import { idsOf } from './rows.js';
 
 const withTask = (db) => db.selectFrom('lostEdits').innerJoin('tasks', 'tasks.id', 'lostEdits.taskId');
@@ -45,6 +45,12 @@ export async function recordLosses(tx, task, losses) {
             includeActor: true,
         });
     }
+}
+
+/** Their notifications carry the task's title. */
+export async function refreshLostEditNotices(tx, taskId) {
+    const rows = await tx.db.selectFrom('lostEdits').select('id').where('taskId', '=', taskId).execute();
+    await refreshNotices(tx, { type: 'lostEdit', ids: idsOf(rows) });
 }
 
 async function erase(tx, column, values) {

@@ -1,10 +1,11 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { colors, radii, sizes, space } from '../../constants/theme';
 import { feelTap } from '../../device/haptics';
 import { holdTouchesWhile } from '../../device/touches';
+import { useStillTap } from '../../hooks/useStillTap';
 import { spanText } from '../../utils/taskWords';
 import { AppText } from '../AppText';
 import { BarShape } from './BarShape';
@@ -42,11 +43,9 @@ export const GanttBar = memo(function GanttBar({ row, index, button, origin, fro
     const isDragged = shift !== null;
 
     const target = useRef(null);
-    const drag = useRef({ isOn: false, wasOn: false });
-    useEffect(() => holdTouchesWhile(target.current, () => drag.current.isOn), []);
-    useEffect(() => {
-        drag.current = { isOn: isDragged, wasOn: isDragged || drag.current.wasOn };
-    }, [isDragged]);
+    const isHeld = useEffectEvent(() => isDragged);
+    useEffect(() => holdTouchesWhile(target.current, isHeld), []);
+    const tap = useStillTap(() => onOpen(task));
 
     const width = Math.max(NARROWEST, (to - from + 1) * dayWidth);
     const reach = Math.max(0, (sizes.touch - width) / 2);
@@ -61,9 +60,7 @@ export const GanttBar = memo(function GanttBar({ row, index, button, origin, fro
                 <Pressable
                     role="button"
                     aria-label={[task.title, spanText(task), button?.label].filter(Boolean).join(', ')}
-                    onPressIn={() => (drag.current.wasOn = false)}
-                    // A browser ends a drag with a click.
-                    onPress={() => drag.current.wasOn || onOpen(task)}
+                    {...tap}
                     style={({ pressed }) => [styles.target, { paddingHorizontal: reach }, pressed && styles.pressed]}
                 >
                     <BarShape

@@ -11,6 +11,7 @@ import { useOne } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecords';
 import { GanttPane } from '../tasks/GanttPane';
 import { TasksPane } from '../tasks/TasksPane';
+import { TopicsPane } from '../topics/TopicsPane';
 import { ProjectMenu } from './ProjectMenu';
 import { ProjectSummary } from './ProjectSummary';
 
@@ -33,6 +34,7 @@ export function ProjectScreen({ route }) {
     const container = { containerType: 'project', containerId: project.id };
     const segments = [
         { value: 'tasks', content: <TasksPane {...container} header={<ProjectSummary project={project} />} /> },
+        { value: 'topics', content: <TopicsPane {...container} /> },
         { value: 'gantt', content: <GanttPane {...container} />, scrollsSideways: true },
     ].map((each) => ({ ...each, label: t(`projects.segments.${each.value}`) }));
 

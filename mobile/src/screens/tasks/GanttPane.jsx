@@ -5,14 +5,15 @@ import { tasksApi } from '../../api/tasks';
 import { Awaiting } from '../../components/Awaiting';
 import { Gantt } from '../../components/gantt/Gantt';
 import { useOpenTask } from '../../hooks/useProgress';
-import { useTaskContainer, useTasksIn } from '../../hooks/useTasks';
+import { useTasksIn } from '../../hooks/useTasks';
+import { useContainer } from '../../hooks/useTopics';
 import { useCan } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { showError } from '../../utils/feedback';
 
 export function GanttPane({ containerType, containerId }) {
     const { outbox } = useWorkspace();
-    const container = useTaskContainer(containerType, containerId);
+    const container = useContainer({ containerType, containerId });
     const tasks = useTasksIn(containerType, containerId);
     const canMove = useCan('edit', 'task') && container?.archived === false;
     const openTask = useOpenTask();

@@ -8,7 +8,7 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { RoundButton } from '../../components/RoundButton';
 import { useAction } from '../../hooks/useAction';
 import { useOpenScreen } from '../../hooks/useLayout';
-import { useTaskContainer } from '../../hooks/useTasks';
+import { useContainer } from '../../hooks/useTopics';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { confirm } from '../../store/confirm';
 import { ShareTaskSheet } from '../progress/ShareTaskSheet';
@@ -21,7 +21,7 @@ export function TaskActions({ task, viewer }) {
     const navigation = useNavigation();
     const openScreen = useOpenScreen();
     const { containerType, containerId } = task;
-    const container = useTaskContainer(containerType, containerId);
+    const container = useContainer({ containerType, containerId });
     const [sheet, setSheet] = useState(null);
     const close = () => setSheet(null);
 

@@ -9,6 +9,7 @@ import { colors, sizes, space, tones } from '../../constants/theme';
 import { isShare, useOpenTask } from '../../hooks/useProgress';
 import { useRecords } from '../../hooks/useRecords';
 import { useStatusOf } from '../../hooks/useStatus';
+import { useStillTap } from '../../hooks/useStillTap';
 import { useToday } from '../../hooks/useToday';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { dueText, spanText } from '../../utils/taskWords';
@@ -24,9 +25,10 @@ export const useCanPress = (item) => {
 };
 
 /** A task or a shared task. Beside its deadline stand its assignees, or its project if it `showsPlace`. */
-export function TaskRow({ task, showsPlace, onPress }) {
+export function TaskRow({ task, showsPlace }) {
     const { t } = useTranslation();
     const openTask = useOpenTask();
+    const tap = useStillTap(() => openTask(task));
     const today = useToday();
     const isDone = useStatusOf(task).button?.isDone;
     const isLate = isOverdue(task, isDone, today);
@@ -40,7 +42,7 @@ export function TaskRow({ task, showsPlace, onPress }) {
         <View testID="task" style={styles.row}>
             <Tappable
                 label={[task.title, when, rest, isShared && t('tasks.shared'), unsent].filter(Boolean).join(', ')}
-                onPress={onPress ?? (() => openTask(task))}
+                {...tap}
                 style={styles.words}
             >
                 <AppText variant="item" numberOfLines={2}>

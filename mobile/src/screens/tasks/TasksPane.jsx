@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AddButton } from '../../components/AddButton';
 import { Prompt } from '../../components/Prompt';
 import { space } from '../../constants/theme';
-import { useTaskContainer, useTasksIn } from '../../hooks/useTasks';
+import { useTasksIn } from '../../hooks/useTasks';
+import { useContainer } from '../../hooks/useTopics';
 import { useCan } from '../../hooks/useViewer';
 import { AssigneeFilter } from './AssigneeFilter';
 
@@ -14,7 +15,7 @@ import { TaskRow } from './TaskRow';
 
 export function TasksPane({ containerType, containerId, header }) {
     const { t } = useTranslation();
-    const container = useTaskContainer(containerType, containerId);
+    const container = useContainer({ containerType, containerId });
     const tasks = useTasksIn(containerType, containerId);
     const canCreate = useCan('create', 'task') && container?.archived === false;
     const [isCreating, setIsCreating] = useState(false);

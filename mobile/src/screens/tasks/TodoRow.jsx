@@ -4,7 +4,7 @@ import Swipeable, { SwipeDirection } from 'react-native-gesture-handler/Reanimat
 import { AppText } from '../../components/AppText';
 import { useStatusPress } from '../../components/status/useStatusPress';
 import { colors, radii, space } from '../../constants/theme';
-import { useOpenTask } from '../../hooks/useProgress';
+
 import { statusTone } from '../../utils/statusTone';
 import { TaskRow } from './TaskRow';
 
@@ -26,16 +26,15 @@ function revealing(button) {
 
 /** A swipe to the right presses the next button that I may press, and one to the left the one before. */
 export function TodoRow({ task }) {
-    const openTask = useOpenTask();
     const { button, choices, press, sheet } = useStatusPress('task', task);
     const swipeable = useRef(null);
-    const isSwiping = useRef(false);
+
     const next = choices.find((choice) => choice.order > button.order);
     const previous = choices.filter((choice) => choice.order < button.order).pop();
 
     function pressRevealed(direction) {
         swipeable.current?.reset();
-        isSwiping.current = false;
+
         const revealed = direction === SwipeDirection.RIGHT ? next : previous;
         if (revealed) press(revealed);
     }
@@ -47,14 +46,12 @@ export function TodoRow({ task }) {
                 renderRightActions={revealing(previous)}
                 overshootLeft={false}
                 overshootRight={false}
-                onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-                onSwipeableClose={() => (isSwiping.current = false)}
+
                 onSwipeableOpen={pressRevealed}
                 containerStyle={styles.track}
                 childrenContainerStyle={styles.row}
             >
-                {/* A browser ends a swipe with a click. */}
-                <TaskRow task={task} showsPlace onPress={() => isSwiping.current || openTask(task)} />
+                <TaskRow task={task} showsPlace />
             </Swipeable>
             {sheet}
         </>

@@ -1,0 +1,182 @@
+import { addDays, dateIn } from '@tcb/domain/dates';
+import { addColleague } from '../server/testing/client.js';
+import { buttonIds } from '../server/testing/tasks.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+
+const addTask = ({ admin, project }, fields) => admin.post('/tasks', { projectId: project.id, ...fields });
+
+const bar = (device) => device.page.getByTestId('gantt-bar');
+const boxOfDay = (device, date) => device.page.getByTestId(`gantt-tick-${date}`).boundingBox();
+
+/** The bar must start at the left of one day on the axis and end at the right of another. */
+async function expectBarOver(device, firstDate, lastDate) {
+    await expect(bar(device)).toBeInViewport({ ratio: 1 });
+    await expect(async () => {
+        const [drawn, first, last] = [
+            await bar(device).boundingBox(),
+            await boxOfDay(device, firstDate),
+            await boxOfDay(device, lastDate),
+        ];
+        expect(drawn.x).toBeCloseTo(first.x, 0);
+        expect(drawn.x + drawn.width).toBeCloseTo(last.x + last.width, 0);
+    }).toPass({ timeout: 10_000 });
+}
+
+async function colorOf({ admin, project }, label) {
+    const set = (await admin.all('/status-sets')).find(({ id }) => id === project.statusSetId);
+    return set.buttons.find((button) => button.label === label).color;
+}
+
+async function drag({ page }, target, points, { holdMs = 0 } = {}) {
+    const { x, y, height } = await target.boundingBox();
+    await page.mouse.move(x + 20, y + height / 2);
+    await page.mouse.down();
+    await page.waitForTimeout(holdMs);
+    await page.mouse.move(x + 20 + points, y + height / 2, { steps: 8 });
+    await page.mouse.up();
+}
+
+async function edit(device, fields) {
+    await device.button('Edit task').click();
+    await device.fill(fields);
+    await device.button('Save').click();
+    await expect(device.role('dialog')).toBeHidden();
+}
+
+test('acceptance 2: an end date before the start blocks the save @phone', async ({ open, team }) => {
+    const mina = await open(team.admin, `/projects/${team.project.id}`);
+    await mina.button('New task').click();
+    await mina.fill({ Title: 'Tiles', 'Start date': '2027-06-07', 'End date': '2027-06-03' });
+    await mina.button('Create task').click();
+    await expect(mina.text('End date must be on or after start')).toBeVisible();
+    await expectAccessible(mina);
+
+    await mina.button('Clear End date').click();
+    await mina.field('End date').pressSequentially('06');
+    await mina.button('Create task').click();
+    await expect(mina.text('Enter a date like 2027-06-03')).toBeVisible();
+    expect(await team.admin.all('/tasks')).toEqual([]);
+});
+
+test('acceptance 3: a task from 3 to 7 June is a bar over those days in the Doing colour', async ({ open, team }) => {
+    const mina = await open(team.admin, `/projects/${team.project.id}`);
+    await mina.button('New task').click();
+    await mina.fill({ Title: 'Tiles', 'Start date': '2027-06-03', 'End date': '2027-06-07' });
+    await mina.role('radio', 'Doing').click();
+    await mina.role('checkbox', 'Sam Lee').click();
+    await mina.button('Create task').click();
+    await addTask(team, { title: 'Some day' });
+    await mina.tab('Gantt').click();
+
+    await expectBarOver(mina, '2027-06-03', '2027-06-07');
+    await expect(bar(mina)).toHaveAttribute('fill', await colorOf(team, 'Doing'));
+    await expect(mina.text(/^1 task has no dates/)).toBeVisible();
+    await expectAccessible(mina);
+    for (const scale of ['Month', 'Week', 'Day']) await mina.role('radio', scale).click();
+    await expectBarOver(mina, '2027-06-03', '2027-06-07');
+    await mina.button('Today').click();
+    await expect(mina.page.getByTestId('gantt-today')).toBeInViewport();
+    await mina.button('Scroll to Tiles').click();
+    await mina.button(/^Tiles, 3 Jun/).click();
+    await expect(mina.text('Sam Lee')).toBeVisible();
+});
+
+test('acceptance 4: a done button makes the progress 100% and changes the bar @phone', async ({ open, team }) => {
+    const { Doing } = await buttonIds(team.admin, team.project);
+    await addTask(team, { title: 'Tiles', startDate: '2027-06-03', endDate: '2027-06-07', statusId: Doing });
+    const mina = await open(team.admin, `/projects/${team.project.id}`);
+    await expect(mina.role('progressbar', 'Project progress').last()).toHaveText('0%');
+    await mina.button('Status: Doing').click();
+    await mina.role('dialog').getByRole('button', { name: 'Done', exact: true }).click();
+    await expect(mina.role('progressbar', 'Project progress').last()).toHaveText('100%');
+    await mina.tab('Gantt').click();
+    await expect(bar(mina)).toHaveAttribute('fill', await colorOf(team, 'Done'));
+});
+
+test('case 18: in New York, a drag across the clock change moves a task by one day @phone', async ({ open, team }) => {
+    const { id } = await addTask(team, { title: 'Tiles', startDate: '2027-03-12', endDate: '2027-03-16' });
+    const dates = async () => team.admin.get(`/tasks/${id}`).then(({ startDate, endDate }) => [startDate, endDate]);
+    const sam = await open(team.sam, `/projects/${team.project.id}?segment=gantt`, { timezoneId: 'America/New_York' });
+    await expectBarOver(sam, '2027-03-12', '2027-03-16');
+    await drag(sam, bar(sam), (await boxOfDay(sam, '2027-03-12')).width, { holdMs: 900 });
+    await expect.poll(dates).toEqual(['2027-03-13', '2027-03-17']);
+    await expectBarOver(sam, '2027-03-13', '2027-03-17');
+    await expect(sam.button(/^Tiles, 13 Mar( 2027)? – 17 Mar/)).toBeVisible();
+
+    await team.admin.patch(`/tasks/${id}`, { startDate: null, endDate: '9999-12-31' });
+    await expect(sam.button(/^Tiles, /)).toBeHidden();
+    await sam.button('Scroll to Tiles').click();
+    await expectBarOver(sam, '9999-12-31', '9999-12-31');
+});
+
+test('two browsers that edit one task offline end the same, and the loser is told @phone', async ({ open, team }) => {
+    const { id } = await addTask(team, { title: 'Tiles' });
+    const [mina, sam] = [await open(team.admin, `/tasks/${id}`), await open(team.sam, `/tasks/${id}`)];
+    for (const device of [mina, sam]) {
+        await device.button('Edit task').waitFor();
+        await device.setOffline(true);
+    }
+    await edit(sam, { Notes: 'Matt white' });
+    await edit(sam, { Title: 'Ceiling tiles' });
+    await edit(mina, { Title: 'Floor tiles', 'End date': '2031-06-07' });
+    await expect(sam.text('pending')).toBeVisible();
+
+    // The later edit arrives first.
+    await mina.setOffline(false);
+    await expect(mina.text('pending')).toBeHidden();
+    await sam.setOffline(false);
+    for (const device of [mina, sam]) {
+        await expect(device.role('heading', 'Floor tiles')).toBeVisible();
+        for (const text of ['Matt white', '7 Jun 2031']) await expect(device.text(text)).toBeVisible();
+    }
+    await expect(sam.role('alert').filter({ hasText: 'A later edit by Mina Park' })).toContainText('Ceiling tiles');
+    await expect(mina.text(/^A later edit/)).toBeHidden();
+    await sam.button('Use mine').click();
+    await expect(mina.role('heading', 'Ceiling tiles')).toBeVisible();
+    await expect(sam.button('Use mine')).toBeHidden();
+});
+
+test('a swipe moves a to-do on, and tasks filter by assignee @phone', async ({ open, team }) => {
+    const yesterday = addDays(dateIn((await team.admin.get('/workspace')).timeZone), -1);
+    const { id } = await addTask(team, { title: 'Tiles', endDate: yesterday, assigneeIds: [team.sam.id] });
+    await addTask(team, { title: 'Lights', assigneeIds: [team.admin.id] });
+    const sam = await open(team.sam, '/todos');
+    const rows = sam.page.getByTestId('task').filter({ visible: true });
+    await expect(rows).toHaveText([/Tiles.*1 day overdue/]);
+    await drag(sam, rows, 140);
+    await expect(sam.role('heading', 'Doing')).toBeVisible();
+    const { Doing } = await buttonIds(team.admin, team.project);
+    await expect.poll(async () => (await team.admin.get(`/tasks/${id}`)).statusId).toBe(Doing);
+    await sam.button(/^Tiles, /).click();
+    await sam.button('Task options').click();
+    await sam.button('Open Riverside fit-out').click();
+
+    await sam.button('Assignee').click();
+    await sam.button(/^Mina Park/).click();
+    await expect(sam.button(/^Lights, /)).toBeVisible();
+    await expect(sam.button(/^Tiles, .*Sam Lee/)).toBeHidden();
+});
+
+test('an admin joins a project, archives it, restores it and deletes it', async ({ open, team }) => {
+    await addTask(team, { title: 'Tiles' });
+    const ana = await open(await addColleague(team.admin, 'Ana Ruiz', { level: 10 }), '/projects');
+    const choose = async (name) => {
+        await ana.button('Project options').click();
+        await ana.button(name).click();
+    };
+    const agree = (name) => ana.role('alertdialog').getByRole('button', { name }).click();
+    await ana.tab('Others').click();
+    await ana.button('Join Riverside fit-out').click();
+    await agree('Join');
+    await expect(ana.button('New task')).toBeVisible();
+    await choose('Archive project');
+    await expect(ana.text('Archived · read-only')).toBeVisible();
+    await expect(ana.button('New task')).toBeHidden();
+    await choose('Restore project');
+    await expect(ana.button('Status: To do')).toBeVisible();
+    await choose('Delete project');
+    await agree('Delete project');
+    await ana.tab('Active').click();
+    await expect(ana.text('Create your first project').last()).toBeVisible();
+    expect(await team.sam.all('/tasks')).toEqual([]);
+});
