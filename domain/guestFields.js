@@ -34,6 +34,11 @@ export const GUEST_FIELDS = {
     fileApproval: fields('id fileId versionNumber approverId askedBy message state comment askedAt decidedAt version'),
     fileRequest: fields('id spaceId folderId title dueDate guestId askedBy fileId createdAt fulfilledAt version'),
 
+    formTemplate: fields('id name category fields spaceIds version'),
+    formSubmission: fields(`
+        id templateId spaceId name category fields submitterId values attachments status decidedBy decidedAt reason
+        createdAt version`),
+
     sharedTask: [
         ...fields('id taskId spaceId title startDate endDate assigneeIds archived createdAt version'),
         ...STATUS_FIELDS,

@@ -12,6 +12,7 @@ const SOURCES = [
     'file',
     'fileApproval',
     'fileRequest',
+    'formSubmission',
 ];
 
 export const waitingApi = {
