@@ -1,0 +1,126 @@
+import { addDays, dateIn } from '@tcb/domain/dates';
+import { addPlace, insertRows, metresAway, pastDay, SITE, startSharedDay } from '../server/testing/attendance.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+
+const geolocationAt = ({ lat, lng, accuracyM }) => ({ latitude: lat, longitude: lng, accuracy: accuracyM });
+
+const locatedAt = (position) => ({ permissions: ['geolocation'], geolocation: geolocationAt(position) });
+
+const moveTo = (device, position) => device.context.setGeolocation(geolocationAt(position));
+
+test('acceptance 7: check-in is refused 400 m from a 100 m place, and accepted at 30 m', async ({ open, team }) => {
+    const mina = await open(team.admin, '/attendance', locatedAt(metresAway(0)));
+    await expect(mina.text('No place assigned yet')).toBeVisible();
+    await mina.tab('Places').click();
+    await mina.button('New place').click();
+    await mina.fill({ Name: 'Riverside site', Latitude: '37,5445', 'Radius in metres': '20' });
+    await mina.role('checkbox', 'Mina Park').click();
+    await mina.button('Save').click();
+    await expect(mina.text(/not a comma/)).toBeVisible();
+    await expect(mina.text('Enter a radius from 50 to 1,000 m')).toBeVisible();
+    await mina.fill({ Latitude: `${SITE.lat}, ${SITE.lng}`, 'Radius in metres': '100 m' });
+    await expect(mina.field('Longitude')).toHaveValue(String(SITE.lng));
+    await mina.button('Save').click();
+    await expect(mina.text('100 m · 1 member')).toBeVisible();
+
+    await mina.tab('Me').click();
+    await moveTo(mina, metresAway(400));
+    await mina.button('Check in').click();
+    await expect(mina.text('Not at a check-in place (400 m away)')).toBeVisible();
+    await expectAccessible(mina);
+
+    await moveTo(mina, metresAway(30));
+    await mina.setOffline(true);
+    await mina.text(/^Offline/).waitFor();
+    await mina.button('Check in').click();
+    await expect(mina.text('Check-in needs a connection')).toBeVisible();
+    await mina.setOffline(false);
+    await mina.text(/^Offline/).waitFor({ state: 'hidden' });
+    await mina.button('Check in').click();
+    await expect(mina.text(/^Since \d\d:\d\d · Riverside site$/)).toBeVisible();
+    expect(await team.admin.all('/attendance/records')).toMatchObject([{ state: 'in' }]);
+
+    await mina.button('Check out').click();
+    await mina.role('alertdialog').getByRole('button', { name: 'Check out' }).click();
+    await expect(mina.text('Done for today')).toBeVisible();
+});
+
+test('acceptance 8: with location denied, check-in is disabled and a settings prompt shows @phone', async ({
+    open,
+    team,
+}) => {
+    await addPlace(team.admin, [team.sam]);
+    const sam = await open();
+    // Granting a list of permissions denies all the others.
+    await sam.context.grantPermissions([]);
+    await sam.signIn(team.sam, '/attendance');
+    await expect(sam.button('Check in')).toBeDisabled();
+    await expect(sam.text(/Open the site settings/)).toBeVisible();
+    await expect(sam.tab('Team')).toHaveCount(0);
+
+    await moveTo(sam, metresAway(0));
+    await sam.context.grantPermissions(['geolocation']);
+    await expect(sam.button('Check in')).toBeEnabled();
+    await expect(sam.text('Location permission is denied')).toHaveCount(0);
+});
+
+test('an open page shares every ten minutes, across a reload, until sign-out @phone', async ({ open, team }) => {
+    await addPlace(team.admin, [team.sam]);
+    const sam = await open(null, null, locatedAt(metresAway(0)));
+    // Midday, so that the minutes to come cannot cross midnight.
+    await sam.page.clock.install({ time: `${dateIn('UTC')}T12:00Z` });
+    await sam.signIn(team.sam, '/attendance');
+    await sam.role('switch', 'Share my location').click();
+    await expect(sam.text('Starts when you check in')).toBeVisible();
+    await sam.button('Check in').click();
+    await expect(sam.text('0 m from check-in · ±10 m')).toBeVisible();
+
+    await sam.page.reload();
+    await expect(sam.text('Sharing while this page is open')).toBeVisible();
+    await moveTo(sam, metresAway(1500));
+    await sam.page.clock.fastForward('11:00');
+    await expect(sam.text('1.5 km from check-in · ±10 m')).toBeVisible();
+
+    await sam.page.goto('/profile');
+    await sam.button('Sign out').click();
+    await expect.poll(() => sam.page.evaluate(() => Object.keys(localStorage))).toEqual(['session']);
+});
+
+test('a manager follows the team, reviews a flagged day and moves a place on the map', async ({
+    open,
+    team,
+    server,
+}) => {
+    const place = await addPlace(team.admin, [team.sam, team.jo]);
+    const yesterday = addDays(dateIn('UTC'), -1);
+    const attendanceRecords = [pastDay(team.sam, yesterday), pastDay(team.jo, yesterday, { missedCheckOut: true })];
+    await insertRows(server, { attendanceRecords });
+    const mina = await open(team.admin, '/attendance', locatedAt(metresAway(250)));
+    await mina.tab('Team').click();
+    await expect(mina.role('checkbox', 'Out · 3')).toBeVisible();
+
+    await startSharedDay(team.sam, metresAway(20));
+    await expect(mina.button(/^Sam Lee In Since .* Last location \d\d:\d\d$/)).toBeVisible();
+    await expect(mina.role('img', "Map of the team's last locations")).toContainText('SL');
+    await expectAccessible(mina);
+    await mina.button('Previous day').click();
+    await mina.role('checkbox', 'No check-out · 1').click();
+    await expect(mina.button(/^Sam Lee/)).toHaveCount(0);
+    await mina.tab('Flags').click();
+    await mina.button(/^Jo Okafor No check-out .* Yesterday$/).click();
+    await expect(mina.text('The day was closed at midnight')).toBeVisible();
+    await mina.button('Close').click();
+
+    await mina.tab('Places').click();
+    await mina.button(/^Riverside site/).click();
+    await mina.button('Use my location').click();
+    const here = metresAway(250).lat.toFixed(6);
+    await expect(mina.field('Latitude')).toHaveValue(here);
+    await mina.page.getByTestId('plan').click({ position: { x: 20, y: 20 } });
+    await mina.button('Save').click();
+    await expect(mina.role('dialog')).toHaveCount(0);
+    const [moved] = await team.admin.all('/attendance/places');
+    expect(moved.lat).toBeGreaterThan(metresAway(350).lat);
+    expect(moved.lat).toBeLessThan(metresAway(400).lat);
+    expect(moved.lng).toBeLessThan(place.lng);
+});

@@ -1,0 +1,3 @@
+export { Plan as MapSurface } from './Plan';
+
+export const hasStreetMap = false;

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ATTENDANCE } from '@tcb/domain/attendance';
+import { newPlaceSchema } from '@tcb/domain/schemas/attendance';
+import { attendanceApi } from '../../../api/attendance';
+import { Button } from '../../../components/Button';
+import { FormSheet } from '../../../components/forms/FormSheet';
+import { PeopleField } from '../../../components/forms/PeopleField';
+import { TextField } from '../../../components/forms/TextField';
+import { newId } from '../../../device/ids';
+import { useAction } from '../../../hooks/useAction';
+import { useColleagues } from '../../../hooks/useMembers';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import { confirm } from '../../../store/confirm';
+import { changedFields } from '../../../utils/changedFields';
+import { memberChanges } from '../../../utils/people';
+import { SpotFields } from './SpotFields';
+
+const blankPlace = () => ({ id: newId(), name: '', radiusM: ATTENDANCE.radiusM.usual, assignedMemberIds: [] });
+
+/** Edits `place`, or creates one. */
+export function PlaceSheet({ place, onClose }) {
+    const { t } = useTranslation();
+    const { perform } = useWorkspace();
+    const [before] = useState(() => place ?? blankPlace());
+    const { id, name, lat = '', lng = '', radiusM, assignedMemberIds } = before;
+    const typed = { name, lat: String(lat), lng: String(lng), radiusM: String(radiusM), assignedMemberIds };
+
+    const form = useSchemaForm(newPlaceSchema, typed, async (fields) => {
+        const { assignedMemberIds: chosen, ...rest } = fields;
+        const changes = { ...changedFields(before, rest), ...memberChanges(assignedMemberIds, chosen) };
+        await perform(place ? attendanceApi.editPlace(id, changes) : attendanceApi.createPlace({ id, ...fields }));
+        onClose();
+    });
+
+    const remove = useAction(async () => {
+        const question = {
+            title: t('attendance.places.deleteTitle', { name }),
+            message: t('attendance.places.deleteNote'),
+            action: t('attendance.places.delete'),
+            isDestructive: true,
+        };
+        if (await confirm(question)) await perform(attendanceApi.removePlace(id)).then(onClose);
+    });
+
+    return (
+        <FormSheet title={t(place ? 'attendance.places.edit' : 'attendance.places.new')} form={form} onClose={onClose}>
+            <TextField name="name" label={t('common.name')} />
+            <SpotFields form={form} />
+            <PeopleField name="assignedMemberIds" label={t('attendance.places.members')} people={useColleagues()} />
+            {place && <Button look="danger" title={t('attendance.places.delete')} {...remove} />}
+        </FormSheet>
+    );
+}
