@@ -1,3 +1,4 @@
+import { LIMITS } from '@tcb/domain/limits';
 import { allQuery, answerQuery, listQuery, recordQuery } from './queries';
 
 const RECORDS = '/attendance/records';
@@ -26,7 +27,7 @@ export const attendanceApi = {
     flaggedDays: () => listQuery('attendanceRecord', RECORDS, { flagged: true }),
     pings: (recordId) => answerQuery(`${RECORDS}/${recordId}/pings`, undefined, ['attendanceRecord']),
 
-    places: () => listQuery('attendancePlace', PLACES),
+    places: () => listQuery('attendancePlace', PLACES, { limit: LIMITS.pageSize.max }),
     createPlace: (body) => ({ method: 'POST', path: PLACES, body, type: 'attendancePlace' }),
     editPlace: (id, body) => ({ method: 'PATCH', path: `${PLACES}/${id}`, body, type: 'attendancePlace' }),
     removePlace: (id) => ({ method: 'DELETE', path: `${PLACES}/${id}`, type: 'attendancePlace', id }),

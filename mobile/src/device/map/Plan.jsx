@@ -17,7 +17,7 @@ function gridPath({ width, height }, step) {
 }
 
 function Drawing({ size, plan: { circles, labels, pins, square } }) {
-    const foot = size.height - space.md;
+    const scale = { from: space.md, to: space.md + square.size, y: space.md };
     return (
         <Svg {...size}>
             <Path d={gridPath(size, square.size)} stroke={colors.line} />
@@ -41,11 +41,17 @@ function Drawing({ size, plan: { circles, labels, pins, square } }) {
                 </G>
             ))}
             <Path
-                d={`M${space.md} ${foot - space.xs}V${foot}h${square.size}v${-space.xs}`}
+                d={`M${scale.from} ${scale.y - space.xs}V${scale.y}H${scale.to}v${-space.xs}`}
                 fill="none"
                 stroke={tones.grey.ink}
             />
-            <Words variant="tiny" x={space.md + square.size / 2} y={foot - space.sm} fill={tones.grey.ink}>
+            <Words
+                variant="tiny"
+                textAnchor="start"
+                x={scale.to + space.xs}
+                y={scale.y + space.xxs}
+                fill={tones.grey.ink}
+            >
                 {distanceText(square.metres)}
             </Words>
         </Svg>

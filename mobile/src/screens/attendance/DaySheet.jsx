@@ -3,7 +3,7 @@ import { asOfDate } from '@tcb/domain/attendance';
 import { attendanceApi } from '../../api/attendance';
 import { Awaiting } from '../../components/Awaiting';
 import { Sheet } from '../../components/Sheet';
-import { useWorkClock } from '../../hooks/useMyAttendance';
+import { useMyAttendance, useWorkClock } from '../../hooks/useMyAttendance';
 import { useMemberName } from '../../hooks/useMembers';
 import { useAnswer } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecords';
@@ -20,6 +20,8 @@ export function DaySheet({ id, onClose }) {
     const record = useRecord('attendanceRecord', id);
     const name = useMemberName(record?.memberId);
     const trail = useAnswer(record?.lastPing && attendanceApi.pings(id));
+    const myPlace = useMyAttendance().places?.find((place) => place.id === record?.placeId);
+    const place = useRecord('attendancePlace', record?.placeId) ?? myPlace;
     if (!record) return null;
 
     const day = asOfDate(record, today);
@@ -31,7 +33,7 @@ export function DaySheet({ id, onClose }) {
     return (
         <Sheet title={`${name} · ${workdayName(day.date, today)}`} onClose={onClose}>
             <DayTimes day={day} />
-            <AttendanceMap label={t('attendance.maps.day')} pins={pins} />
+            <AttendanceMap label={t('attendance.maps.day')} areas={place ? [place] : []} pins={pins} />
             <DayLog day={day} pings={pings} />
             {day.lastPing && !trail.isLoaded && <Awaiting query={trail} />}
         </Sheet>
