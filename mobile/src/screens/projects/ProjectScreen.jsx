@@ -9,6 +9,7 @@ import { Segments } from '../../components/Segments';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useOne } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecords';
+import { FilesPane } from '../files/FilesPane';
 import { GanttPane } from '../tasks/GanttPane';
 import { TasksPane } from '../tasks/TasksPane';
 import { TopicsPane } from '../topics/TopicsPane';
@@ -36,6 +37,7 @@ export function ProjectScreen({ route }) {
         { value: 'tasks', content: <TasksPane {...container} header={<ProjectSummary project={project} />} /> },
         { value: 'topics', content: <TopicsPane {...container} /> },
         { value: 'gantt', content: <GanttPane {...container} />, scrollsSideways: true },
+        { value: 'files', content: <FilesPane {...container} /> },
     ].map((each) => ({ ...each, label: t(`projects.segments.${each.value}`) }));
 
     return (
