@@ -1,15 +1,11 @@
 import { useEffect, useMemo } from 'react';
-import { dateIn } from '@tcb/domain/dates';
 import { eventsApi } from '../api/events';
 import { deviceTimeZone } from '../device/timeZone';
 import { allDayFirst, entriesByDay, monthOf } from '../utils/calendar';
 import { useList } from './useQuery';
-import { useMinute } from './useMinute';
+import { useDeadlines } from './useTasks';
+import { useToday } from './useToday';
 import { useViewer } from './useViewer';
-
-const NONE = [];
-
-export const useToday = () => dateIn(useViewer()?.timeZone, useMinute());
 
 /** A calendar with a page missing would show a busy day as free, so this reads on to the end. */
 function useEveryPage(list) {
@@ -24,7 +20,7 @@ function useEveryPage(list) {
 export function useMonth(day) {
     const { from, to } = monthOf(day);
     const events = useEveryPage(useList(eventsApi.between(from, to, deviceTimeZone())));
-    const deadlines = { items: NONE, isLoaded: true, reload() {} };
+    const deadlines = useDeadlines(from, to);
     return {
         days: useMemo(
             () => entriesByDay(events.items, deadlines.items, { from, to }),

@@ -4,6 +4,7 @@ import { clearSessionCookies, readRefreshCookie, wantsCookies } from '../../plat
 import { ACCOUNTS } from '../../platform/writing/writer.js';
 import { codeMail, dropCodes, issueCode, SIGN_IN_SOURCES, spendCode } from './codes.js';
 import { addDevice, endDevices, rotateDevice } from './devices.js';
+import { demandInviteToSignUp } from './gate.js';
 import { findUser, findUserByEmail, hashPassword, isPasswordOf, updateUser } from './users.js';
 
 export const WRONG_CODE = 'This code is wrong or has expired';
@@ -18,9 +19,10 @@ export const noMail = () =>
 
 const writeAccounts = async (services, command) => (await services.write(ACCOUNTS, command)).result;
 
-export async function signUp(services, { body: { email, displayName, password, deviceName } }) {
+export async function signUp(services, { body: { email, displayName, password, inviteCode, deviceName } }) {
     const user = { id: randomUUID(), email, displayName, passwordHash: await hashPassword(password) };
     return writeAccounts(services, async (tx) => {
+        await demandInviteToSignUp(tx, inviteCode);
         if (await findUserByEmail(tx.db, email)) {
             throw refuseField(409, 'conflict', 'email', 'This address already has an account. Sign in instead.');
         }

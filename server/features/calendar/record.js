@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { can } from '@tcb/domain/access';
 import { EVENT_LIMITS, instantsOf } from '@tcb/domain/calendar';
 import { addDays } from '@tcb/domain/dates';
@@ -20,14 +21,25 @@ const FIELDS = [
     'version',
 ];
 
+const DAY = { weekday: 'short', day: 'numeric', month: 'short' };
+const DATE_FORMAT = new Intl.DateTimeFormat('en-GB', { ...DAY, timeZone: 'UTC' });
+
+// Making a format costs far more than using one.
+const timeFormats = new LRUCache({
+    max: 100,
+    memoMethod: (timeZone) =>
+        new Intl.DateTimeFormat('en-GB', {
+            ...DAY,
+            timeZone,
+            hour: '2-digit',
+            minute: '2-digit',
+            timeZoneName: 'short',
+        }),
+});
+
 /** The server does not know the reader's own zone, so a time names the workspace's. */
-function whenText({ allDay, start, end }, timeZone) {
-    const style = allDay
-        ? { timeZone: 'UTC' }
-        : { timeZone, hour: '2-digit', minute: '2-digit', timeZoneName: 'short' };
-    const format = new Intl.DateTimeFormat('en-GB', { weekday: 'short', day: 'numeric', month: 'short', ...style });
-    return format.formatRange(new Date(start), new Date(end));
-}
+const whenText = ({ allDay, start, end }, timeZone) =>
+    (allDay ? DATE_FORMAT : timeFormats.memo(timeZone)).formatRange(new Date(start), new Date(end));
 
 const removeEventsOf = (tx, { id }) => removeEvents(tx, { scopeId: id });
 

@@ -1,5 +1,6 @@
 import { audiences } from '@tcb/domain/audiences';
 import { MOST_COUNTED } from '@tcb/domain/notifications';
+import { pageOfIds } from '../../platform/database/paging.js';
 import { groupRows, pick, rowsById } from '../../platform/database/rows.js';
 
 const NEWEST_FIRST = { by: 'createdAt', direction: 'desc' };
@@ -55,6 +56,6 @@ export const listNotifications = (scope, { query }) =>
     scope.page('notification', myInbox(scope, query.unread), query, NEWEST_FIRST);
 
 export async function countUnread(scope) {
-    const { items } = await listNotifications(scope, { query: { unread: true, limit: MOST_COUNTED } });
-    return { unread: items.length };
+    const { ids } = await pageOfIds(myInbox(scope, true), { limit: MOST_COUNTED }, NEWEST_FIRST);
+    return { unread: (await scope.rows('notification', ids)).length };
 }

@@ -12,7 +12,7 @@ import { WorkspaceSheet } from './WorkspaceSheet';
 /** By section, the screens that it leads to and their icons. */
 const LINKS = {
     people: { Members: 'users', Departments: 'git-merge', Groups: 'user-check', Ranks: 'award', Permissions: 'shield' },
-    work: { StatusSets: 'sliders' },
+    work: { StatusSets: 'sliders', AttendancePlaces: 'map-pin' },
     integrations: { MeetingService: 'video' },
 };
 

@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { QueryList } from '../../components/QueryList';
 import { colors, radii, space } from '../../constants/theme';
 import { shortDay } from '../../utils/calendar';
+import { TaskRow } from '../tasks/TaskRow';
 import { EventRow } from './EventRow';
 
 function rowsOf(days, shownDays) {
@@ -22,7 +23,7 @@ function rowsOf(days, shownDays) {
 export function DayList({ month, shownDays, today, ...props }) {
     const { t } = useTranslation();
 
-    function renderRow({ day, event, isFirst, isLast }) {
+    function renderRow({ day, event, task, isFirst, isLast }) {
         if (day) {
             return (
                 <AppText variant="strong" role="heading" aria-level={2} style={styles.heading}>
@@ -32,7 +33,7 @@ export function DayList({ month, shownDays, today, ...props }) {
         }
         return (
             <View style={[styles.entry, isFirst && styles.first, isLast && styles.last]}>
-                <EventRow event={event} />
+                {event ? <EventRow event={event} /> : <TaskRow task={task} showsPlace />}
             </View>
         );
     }

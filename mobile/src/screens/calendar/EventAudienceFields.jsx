@@ -2,11 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { VISIBILITIES } from '@tcb/domain/calendar';
 import { groupsApi } from '../../api/groups';
-import { projectsApi } from '../../api/projects';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { PeopleField } from '../../components/forms/PeopleField';
 import { PickField } from '../../components/forms/PickField';
 import { useActiveMembers } from '../../hooks/useMembers';
+import { useProjects } from '../../hooks/useProjects';
 import { useList } from '../../hooks/useQuery';
 import { useWorkspace } from '../../hooks/useWorkspace';
 
@@ -17,7 +17,7 @@ export function EventAudienceFields({ form: { watch, setValue } }) {
     const [visibility, scopeId, attendeeIds] = watch(['visibility', 'scopeId', 'attendeeIds']);
     const scopes = {
         group: useList(groupsApi.all()).items.filter(({ memberIds }) => memberIds.includes(memberId)),
-        project: useList(projectsApi.list()).items,
+        project: useProjects().items,
     }[visibility];
     const insiderIds = scopes?.find(({ id }) => id === scopeId)?.memberIds;
 

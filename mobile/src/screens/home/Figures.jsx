@@ -6,6 +6,7 @@ import { Glyph } from '../../components/Glyph';
 import { colors, radii, space } from '../../constants/theme';
 import { useTodaysEvents } from '../../hooks/useEvents';
 import { useOpenScreen } from '../../hooks/useLayout';
+import { useDueTasks } from '../../hooks/useTasks';
 import { useUnreadTopicCount } from '../../hooks/useTopics';
 
 /** A `count` that has not been read yet is undefined, and shows as a dash so that it is not taken for none. */
@@ -33,10 +34,27 @@ function Figure({ count, name, icon, color, screen, params }) {
 const countOf = (items, isLoaded) => (isLoaded ? items.length : undefined);
 
 export function Figures() {
+    const { today, overdue, isLoaded } = useDueTasks();
     const unreadTopics = useUnreadTopicCount();
     const events = useTodaysEvents();
     return (
         <View style={styles.grid}>
+            <Figure
+                name="dueToday"
+                count={countOf(today, isLoaded)}
+                icon="clock"
+                color={colors.warning}
+                screen="Todos"
+                params={{ due: 'today' }}
+            />
+            <Figure
+                name="overdue"
+                count={countOf(overdue, isLoaded)}
+                icon="alert-circle"
+                color={colors.error}
+                screen="Todos"
+                params={{ due: 'overdue' }}
+            />
             <Figure
                 name="unreadTopics"
                 count={unreadTopics}

@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { projectsApi } from '../../api/projects';
 import { Awaiting } from '../../components/Awaiting';
 import { Card } from '../../components/Card';
-import { useList } from '../../hooks/useQuery';
+import { useProjects } from '../../hooks/useProjects';
 import { NoProjects } from '../projects/NoProjects';
 import { ProjectSheet } from '../projects/ProjectSheet';
 
 /** What Home shows until the member is in a project. It also stands for Home's own loading and failure. */
 export function FirstProject() {
-    const projects = useList(projectsApi.list());
+    const projects = useProjects();
     const [isCreating, setIsCreating] = useState(false);
     return (
         <>

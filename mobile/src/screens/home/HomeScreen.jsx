@@ -3,7 +3,9 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { RefusedWork } from '../../components/RefusedWork';
 import { colors, sizes, space } from '../../constants/theme';
 import { useFootRoom } from '../../hooks/useFootRoom';
+import { CheckInCard } from '../attendance/CheckInCard';
 import { TodaysEvents } from '../calendar/TodaysEvents';
+import { MyTodos } from '../tasks/MyTodos';
 import { WaitingOnMe } from '../topics/WaitingOnMe';
 import { AddressReminder } from './AddressReminder';
 import { Figures } from './Figures';
@@ -21,9 +23,11 @@ export function HomeScreen() {
                 <OfflineBanner style={styles.banner} />
                 <RefusedWork style={styles.banner} />
                 <Shortcuts />
-                <AddressReminder />
                 <FirstProject />
+                <CheckInCard />
+                <AddressReminder />
                 <WaitingOnMe />
+                <MyTodos />
                 <TodaysEvents />
             </View>
         </ScrollView>

@@ -4,6 +4,6 @@ import { useUnreadInSpaces } from '../../hooks/useSpaces';
 export const SHORTCUTS = [
     { screen: 'Extranet', title: 'spaces.title', icon: 'globe', resource: 'extranet', useCount: useUnreadInSpaces },
     { screen: 'Board', title: 'status.board', icon: 'trello', resource: 'topic' },
-    { screen: 'Members', title: 'members.title', icon: 'users' },
+    { screen: 'Collections', title: 'files.collections.title', icon: 'layers' },
     { screen: 'Admin', title: 'admin.short', icon: 'settings', isForAdmins: true },
 ];
