@@ -1,4 +1,5 @@
-import { picture, upload } from '../../server/testing/files.js';
+import { upload } from '../../server/testing/files.js';
+import { counterPhoto } from './drawings.js';
 
 const say = (person, threadId, text, more) => person.post(`/threads/${threadId}/messages`, { text, ...more });
 
@@ -11,10 +12,8 @@ async function seedRiverside({ mina, sam, jo, jiho }, threadId) {
     await sam.post(`/messages/${list.id}/pin`, { isPinned: true });
 
     const photos = [];
-    for (const color of ['#94A3B8', '#A8A29E']) {
-        photos.push(
-            await upload(jo, { name: 'east-wall.jpg', bytes: await picture({ width: 800, height: 600, color }) }),
-        );
+    for (const color of ['#D9E4DD', '#E7DED3']) {
+        photos.push(await upload(jo, { name: 'east-wall.jpg', bytes: await counterPhoto(color) }));
     }
     const leak = await say(jo, threadId, 'Water behind the east wall.', { attachmentIds: photos.map(({ id }) => id) });
     for (const [person, emoji] of [

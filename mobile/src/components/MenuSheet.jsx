@@ -9,9 +9,9 @@ export function MenuSheet({ title, items, onClose, children }) {
         <Sheet title={title} onClose={onClose}>
             {children}
             <View style={styles.menu}>
-                {items.filter(Boolean).map(({ onPress, ...item }) => (
+                {items.filter(Boolean).map(({ onPress, key, ...item }) => (
                     <Row
-                        key={item.title}
+                        key={key ?? item.title}
                         {...item}
                         onPress={() => {
                             onClose();

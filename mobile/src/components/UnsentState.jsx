@@ -8,8 +8,15 @@ import { Button } from './Button';
 import { Glyph } from './Glyph';
 
 /** The words that a person put into a write, whichever kind it is. */
-export const typedTextOf = ({ body, patch }) =>
-    [body?.title, body?.text, body?.body, body?.notes, body?.note, body?.name ?? patch?.name]
+export const typedTextOf = ({ body, patch, file, fields }) =>
+    [
+        body?.title,
+        body?.text,
+        body?.body,
+        body?.notes,
+        body?.note ?? fields?.note,
+        body?.name ?? patch?.name ?? file?.name,
+    ]
         .filter(Boolean)
         .join('\n');
 

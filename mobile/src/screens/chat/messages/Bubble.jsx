@@ -9,6 +9,7 @@ import { colors, radii, sizes, space } from '../../../constants/theme';
 import { feelTap } from '../../../device/haptics';
 import { canHover } from '../../../device/inputs';
 import { useMemberName } from '../../../hooks/useMembers';
+import { TopicChatCard } from '../../topics/TopicChatCard';
 import { useConversation } from './ConversationContext';
 import { MeetingCard } from './MeetingCard';
 import { Quote } from './Quote';
@@ -28,6 +29,7 @@ function Content({ message, isMine, onLongPress }) {
     const { jumpTo } = useConversation();
     const { text, quote, attachments, meetingUrl, deletedAt, unsent } = message;
     if (deletedAt) return <Caption style={[styles.bubble, styles.deleted]}>{t('chat.deleted')}</Caption>;
+    if (message.topicId) return <TopicChatCard topicId={message.topicId} />;
     if (meetingUrl) return <MeetingCard url={meetingUrl} text={text} />;
 
     const ink = isMine ? colors.onDark : colors.text;

@@ -1,11 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { topicsApi } from '../../../api/topics';
 import { AppText, Caption } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Pill } from '../../../components/Pill';
 import { colors, space, tones } from '../../../constants/theme';
 import { useMemberName } from '../../../hooks/useMembers';
+import { useOne } from '../../../hooks/useQuery';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { dayName, timeOfDay } from '../../../utils/dates';
 import { Bubble } from './Bubble';
@@ -37,12 +39,14 @@ export const MessageRow = memo(function MessageRow({
 }) {
     const isMine = message.senderId === useWorkspace().memberId;
     const name = useMemberName(message.senderId);
+    const { topicId } = message;
+    const isForOthers = !useOne(topicId && topicsApi.one(topicId)).record && Boolean(topicId);
     const side = isMine ? styles.mine : styles.theirs;
     return (
         <View testID="message" style={[styles.row, startsGroup && styles.newGroup]}>
             {startsDay && <Pill label={dayName(message.sentAt)} tone={tones.grey} style={styles.day} />}
             {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
-            <View style={[styles.body, isHighlighted && styles.highlighted]}>
+            <View style={[styles.body, isHighlighted && styles.highlighted, isForOthers && styles.hidden]}>
                 {!isMine && startsGroup && (
                     <Caption numberOfLines={1} style={side}>
                         {`${name} · ${timeOfDay(message.sentAt)}`}
@@ -62,13 +66,15 @@ export const MessageRow = memo(function MessageRow({
 });
 
 const styles = StyleSheet.create({
-    row: { gap: space.sm },
+    // The list cannot measure a row of no height.
+    row: { minHeight: 1, gap: space.sm },
     newGroup: { paddingTop: space.sm },
     day: { alignSelf: 'center' },
     divider: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
     rule: { flex: 1, height: 1, backgroundColor: colors.errorText },
     body: { paddingHorizontal: space.lg, paddingTop: space.xxs, gap: space.xxs },
     highlighted: { backgroundColor: tones.internal.ground },
+    hidden: { display: 'none' },
     mine: { alignItems: 'flex-end' },
     theirs: { alignItems: 'flex-start', paddingLeft: AVATAR_SIZE + space.sm },
     avatar: { position: 'absolute', left: 0, bottom: 0 },

@@ -4,6 +4,9 @@ const GROUP_WINDOW_MS = 5 * 60_000;
 
 const continues = (earlier, later) =>
     Boolean(earlier && later) &&
+    // A topic's card is hidden from some readers, so no burst may rely on it for its name or its avatar.
+    !earlier.topicId &&
+    !later.topicId &&
     earlier.senderId === later.senderId &&
     isSameDay(earlier.sentAt, later.sentAt) &&
     Date.parse(later.sentAt) - Date.parse(earlier.sentAt) < GROUP_WINDOW_MS;

@@ -1,4 +1,5 @@
 import { useRecord } from '../../../hooks/useRecords';
+import { NewTopicSheet } from '../../topics/NewTopicSheet';
 import { ConversationMenu } from './ConversationMenu';
 import { ForwardSheet } from './ForwardSheet';
 import { MeetingSheet } from './MeetingSheet';
@@ -13,6 +14,7 @@ const SHEETS = {
     readers: ReadersSheet,
     reactions: ReactionsSheet,
     confirmations: ConfirmationsSheet,
+    topic: ({ message, onClose }) => <NewTopicSheet fromMessage={message} onClose={onClose} />,
     threadMenu: ConversationMenu,
     notice: NoticeSheet,
     meeting: MeetingSheet,

@@ -3,6 +3,7 @@ import { messagesApi } from '../../../api/messages';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { copyText } from '../../../device/clipboard';
 import { useQueue } from '../../../hooks/useQueue';
+import { useCan } from '../../../hooks/useViewer';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { confirm } from '../../../store/confirm';
 import { showDone, showError } from '../../../utils/feedback';
@@ -12,6 +13,7 @@ export function MessageMenu({ message, thread, show, onReply, onClose }) {
     const { t } = useTranslation();
     const { memberId, connection } = useWorkspace();
     const queue = useQueue();
+    const canPostTopics = useCan('create', 'topic');
     const { id, text, meetingUrl, pinnedAt } = message;
     const isMine = message.senderId === memberId;
     const isStored = Boolean(message.seq);
@@ -46,6 +48,7 @@ export function MessageMenu({ message, thread, show, onReply, onClose }) {
             item('bookmark', pinnedAt ? 'unpin' : 'pin', () =>
                 queue(messagesApi.pin(id, pinnedAt ? null : connection.now())),
             ),
+        canWrite && canPostTopics && !meetingUrl && !message.topicId && opens('message-square', 'topic'),
         isStored && opens('eye', 'readers'),
         message.reactions?.length > 0 && opens('smile', 'reactions'),
         message.notice && opens('check-square', 'confirmations'),
