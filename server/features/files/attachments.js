@@ -13,6 +13,7 @@ const attachedTo = (parent) => ({
     parentType: parent.type,
     parentId: parent.id,
     audience: parent.audience,
+    expiresAt: null,
 });
 
 async function visibleFiles(tx, ids) {

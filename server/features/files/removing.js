@@ -3,14 +3,19 @@ import { inChunks } from '../../platform/database/rows.js';
 import { forbidden } from '../../platform/errors.js';
 import { findOpenContainer } from '../projects/containers.js';
 import { findChangeable, placeIfStillThere } from './finding.js';
-import { containerAudienceOf, eraseFiles, staffAudienceOf } from './rows.js';
+import { containerAudienceOf, eraseFiles, expiryFrom, staffAudienceOf } from './rows.js';
 import { unshareFile, withdrawShare } from './sharing.js';
 import { logInSpace, refreshDependents } from './telling.js';
 
 async function moveToBin(tx, id) {
     const file = await findChangeable(tx, id, mayDeleteFile);
-    const audience = staffAudienceOf(file);
-    await tx.update('files', 'file', file, { state: 'binned', audience, deletedAt: tx.now, deletedBy: tx.viewer.id });
+    await tx.update('files', 'file', file, {
+        state: 'binned',
+        audience: staffAudienceOf(file),
+        deletedAt: tx.now,
+        deletedBy: tx.viewer.id,
+        expiresAt: expiryFrom(tx.now),
+    });
     tx.unindex('file', file.id);
     await refreshDependents(tx, file);
     await logInSpace(tx, file, 'fileBinned');
@@ -33,7 +38,7 @@ export async function restoreFile(tx, { params }) {
     const { audience } = await findOpenContainer(tx, binned.containerType, binned.containerId);
     if (!mayDeleteFile(tx.viewer, binned)) throw forbidden();
     const placeId = await placeIfStillThere(tx, binned.containerId, binned.placeId);
-    const values = { state: 'listed', audience, placeId, deletedAt: null, deletedBy: null };
+    const values = { state: 'listed', audience, placeId, deletedAt: null, deletedBy: null, expiresAt: null };
     const file = await tx.update('files', 'file', { id: binned.id, audience: containerAudienceOf(binned) }, values);
     tx.index('file', file);
     await refreshDependents(tx, file);

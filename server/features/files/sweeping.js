@@ -1,22 +1,11 @@
-import { FILE_LIMITS } from '@tcb/domain/files';
 import { groupRows } from '../../platform/database/rows.js';
 import { eraseUnusedBlobs } from './blobs.js';
 import { eraseWithShares } from './removing.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const BATCH = 200;
 
-/** Uploads that were never attached wait as long as the bin does, since a phone may be offline for weeks. */
 const expiredFiles = (db, now) =>
-    db
-        .selectFrom('files')
-        .selectAll()
-        .where('state', 'in', ['upload', 'binned'])
-        .where(
-            ({ fn }) => fn.coalesce('deletedAt', 'createdAt'),
-            '<',
-            new Date(now - FILE_LIMITS.binDays * DAY_MS).toISOString(),
-        );
+    db.selectFrom('files').selectAll().where('expiresAt', '<', new Date(now).toISOString());
 
 async function eraseExpiredFiles(services, now) {
     const files = await expiredFiles(services.db, now).limit(BATCH).execute();

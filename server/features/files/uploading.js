@@ -4,7 +4,7 @@ import { forbidden } from '../../platform/errors.js';
 import { findOpenContainer } from '../projects/containers.js';
 import { findPlace, placeIfStillThere } from './finding.js';
 import { findRequestToAnswer, fulfilRequest } from './requests.js';
-import { insertFile, spaceIdOf } from './rows.js';
+import { expiryFrom, insertFile, spaceIdOf } from './rows.js';
 import { announceArrival, logInSpace } from './telling.js';
 import { addVersion, recordUpload } from './versions.js';
 
@@ -28,12 +28,20 @@ async function answerRequest(tx, { requestId, ...fields }, content) {
     await fulfilRequest(tx, request, await addToContainer(tx, { ...fields, ...place }, content));
 }
 
+const holdForAttaching = (tx, id, content) =>
+    insertFile(tx, content, {
+        id,
+        state: 'upload',
+        audience: audiences.member(tx.viewer.id),
+        expiresAt: expiryFrom(tx.now),
+    });
+
 /** Makes the record for bytes that have arrived, and resolves with the file's id. */
 export async function storeUpload(tx, fields, content) {
     const { id } = fields;
     if (fields.versionOf) return addVersion(tx, fields, content);
     if (fields.requestId) await answerRequest(tx, fields, content);
     else if (fields.containerId) await addToContainer(tx, fields, content);
-    else await insertFile(tx, content, { id, state: 'upload', audience: audiences.member(tx.viewer.id) });
+    else await holdForAttaching(tx, id, content);
     return id;
 }

@@ -8,7 +8,14 @@ import { Glyph } from '../Glyph';
 
 /** Fills its parent with a picture. The app keeps its own copies on disk, which it can wipe. */
 export const Picture = ({ uri, ...props }) => (
-    <Image source={{ uri }} cachePolicy="memory" alt="" draggable={false} style={StyleSheet.absoluteFill} {...props} />
+    <Image
+        source={{ uri }}
+        cachePolicy="memory"
+        accessibilityLabel=""
+        draggable={false}
+        style={StyleSheet.absoluteFill}
+        {...props}
+    />
 );
 
 function StoredPicture({ file, fit }) {
