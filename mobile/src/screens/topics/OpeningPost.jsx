@@ -18,9 +18,6 @@ import { DuePill } from './DuePill';
 import { ReadByButton } from './ReadByButton';
 import { postedAt } from './wording';
 
-/** About as much of a title as the header of a small phone has room for. */
-const FITS_IN_HEADER = 22;
-
 function Post({ topic, openSheet }) {
     const { t } = useTranslation();
     const authorName = useMemberName(topic.authorId);
@@ -39,11 +36,9 @@ function Post({ topic, openSheet }) {
                     <Caption>{postedAt(topic)}</Caption>
                 </View>
             </View>
-            {(topic.title.length > FITS_IN_HEADER || !topic.body) && (
-                <AppText variant="subheading" selectable>
-                    {topic.title}
-                </AppText>
-            )}
+            <AppText variant="subheading" selectable>
+                {topic.title}
+            </AppText>
             {Boolean(topic.body) && <RichText text={topic.body} />}
             <Attachments isWide attachments={topic.attachments} />
             {Boolean(topic.isPinned || ownerName || topic.dueDate) && (

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { projectsApi } from '../../api/projects';
 import { PickField } from '../../components/forms/PickField';
-import { useList } from '../../hooks/useQuery';
+import { useProjects } from '../../hooks/useProjects';
 import { useSpaces } from '../../hooks/useSpaces';
 
 /** The project or space for a topic that starts from outside of one. */
 export function PlaceField() {
     const { t } = useTranslation();
-    const [projects, spaces] = [useList(projectsApi.list()), useSpaces()];
+    const [projects, spaces] = [useProjects(), useSpaces()];
     const optionsOf = (places, labelOf) =>
         places.filter(({ archived }) => !archived).map(({ id, name }) => ({ value: id, label: labelOf(name) }));
     const options = [

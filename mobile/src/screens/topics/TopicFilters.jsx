@@ -4,10 +4,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { findButton } from '@tcb/domain/status';
 import { MOST_COUNTED } from '@tcb/domain/topics';
 import { topicsApi } from '../../api/topics';
-import { Caption } from '../../components/AppText';
+import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
-import { MenuSheet } from '../../components/MenuSheet';
 import { RoundButton } from '../../components/RoundButton';
+import { Row } from '../../components/Row';
+import { Sheet } from '../../components/Sheet';
 import { sizes, space } from '../../constants/theme';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useAnswer } from '../../hooks/useQuery';
@@ -76,24 +77,30 @@ export function TopicFilters({ place, filter, onChange }) {
         );
     }
 
-    const menuItem = ({ value, title, detail, count }) => ({
-        key: value ?? 'any',
-        title,
-        detail,
-        label: counted(title, count),
-        isSelected: value === filter[openField],
-        end: <Caption>{count}</Caption>,
-        onPress: () => set(openField, value),
-    });
+    const optionRow = ({ value, title, detail, count }) => (
+        <Row
+            key={value ?? 'all'}
+            role="radio"
+            aria-checked={value === filter[openField]}
+            isSelected={value === filter[openField]}
+            title={title}
+            detail={detail}
+            end={<AppText variant="label">{count}</AppText>}
+            onPress={() => {
+                set(openField, value);
+                setOpenField(null);
+            }}
+        />
+    );
 
     return (
         <>
             <View style={styles.bar}>
                 <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
                     {toggle('unread')}
+                    {(counts.overdue > 0 || filter.overdue) && toggle('overdue')}
                     {menuChip('statusId')}
                     {menuChip('ownerId')}
-                    {toggle('overdue')}
                 </ScrollView>
                 {!isGuest && (
                     <RoundButton
@@ -106,11 +113,11 @@ export function TopicFilters({ place, filter, onChange }) {
                 )}
             </View>
             {openField && (
-                <MenuSheet
-                    title={t(`topics.filters.${openField}`)}
-                    items={[{ title: t('topics.all'), count: counts.total }, ...options[openField]].map(menuItem)}
-                    onClose={() => setOpenField(null)}
-                />
+                <Sheet title={t(`topics.filters.${openField}`)} onClose={() => setOpenField(null)}>
+                    <View role="radiogroup" aria-label={t(`topics.filters.${openField}`)} style={styles.options}>
+                        {[{ title: t('topics.all'), count: counts.total }, ...options[openField]].map(optionRow)}
+                    </View>
+                </Sheet>
             )}
         </>
     );
@@ -120,4 +127,5 @@ const styles = StyleSheet.create({
     bar: { flexDirection: 'row', width: '100%', maxWidth: sizes.content, alignSelf: 'center', paddingTop: space.md },
     chips: { paddingHorizontal: space.lg, gap: space.sm },
     board: { marginRight: space.sm },
+    options: { marginHorizontal: -space.md },
 });

@@ -10,6 +10,7 @@ import { useOpenScreen } from '../../hooks/useLayout';
 import { useMemberName } from '../../hooks/useMembers';
 import { useContainer } from '../../hooks/useTopics';
 import { briefTime } from '../../utils/dates';
+import { answersTo } from './conversationRows';
 import { DuePill } from './DuePill';
 import { dotted, headingOf } from './wording';
 
@@ -20,7 +21,7 @@ export function TopicTile({ topic, showsContainer }) {
     const authorName = useMemberName(topic.authorId);
     const ownerName = useMemberName(topic.ownerId);
     const { isUnread, isPinned, deletedAt } = topic;
-    const answers = topic.commentCount + (topic.noteCount ?? 0);
+    const answers = answersTo(topic);
     const place = showsContainer && container?.name;
     const detail = dotted(ownerName ? t('topics.ownedBy', { name: ownerName }) : authorName, briefTime(topic.activeAt));
     const answered = answers > 0 && t('topics.comments', { count: answers });
@@ -84,5 +85,5 @@ const styles = StyleSheet.create({
     pin: { marginTop: space.xs },
     foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, marginTop: space.xxs },
     answers: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    status: { maxWidth: '42%' },
+    status: { maxWidth: '50%' },
 });

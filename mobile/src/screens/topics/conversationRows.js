@@ -1,5 +1,8 @@
 import { CHANGE_PREFIX } from '../../hooks/useReadReceipts';
 
+/** Guests get no `noteCount`. */
+export const answersTo = (topic) => topic.commentCount + (topic.noteCount ?? 0);
+
 const isQueued = (item) => Boolean(item.unsent || item.isPending);
 
 /** What is still on its way comes last, whatever the device's clock says. */
@@ -30,7 +33,7 @@ export function toConversationRows(topic, comments, history) {
     return [
         { kind: 'post', key: 'post', receiptId: topic.id },
         !topic.deletedAt && { kind: 'status', key: 'status' },
-        (comments.hasMore || !comments.isLoaded) && { kind: 'earlier', key: 'earlier' },
+        (comments.isLoaded ? comments.hasMore : answersTo(topic) > 0) && { kind: 'earlier', key: 'earlier' },
         ...events.sort(inOrder),
     ].filter(Boolean);
 }
