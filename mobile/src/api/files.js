@@ -51,6 +51,7 @@ export const foldersApi = {
 
 export const fileCommentsApi = {
     list: (fileId) => listQuery('fileComment', `${pathOf(fileId)}/comments`),
+    markRead: (fileId) => ({ method: 'POST', path: `${pathOf(fileId)}/comments/read` }),
     create: (id, fileId, body) => ({
         ...write('fileComment', 'POST', `${pathOf(fileId)}/comments`, { id, body }, id),
         kind: 'fileComment',

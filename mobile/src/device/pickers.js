@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { jpegName, PHOTO_QUALITY, photoSize } from '../utils/files';
@@ -45,6 +45,14 @@ export const PICK_SOURCES = Object.keys(SOURCES);
  * Photos become plain JPEGs; documents stay byte for byte.
  */
 export const pickFiles = (source, { multiple = true } = {}) => SOURCES[source](multiple);
+
+/** Removes the copies that the libraries leave of whatever was ever picked. */
+export async function forgetPicked() {
+    for (const name of ['ImagePicker', 'DocumentPicker', 'ImageManipulator']) {
+        const folder = new Directory(Paths.cache, name);
+        if (folder.exists) folder.delete();
+    }
+}
 
 /** Hears files that are pasted or dropped on the page. A phone has neither. */
 export const onDroppedFiles = () => () => {};

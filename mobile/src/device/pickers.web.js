@@ -5,14 +5,15 @@ const hasCamera = matchMedia('(pointer: coarse)').matches;
 
 export const PICK_SOURCES = [...(hasCamera ? ['camera'] : []), 'gallery', 'document'];
 
-const picked = (blob, fields) => ({
-    blob,
-    uri: URL.createObjectURL(blob),
-    name: blob.name,
-    mime: blob.type,
-    sizeBytes: blob.size,
-    ...fields,
-});
+const pickedUris = [];
+
+function picked(blob, fields) {
+    const uri = URL.createObjectURL(blob);
+    pickedUris.push(uri);
+    return { blob, uri, name: blob.name, mime: blob.type, sizeBytes: blob.size, ...fields };
+}
+
+export const forgetPicked = async () => pickedUris.splice(0).forEach((uri) => URL.revokeObjectURL(uri));
 
 const decode = (file) => createImageBitmap(file).catch(() => null);
 

@@ -117,6 +117,7 @@ test('losing access wipes the downloads, and signing out wipes the unsent copies
     phone.setOnline(false);
     await sendFile('unsent.jpg');
     expect(filesUnder('/unsent/')).toHaveLength(1);
+    pickerCopy('picked, and never sent');
     await phone.app.signOut();
-    await eventually(() => filesUnder('/unsent/').length === 0);
+    await eventually(() => filesUnder('file:').length === 0);
 });

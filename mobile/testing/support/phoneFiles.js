@@ -100,7 +100,7 @@ export const fileSystem = {
 
 /** Leaves a file where a picker would, and returns its uri. */
 export function pickerCopy(bytes) {
-    const uri = `file:///cache/picked-${phoneFiles.size}-${Math.random()}`;
+    const uri = `file:///cache/DocumentPicker/${phoneFiles.size}-${Math.random()}`;
     phoneFiles.set(uri, Buffer.from(bytes));
     return uri;
 }

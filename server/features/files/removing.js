@@ -5,7 +5,7 @@ import { findOpenContainer } from '../projects/containers.js';
 import { findChangeable, placeIfStillThere } from './finding.js';
 import { containerAudienceOf, eraseFiles, expiryFrom, staffAudienceOf } from './rows.js';
 import { unshareFile, withdrawShare } from './sharing.js';
-import { logInSpace, refreshDependents } from './telling.js';
+import { forgetDependents, logInSpace, refreshDependents } from './telling.js';
 
 async function moveToBin(tx, id) {
     const file = await findChangeable(tx, id, mayDeleteFile);
@@ -50,6 +50,7 @@ export async function eraseWithShares(tx, files) {
     const ids = files.map((file) => file.id);
     const shares = await tx.db.selectFrom('files').selectAll().where('sourceId', 'in', ids).execute();
     for (const share of shares.filter(({ state }) => state === 'listed')) await withdrawShare(tx, share);
+    await forgetDependents(tx, [...ids, ...shares.map((share) => share.id)]);
     await eraseFiles(tx, [...files, ...shares]);
 }
 

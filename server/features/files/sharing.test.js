@@ -205,6 +205,8 @@ describe('files shared with guests', () => {
         const file = await upload(sam, { ...inSpace, name: 'Plan.txt' });
         const { id } = await guest.post(`/files/${file.id}/comments`, { body: '@Mina Park is this brass?' });
         assert.deepEqual([await inbox(sam), await inbox(admin)], [['comment: Plan.txt'], ['mention: Plan.txt']]);
+        await admin.post(`/files/${file.id}/comments/read`);
+        assert.deepEqual(await inbox(admin), []);
         assert.equal(await admin.status('PATCH', `/file-comments/${id}`, { body: 'No' }), 403);
         assert.equal(await sam.status('DELETE', `/file-comments/${id}`), 403);
         assert.ok((await guest.patch(`/file-comments/${id}`, { body: 'Is this copper?' })).editedAt);

@@ -1,5 +1,5 @@
 import { membersOfAudience } from '../../platform/audiences.js';
-import { notify, refreshNotices } from '../notifications/notify.js';
+import { notify, refreshNotices, retract } from '../notifications/notify.js';
 import { logActivity } from '../spaces/activity.js';
 import { containerAudienceOf, spaceIdOf } from './rows.js';
 
@@ -19,6 +19,16 @@ export async function refreshDependents(tx, file) {
         const rows = await tx.db.selectFrom(table).select('id').where('fileId', '=', file.id).execute();
         for (const { id } of rows) tx.changed(type, id, containerAudienceOf(file));
         await refreshNotices(tx, { type, ids: rows.map(({ id }) => id) });
+    }
+}
+
+/** For files that are about to be erased: their comments leave the search index, and their notifications go. */
+export async function forgetDependents(tx, fileIds) {
+    await retract(tx, { type: 'file', ids: fileIds });
+    for (const [type, table] of Object.entries(DEPENDENTS)) {
+        const rows = await tx.db.selectFrom(table).select('id').where('fileId', 'in', fileIds).execute();
+        for (const { id } of rows) tx.unindex(type, id);
+        await retract(tx, { type, ids: rows.map(({ id }) => id) });
     }
 }
 

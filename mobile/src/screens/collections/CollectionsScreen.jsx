@@ -30,6 +30,7 @@ export function CollectionsScreen({ route }) {
     ].map((each) => ({ ...each, label: t(`files.collections.${each.value}`) }));
 
     const choices = [everything, ...projects].map((choice) => ({
+        key: choice.id ?? 'all',
         title: choice.name,
         end: choice === chosen && <Glyph name="check" />,
         onPress: () => setProjectId(choice.id),

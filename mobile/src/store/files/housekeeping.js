@@ -1,5 +1,6 @@
 import { forgetDownloads } from '../../device/downloads';
 import { keptFiles } from '../../device/keptFiles';
+import { forgetPicked } from '../../device/pickers';
 import { storage } from '../../device/storage';
 import { useSession } from '../session';
 import { prefixOf } from '../storageKeys';
@@ -32,7 +33,9 @@ export const keepFilesTidy = () =>
         if (!before.account || account === before.account) return;
         const remains = ({ id }) => account?.workspaces.some((each) => each.id === id);
         if (!before.account.workspaces.every(remains)) forgetDownloads().catch(ignore);
+        if (account) return;
+        forgetPicked().catch(ignore);
         // After a forced sign-out, unsent work waits for its account.
-        if (account || !owesSignOut) return;
+        if (!owesSignOut) return;
         sweepCopies(prefixOf('outbox', { serverUrl: before.serverUrl, userId: before.account.user.id })).catch(ignore);
     });

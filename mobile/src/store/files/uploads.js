@@ -35,10 +35,10 @@ export async function queueUploads({ outbox, store }, items, fields) {
     try {
         for (const { file, source } of items) await keptFiles.keep(file.id, source);
         for (const { file } of items) await outbox.add(filesApi.upload(file, fields));
-    } catch {
+    } catch (error) {
         for (const { id, key } of store.getState().writes) if (ids.includes(id)) await outbox.discard(key);
         await Promise.allSettled(ids.map(keptFiles.remove));
-        throw new ApiError({ code: 'deviceFull' });
+        throw error instanceof ApiError ? error : new ApiError({ code: 'deviceFull' });
     } finally {
         ids.forEach((id) => beingQueued.delete(id));
     }

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { can } from '@tcb/domain/access';
@@ -14,6 +14,7 @@ import { RoundButton } from '../../../components/RoundButton';
 import { Section } from '../../../components/Section';
 import { UnsentState } from '../../../components/UnsentState';
 import { space } from '../../../constants/theme';
+import { useIsInFront } from '../../../hooks/useIsInFront';
 import { useMemberName } from '../../../hooks/useMembers';
 import { useList } from '../../../hooks/useQuery';
 import { useQuietFor } from '../../../hooks/useQuietFor';
@@ -70,11 +71,22 @@ function Comment({ library: { may }, comment, show }) {
     );
 }
 
+/** What has been on screen needs no alert, and no mail later. */
+function useMarkRead(fileId, comments) {
+    const { send, memberId, viewAs } = useWorkspace();
+    const newestId = comments.find(({ authorId }) => authorId !== memberId)?.id;
+    const isReading = useIsInFront() && !viewAs;
+    useQuietFor(`fileComments:${fileId}`);
+    useEffect(() => {
+        if (isReading && newestId) send(fileCommentsApi.markRead(fileId)).catch(() => {});
+    }, [send, isReading, fileId, newestId]);
+}
+
 export function Comments({ library, file, show }) {
     const { t } = useTranslation();
     const belongs = useCallback(({ fileId }) => fileId === file.id, [file.id]);
     const comments = useList(fileCommentsApi.list(file.id), belongs);
-    useQuietFor(`fileComments:${file.id}`);
+    useMarkRead(file.id, comments.items);
     const add = library.may(() => true) ? () => show(CommentSheet, { file }) : undefined;
     return (
         <Section title={t('files.comments')} action={t('files.addComment')} onAction={add}>
