@@ -1,5 +1,5 @@
 import { mayDeleteFile } from '@tcb/domain/files';
-import { inChunks } from '../../platform/database/rows.js';
+import { inChunks, rowsById } from '../../platform/database/rows.js';
 import { forbidden } from '../../platform/errors.js';
 import { findOpenContainer } from '../projects/containers.js';
 import { findChangeable, placeIfStillThere } from './finding.js';
@@ -62,5 +62,8 @@ export async function eraseContainerFiles(tx, { id, audience }) {
         .where((eb) => eb.or({ containerId: id, audience }))
         .execute();
     for (const chunk of inChunks(files)) await eraseWithShares(tx, chunk);
+    // A project's file says how many shares it has.
+    const sourceIds = files.map((file) => file.sourceId).filter(Boolean);
+    for (const source of await rowsById(tx.db, 'files', sourceIds)) await tx.update('files', 'file', source, {});
     await tx.db.deleteFrom('folders').where('containerId', '=', id).execute();
 }

@@ -58,6 +58,10 @@ export const requestType = {
             .where('spaceId', 'in', spaceIds)
             .groupBy('spaceId')
             .execute(),
+    async containerDeleted(tx, space) {
+        const gone = await tx.db.deleteFrom('fileRequests').where('spaceId', '=', space.id).returning('id').execute();
+        await retract(tx, { type: 'fileRequest', ids: gone.map(({ id }) => id) });
+    },
 };
 
 const noticeOf = ({ id }) => ({ kind: 'fileRequest', about: { type: 'fileRequest', id }, group: `fileRequest:${id}` });

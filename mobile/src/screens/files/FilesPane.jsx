@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { mayUpload } from '@tcb/domain/files';
@@ -13,6 +13,7 @@ import { QueryList } from '../../components/QueryList';
 import { useIsSegmentShown } from '../../components/SegmentPager';
 import { SharedBanner } from '../../components/SharedBanner';
 import { space } from '../../constants/theme';
+import { onDismissKey } from '../../device/keys';
 import { useDrops } from '../../hooks/useFilePicker';
 import { useIsInFront } from '../../hooks/useIsInFront';
 import { useOpenScreen } from '../../hooks/useLayout';
@@ -54,8 +55,12 @@ export function FilesPane(props) {
         const question = { title, message: t('files.dropMessage', home), action: t('files.upload') };
         if (!spaceId || (await confirm(question))) uploads.accept(picked);
     }
-    const [isShown, isInFront] = [useIsSegmentShown(), useIsInFront()];
-    useDrops({ accept: acceptDrop }, canAdd && isShown && isInFront);
+    const isInSight = [useIsSegmentShown(), useIsInFront()].every(Boolean);
+    useDrops({ accept: acceptDrop }, canAdd && isInSight);
+
+    // Android's back button goes up a folder before it leaves the screen.
+    const aboveId = isInSight ? folder?.parentId : undefined;
+    useEffect(() => (aboveId === undefined ? undefined : onDismissKey(() => setFolderId(aboveId))), [aboveId]);
 
     const entries = [
         ...folders.filter(({ parentId }) => parentId === folderId),

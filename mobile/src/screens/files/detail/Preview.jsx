@@ -10,10 +10,10 @@ import { Tappable } from '../../../components/Tappable';
 import { fileSizes } from '../../../constants/files';
 import { radii, space, tones } from '../../../constants/theme';
 import { useFileActions } from '../../../hooks/useFileContent';
-import { useIsWide } from '../../../hooks/useLayout';
 import { kindAndSize } from '../../../utils/files';
 
 const ICON_SIZE = 40;
+const WIDEST = 3;
 
 /** A tap opens a picture in the viewer, and anything else in the platform's. */
 export function Preview({ file }) {
@@ -22,14 +22,17 @@ export function Preview({ file }) {
     const [isViewing, setIsViewing] = useState(false);
     const saving = { icon: 'download', label: t('files.saveNamed', file), onPress: () => save(file) };
     const button = useTransferButton(file) ?? saving;
-    const height = useIsWide() && file.hasThumbnail ? fileSizes.widePreview : fileSizes.preview;
+    // Whole, since it may be what someone approves.
+    const shape = file.hasThumbnail
+        ? { aspectRatio: Math.min(WIDEST, file.width / file.height), maxHeight: fileSizes.tallestPreview }
+        : { height: fileSizes.preview };
     return (
         <View>
             <Tappable
                 label={t('files.openNamed', file)}
                 onPress={() => (file.hasThumbnail ? setIsViewing(true) : open(file))}
             >
-                <Thumbnail file={file} iconSize={ICON_SIZE} style={[styles.box, { height }]}>
+                <Thumbnail file={file} fit="contain" iconSize={ICON_SIZE} style={[styles.box, shape]}>
                     {!file.hasThumbnail && (
                         <AppText variant="label" color={tones.blue.ink}>
                             {`${t('files.open')} · ${kindAndSize(file)}`}
@@ -45,7 +48,7 @@ export function Preview({ file }) {
 }
 
 const styles = StyleSheet.create({
-    box: { borderRadius: radii.card, gap: space.sm },
+    box: { width: '100%', borderRadius: radii.card, gap: space.sm },
     button: { position: 'absolute', top: space.sm, right: space.sm },
     bar: { position: 'absolute', left: space.lg, right: space.lg, bottom: space.md },
 });
