@@ -1,4 +1,5 @@
 import { can } from './access.js';
+import { FILE_LIMITS, tooLargeMessage } from './files.js';
 
 export const FIELD_TYPES = ['text', 'number', 'date', 'choice', 'multiChoice', 'file', 'signature'];
 
@@ -18,6 +19,12 @@ export const SUBMISSION_STATUSES = ['submitted', 'approved', 'rejected'];
 export const FORM_LIMITS = { fields: 50, options: 100, signaturePoints: 5000 };
 
 export const hasOptions = (type) => type === 'choice' || type === 'multiChoice';
+
+/** Names the first of these files that is too large. An operator's higher limit does not apply to forms. */
+export function oversizeMessage(files) {
+    const large = files.find((file) => file.sizeBytes > FILE_LIMITS.usualBytes);
+    return large && tooLargeMessage(large.name, FILE_LIMITS.usualBytes);
+}
 
 /** The level that it takes to see other people's submissions, and to approve or reject them. */
 export const levelToApprove = (permissions, { approverLevel, spaceId }) =>

@@ -33,6 +33,18 @@ export const fieldSchema = z
     })
     .overwrite((field) => (hasOptions(field.type) ? field : { ...field, options: [] }));
 
+const linesOf = (typed) => [...new Set(typed.split(/[\r\n]+/).map((line) => line.trim()))].filter(Boolean);
+
+/** A field as the builder holds it, with its options typed one on each line. */
+export const typedFieldSchema = z
+    .looseObject({ options: z.string() })
+    .transform((field) => ({ ...field, options: hasOptions(field.type) ? linesOf(field.options) : [] }))
+    .refine(({ options }) => options.every((option) => name().safeParse(option).success), {
+        path: ['options'],
+        error: `Keep each option to ${LIMITS.nameLength} characters`,
+    })
+    .pipe(fieldSchema);
+
 const fields = z
     .array(fieldSchema, 'Add a field')
     .min(1, 'Add a field')
@@ -68,9 +80,12 @@ const ANSWERS = {
     date: () => z.string('Choose a date').trim().pipe(date),
     choice: (options) => z.enum(options, 'Choose one of the options'),
     multiChoice: (options) =>
-        atLeastOne(z.enum(options, 'Choose from the options'), 'Choose at least one').overwrite((chosen) =>
-            options.filter((option) => chosen.includes(option)),
-        ),
+        atLeastOne(z.string(), 'Choose at least one')
+            .refine((chosen) => chosen.every((each) => options.includes(each)), {
+                error: 'Choose from the options',
+                abort: true,
+            })
+            .overwrite((chosen) => options.filter((option) => chosen.includes(option))),
     file: () => atLeastOne(id, 'Attach a file').overwrite((list) => [...new Set(list)]),
     signature: () => signatureSchema('Sign here'),
 };

@@ -1,5 +1,4 @@
-import { FILE_LIMITS, tooLargeMessage } from '@tcb/domain/files';
-import { isApprover, mayDecide } from '@tcb/domain/forms';
+import { isApprover, mayDecide, oversizeMessage } from '@tcb/domain/forms';
 import { answersSchemaOf, fileFieldsOf } from '@tcb/domain/schemas/forms';
 import { pick } from '../../platform/database/rows.js';
 import { conflict, forbidden, invalid, notFound, schemaRefusal } from '../../platform/errors.js';
@@ -20,11 +19,11 @@ async function attachFiles(tx, parent, fields, values) {
     const answered = fileFieldsOf(fields).filter(({ key }) => values[key]);
     if (answered.length === 0) return [];
     const attachments = await setAttachments(tx, parent, [...new Set(answered.flatMap(({ key }) => values[key]))]);
-    // The operator's own limit for files does not apply to forms.
-    const large = attachments.find((file) => file.sizeBytes > FILE_LIMITS.usualBytes);
-    if (!large) return attachments;
-    const field = answered.find(({ key }) => values[key].includes(large.id));
-    throw invalid(`values.${field.key}`, tooLargeMessage(large.name, FILE_LIMITS.usualBytes));
+    for (const { key } of answered) {
+        const message = oversizeMessage(attachments.filter((file) => values[key].includes(file.id)));
+        if (message) throw invalid(`values.${key}`, message);
+    }
+    return attachments;
 }
 
 async function audienceFor(tx, template, spaceId) {

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { oversizeMessage } from '@tcb/domain/forms';
+import { answersSchemaOf, fileFieldsOf } from '@tcb/domain/schemas/forms';
+import { DateField } from '../../../components/forms/DateField';
+import { FormSheet } from '../../../components/forms/FormSheet';
+import { FieldError } from '../../../components/forms/Labelled';
+import { TextField } from '../../../components/forms/TextField';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { FileField } from './FileField';
+import { OptionField } from './OptionField';
+import { SignatureField } from './SignatureField';
+
+// A text answer may be a word or a page, so its box starts at one line and takes more.
+const FIELDS = {
+    text: (common) => <TextField {...common} multiline />,
+    number: (common) => <TextField {...common} kind="number" />,
+    date: (common) => <DateField {...common} isOptional />,
+    choice: (common, { options }) => <OptionField {...common} options={options} />,
+    multiChoice: (common, { options }) => <OptionField {...common} options={options} isMultiple />,
+    file: (common, field, files) => <FileField {...common} {...files} />,
+    signature: (common) => <SignatureField {...common} />,
+};
+
+const BLANKS = { text: '', number: '', multiChoice: [], file: [] };
+
+function Answer({ field, files }) {
+    const { t } = useTranslation();
+    const label = field.required ? field.label : t('forms.optionalLabel', field);
+    return FIELDS[field.type]({ name: `values.${field.key}`, label }, field, files);
+}
+
+/** A form's `fields` to fill in. `onSubmit(values, uploadFiles)` is called once they are all in order. */
+export function AnswerSheet({ title, fields, action, onSubmit, onClose, children }) {
+    const { t } = useTranslation();
+    const [trays] = useState(() => new Map());
+    const blanks = Object.fromEntries(fields.map(({ key, type }) => [key, BLANKS[type] ?? null]));
+
+    async function uploadFiles() {
+        for (const tray of [...trays.values()]) await tray.upload();
+    }
+
+    const form = useSchemaForm(answersSchemaOf(fields), { values: blanks }, async ({ values }) => {
+        for (const [name, tray] of trays) {
+            const message = oversizeMessage(tray.items);
+            if (message) throw Object.assign(new Error(message), { fields: { [name]: message } });
+        }
+        await onSubmit(values, uploadFiles);
+    });
+
+    const files = { trays, takesDrops: fileFieldsOf(fields).length === 1 };
+    const wrong = Object.keys(form.formState.errors.values ?? {}).filter((key) => key in blanks);
+    return (
+        <FormSheet title={title} form={form} action={action} onClose={onClose}>
+            {children}
+            {fields.map((field) => (
+                <Answer key={`${field.key} ${field.type}`} field={field} files={files} />
+            ))}
+            {/* In a long form, the answer at fault may be out of sight. */}
+            {fields.length > 3 && wrong.length > 0 && <FieldError message={t('forms.checkAnswers', { count: wrong.length })} />}
+        </FormSheet>
+    );
+}

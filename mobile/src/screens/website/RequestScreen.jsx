@@ -1,0 +1,108 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { REQUEST_STATES } from '@tcb/domain/website';
+import { websiteApi } from '../../api/website';
+import { AppText } from '../../components/AppText';
+import { Awaiting } from '../../components/Awaiting';
+import { Captioned } from '../../components/Captioned';
+import { Card } from '../../components/Card';
+import { Chip, chipRow } from '../../components/Chip';
+import { Page, PageScroll } from '../../components/Page';
+import { RoundButton } from '../../components/RoundButton';
+import { Section } from '../../components/Section';
+import { colors, space } from '../../constants/theme';
+import { linkProps } from '../../device/links';
+import { useAction } from '../../hooks/useAction';
+import { useOne } from '../../hooks/useQuery';
+import { useCan } from '../../hooks/useViewer';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import { confirm } from '../../store/confirm';
+import { dayName, timeOfDay } from '../../utils/dates';
+import { ReplyNote } from './ReplyNote';
+import { RequestHeading } from './RequestTile';
+import { amountOf, optionsOf } from './wording';
+
+// A stranger typed these, so they must not be able to add recipients or dial codes.
+const mailLink = (email) => `mailto:${encodeURIComponent(email).replace('%40', '@')}`;
+const phoneLink = (phone) => `tel:${phone.replace(/[^\d+]/g, '')}`;
+
+function Contact({ label, text, linkOf }) {
+    if (!text) return null;
+    return (
+        <Captioned label={label}>
+            <AppText role="link" color={colors.primary} {...linkProps(linkOf(text))}>
+                {text}
+            </AppText>
+        </Captioned>
+    );
+}
+
+function Details({ request }) {
+    const { t } = useTranslation();
+    const { receivedAt, summary, email, phone, externalId } = request;
+    const amount = amountOf(request);
+    return (
+        <Card style={styles.details}>
+            <RequestHeading request={request} detail={`${dayName(receivedAt)}, ${timeOfDay(receivedAt)}`} />
+            <AppText selectable>{summary}</AppText>
+            {amount && <Captioned label={t('website.amount')} text={amount} />}
+            <Contact label={t('website.email')} text={email} linkOf={mailLink} />
+            <Contact label={t('website.phone')} text={phone} linkOf={phoneLink} />
+            <Captioned label={t('website.reference')} text={externalId} />
+        </Card>
+    );
+}
+
+function StateChip({ request, option: { value, label } }) {
+    const { perform } = useWorkspace();
+    const { onPress, isBusy } = useAction(() => perform(websiteApi.edit(request.id, { state: value })));
+    return <Chip role="radio" title={label} isOn={request.state === value} disabled={isBusy} onPress={onPress} />;
+}
+
+export function RequestScreen({ route, navigation }) {
+    const { t } = useTranslation();
+    const { perform } = useWorkspace();
+    const query = useOne(websiteApi.request(route.params.id));
+    const request = query.record;
+    const [canEdit, canDelete] = [useCan('edit', 'website'), useCan('delete', 'website')];
+
+    const remove = useAction(async () => {
+        const question = { title: t('website.deleteTitle'), message: t('website.deleteMessage') };
+        if (!(await confirm({ ...question, action: t('forms.delete'), isDestructive: true }))) return;
+        await perform(websiteApi.remove(request.id));
+        navigation.goBack();
+    });
+
+    if (!request) {
+        return (
+            <Page title={t('website.request')}>
+                <Awaiting query={query} />
+            </Page>
+        );
+    }
+    return (
+        <Page
+            title={t(`website.kinds.${request.kind}`)}
+            subtitle={`${request.siteName} · ${t(`website.types.${request.siteType}`)}`}
+            actions={canDelete && <RoundButton icon="trash-2" label={t('website.delete')} onPress={remove.onPress} />}
+        >
+            <PageScroll>
+                <Details request={request} />
+                {canEdit && (
+                    <Section title={t('website.state')}>
+                        <View role="radiogroup" aria-label={t('website.state')} style={chipRow}>
+                            {optionsOf('states', REQUEST_STATES).map((option) => (
+                                <StateChip key={option.value} request={request} option={option} />
+                            ))}
+                        </View>
+                    </Section>
+                )}
+                <ReplyNote request={request} canEdit={canEdit} />
+            </PageScroll>
+        </Page>
+    );
+}
+
+const styles = StyleSheet.create({
+    details: { gap: space.md },
+});
