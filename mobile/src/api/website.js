@@ -4,7 +4,7 @@ const at = (id) => `/site-requests/${encodeURIComponent(id)}`;
 
 export const websiteApi = {
     requests: (filter) => listQuery('siteRequest', '/site-requests', filter),
-    summary: () => answerQuery('/site-requests/summary', undefined, ['siteRequest', 'workspace']),
+    summary: () => answerQuery('/site-requests/summary', undefined, ['siteRequest']),
     request: (id) => recordQuery('siteRequest', id, at(id)),
     edit: (id, body) => ({ method: 'PATCH', path: at(id), body, type: 'siteRequest' }),
     remove: (id) => ({ method: 'DELETE', path: at(id), type: 'siteRequest', id }),

@@ -6,7 +6,6 @@ import { colors } from '../constants/theme';
 
 // The library's page brings a frame and buttons of its own.
 const BARE_PAD = `
-    html, body, body > div, .m-signature-pad { width: 100%; height: 100%; margin: 0; }
     .m-signature-pad { border: 0; box-shadow: none; }
     .m-signature-pad--body { top: 0; bottom: 0; height: 100%; border: 0; }
     .m-signature-pad--body canvas { box-shadow: none; }

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { t } from 'i18next';
 import { confirm } from './confirm';
 
@@ -11,7 +12,7 @@ export async function saveOrAsk(seen, fields, save) {
     } catch (error) {
         const { current, message } = error;
         if (!current) throw error;
-        const clashes = fields.some((field) => JSON.stringify(current[field]) !== JSON.stringify(seen[field]));
+        const clashes = fields.some((field) => !isEqual(current[field], seen[field]));
         const question = { title: message, message: t('forms.replaceQuestion'), action: t('forms.replace') };
         if (clashes && !(await confirm(question))) throw error;
         return saveOrAsk(current, fields, save);

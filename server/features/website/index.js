@@ -35,7 +35,7 @@ export const website = {
             method: 'POST',
             path: '/sites/:id/test',
             summary: 'Put a test request on the desk',
-            access: 'admin',
+            access: 'staff',
             handle: sendTestRequest,
         },
         {
@@ -64,7 +64,7 @@ export const website = {
         {
             method: 'GET',
             path: '/site-requests/summary',
-            summary: 'Whether a site is linked, and how many requests are new',
+            summary: 'Count the requests that are new',
             access: 'staff',
             read: summariseRequests,
         },

@@ -10,9 +10,9 @@ import { presentRequest } from './requests.js';
 import { sampleRequest } from './standIn.js';
 import { isSetUpPing } from './wooCommerce.js';
 
-async function findSite(db, id) {
+async function findSite(db, id, workspaceId) {
     const [site] = await rowsById(db, 'sites', [id]);
-    if (!site) throw notFound('No site is linked at this address');
+    if (!site || (workspaceId && site.workspaceId !== workspaceId)) throw notFound('No site is linked at this address');
     return site;
 }
 
@@ -81,11 +81,11 @@ export async function receiveDelivery(services, { params, body: bytes = Buffer.a
     return result;
 }
 
-/** Written as nobody, so that the admin who asked is notified like everyone else. */
+/** Written as nobody, so that whoever asked is notified like everyone else. */
 export async function sendTestRequest(services, { viewer, params }) {
-    const site = await new Scope(services, services.db, viewer).row('site', params.id);
-    const { result } = await services.write(site.workspaceId, async (tx) =>
-        storeRequest(tx, await findSite(tx.db, site.id), sampleRequest()),
+    new Scope(services, services.db, viewer).demand('create', 'website');
+    const { result } = await services.write(viewer.workspaceId, async (tx) =>
+        storeRequest(tx, await findSite(tx.db, params.id, tx.workspaceId), sampleRequest()),
     );
     return result;
 }

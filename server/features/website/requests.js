@@ -53,8 +53,7 @@ export async function summariseRequests(scope) {
         .select((eb) => eb.fn.countAll().as('count'))
         .where('state', '=', 'new')
         .executeTakeFirstOrThrow();
-    const { siteId } = await scope.row('workspace', scope.viewer.workspaceId);
-    return { isLinked: Boolean(siteId), newCount: Number(count) };
+    return { newCount: Number(count) };
 }
 
 export async function editRequest(tx, { params, body: { baseVersion, ...changes } }) {

@@ -43,7 +43,7 @@ function postAsWoo(site, payload, { topic = 'order.created', secret = site.secre
 test('only admins link sites or learn a secret, and unlinking keeps the requests', async () => {
     const { admin } = await smallTeam(server);
     const manager = await addColleague(admin, 'Max Roth', { level: 9 });
-    assert.deepEqual(await admin.get('/site-requests/summary'), { isLinked: false, newCount: 0 });
+    const linkOf = async (person) => (await person.get('/workspace')).websiteLink;
     await assert.rejects(linkSite(manager), /403/);
     const { cursor } = await admin.get('/changes');
     const site = await linkSite(admin, { siteType: 'booking' });
@@ -57,12 +57,13 @@ test('only admins link sites or learn a secret, and unlinking keeps the requests
 
     await admin.post(`/sites/${site.id}/test`);
     assert.equal((await admin.all('/notifications'))[0].title, 'Application from Test customer');
-    assert.deepEqual(await manager.get('/site-requests/summary'), { isLinked: true, newCount: 1 });
+    assert.deepEqual(await linkOf(manager), { siteId: site.id, connected: true });
     assert.equal((await admin.all('/sites'))[0].lastDeliveryAt, null);
 
     await admin.delete(`/sites/${site.id}`);
     await assert.rejects(site.send(ORDER), /404 No site is linked/);
-    assert.deepEqual(await manager.get('/site-requests/summary'), { isLinked: false, newCount: 1 });
+    assert.deepEqual(await linkOf(manager), { siteId: null, connected: false });
+    assert.deepEqual(await manager.get('/site-requests/summary'), { newCount: 1 });
 });
 
 test('a request arrives live and notifies only those who may see it', async () => {

@@ -7,10 +7,12 @@ import { Page } from '../../components/Page';
 import { Prompt } from '../../components/Prompt';
 import { QueryList } from '../../components/QueryList';
 import { RoundButton } from '../../components/RoundButton';
+import { useAction } from '../../hooks/useAction';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useList } from '../../hooks/useQuery';
-import { useIsAdmin } from '../../hooks/useViewer';
+import { useCan, useIsAdmin } from '../../hooks/useViewer';
 import { useWebsiteDesk } from '../../hooks/useWebsiteDesk';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import { RequestTile } from './RequestTile';
 import { optionsOf } from './wording';
 
@@ -18,8 +20,12 @@ const renderRow = (request) => <RequestTile request={request} />;
 
 function NoRequests({ onLink }) {
     const { t } = useTranslation();
-    if (useWebsiteDesk().isLinked !== false) {
-        return <Prompt icon="inbox" title={t('website.noneTitle')} message={t('website.none')} />;
+    const { perform } = useWorkspace();
+    const { siteId } = useWebsiteDesk();
+    const canTest = useCan('create', 'website');
+    const test = useAction(() => perform(websiteApi.test(siteId)));
+    if (siteId) {
+        return <Prompt icon="inbox" title={t('website.noneTitle')} message={t('website.none')} action={t('website.test')} onAction={canTest ? test.onPress : undefined} />;
     }
     return (
         <Prompt

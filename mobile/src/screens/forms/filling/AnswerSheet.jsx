@@ -11,7 +11,6 @@ import { FileField } from './FileField';
 import { OptionField } from './OptionField';
 import { SignatureField } from './SignatureField';
 
-// A text answer may be a word or a page, so its box starts at one line and takes more.
 const FIELDS = {
     text: (common) => <TextField {...common} multiline />,
     number: (common) => <TextField {...common} kind="number" />,
