@@ -32,7 +32,7 @@ test('what could be misread gets a message that names the cause', () => {
 
 test('the schema takes 0, and tells a missing number from a wrong one', () => {
     const schema = typedNumber('Enter the cost');
-    assert.deepEqual([schema.parse(0), schema.parse('0')], [0, 0]);
+    assert.deepEqual([schema.parse(0), schema.parse('0'), schema.optional().parse(undefined)], [0, 0, undefined]);
     for (const missing of ['', ' ', null, undefined]) {
         assert.equal(schema.safeParse(missing).error.issues[0].message, 'Enter the cost');
     }

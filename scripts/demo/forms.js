@@ -57,7 +57,12 @@ export async function seedForms({ people: { mina, sam, jo, jiho, ana }, spaces }
         status: 'rejected',
         reason: 'We print too little for it. Use the copy shop this quarter.',
     });
-    await submitForm(jo, forms.purchase, { item: 'Six brass pendants', cost: 1140, neededBy, budget: 'Riverside fit-out' });
+    await submitForm(jo, forms.purchase, {
+        item: 'Six brass pendants',
+        cost: 1140,
+        neededBy,
+        budget: 'Riverside fit-out',
+    });
     const change = { change: 'Two more sockets by the window seats.', areas: ['Seating'], signature: scribble() };
     await submitForm(ana, forms.change, change, { spaceId: spaces.harbour.id });
     return { forms };

@@ -17,7 +17,12 @@ function draw(canvas, strokes) {
     canvas.width = canvas.clientWidth * ratio;
     canvas.height = canvas.clientHeight * ratio;
     const pen = canvas.getContext('2d');
-    Object.assign(pen, { lineWidth: signatureSizes.pen, lineCap: 'round', lineJoin: 'round', strokeStyle: colors.text });
+    Object.assign(pen, {
+        lineWidth: signatureSizes.pen,
+        lineCap: 'round',
+        lineJoin: 'round',
+        strokeStyle: colors.text,
+    });
     pen.scale(ratio, ratio);
     for (const stroke of strokes) {
         pen.moveTo(...stroke[0]);

@@ -4,12 +4,8 @@ import { useRecord } from './useRecords';
 import { useCan } from './useViewer';
 import { useWorkspace } from './useWorkspace';
 
-/** `isOn` for those who may see the desk, once a site is linked or while requests are still new. */
-export function useWebsiteDesk() {
-    const canView = useCan('view', 'website');
-    const siteId = useRecord('workspace', useWorkspace().workspaceId)?.websiteLink?.siteId;
-    const newCount = useAnswer(canView && websiteApi.summary()).answer?.newCount ?? 0;
-    return { siteId, newCount, isOn: canView && (Boolean(siteId) || newCount > 0) };
-}
+/** The first of the workspace's sites, if any is linked. */
+export const useLinkedSiteId = () => useRecord('workspace', useWorkspace().workspaceId)?.websiteLink?.siteId;
 
-export const useNewRequestCount = () => useWebsiteDesk().newCount;
+export const useNewRequestCount = () =>
+    useAnswer(useCan('view', 'website') && websiteApi.summary()).answer?.newCount ?? 0;

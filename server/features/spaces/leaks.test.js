@@ -24,6 +24,7 @@ const GUEST_WRITES = [
     'POST /files/{id}/comments',
     // It does nothing to a file that is not in the bin, and the bin hides other people's files.
     'POST /files/{id}/restore',
+    'POST /forms/{id}/submissions',
     'POST /topics',
     'POST /topics/{id}/comments',
     'POST /topics/{id}/receipts',

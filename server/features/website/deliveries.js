@@ -4,7 +4,8 @@ import { deliverySchema } from '@tcb/domain/schemas/website';
 import { invalid, Refusal } from '../../platform/errors.js';
 import { deliveryOfOrder, hasWooSignature, isFromWooCommerce, isPlacedOrder } from './wooCommerce.js';
 
-const badSignature = (cause) => new Refusal(401, 'bad_signature', `The signature was refused: ${cause}`);
+const badSignature = (cause) =>
+    new Refusal(401, 'bad_signature', `The signature was refused. ${cause}. Check the address and the secret.`);
 
 function demandSignature(secret, bytes, headers) {
     if (isFromWooCommerce(headers)) {

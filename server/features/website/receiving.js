@@ -7,8 +7,11 @@ import { Scope } from '../../platform/scope.js';
 import { notify } from '../notifications/notify.js';
 import { readDelivery } from './deliveries.js';
 import { presentRequest } from './requests.js';
+import { newSecret } from './sites.js';
 import { sampleRequest } from './standIn.js';
 import { isSetUpPing } from './wooCommerce.js';
+
+const IGNORED = { outcome: 'ignored' };
 
 async function findSite(db, id, workspaceId) {
     const [site] = await rowsById(db, 'sites', [id]);
@@ -69,9 +72,11 @@ async function storeRequest(tx, site, { siteType = site.siteType, kind = USUAL_K
 }
 
 export async function receiveDelivery(services, { params, body: bytes = Buffer.alloc(0), request }) {
-    const { workspaceId, secret } = await findSite(services.db, params.id);
-    const delivery = isSetUpPing(bytes) ? null : readDelivery(secret, bytes, request.headers);
-    if (!delivery) return { outcome: 'ignored' };
+    if (isSetUpPing(bytes)) return findSite(services.db, params.id).then(() => IGNORED);
+    // An address that is not linked gets the answer of a wrong secret.
+    const [{ workspaceId, secret } = { secret: newSecret() }] = await rowsById(services.db, 'sites', [params.id]);
+    const delivery = readDelivery(secret, bytes, request.headers);
+    if (!delivery) return IGNORED;
     const { result } = await services.write(workspaceId, async (tx) => {
         // It may have been unlinked meanwhile.
         const site = await findSite(tx.db, params.id);

@@ -5,6 +5,8 @@ import { pick, rowsById } from '../../platform/database/rows.js';
 
 const SECRET_BYTES = 24;
 
+export const newSecret = () => `whsec_${randomBytes(SECRET_BYTES).toString('base64')}`;
+
 /** The secret is no part of the record, so it is in no feed and in no device's cache. */
 export const siteType = {
     name: 'site',
@@ -31,10 +33,9 @@ async function updateWebsiteLink(tx) {
 
 export async function linkSite(tx, { body }) {
     const audience = audiences.staff(tx.workspaceId);
-    const secret = `whsec_${randomBytes(SECRET_BYTES).toString('base64')}`;
     await tx.db
         .insertInto('sites')
-        .values({ ...body, workspaceId: tx.workspaceId, audience, secret, createdAt: tx.now })
+        .values({ ...body, workspaceId: tx.workspaceId, audience, secret: newSecret(), createdAt: tx.now })
         .execute();
     tx.changed('site', body.id, audience);
     await updateWebsiteLink(tx);

@@ -61,7 +61,8 @@ test('only admins link sites or learn a secret, and unlinking keeps the requests
     assert.equal((await admin.all('/sites'))[0].lastDeliveryAt, null);
 
     await admin.delete(`/sites/${site.id}`);
-    await assert.rejects(site.send(ORDER), /404 No site is linked/);
+    await assert.rejects(site.send(ORDER), /401 .* Check the address and the secret/);
+    assert.equal((await post(site, 'webhook_id=1', { 'content-type': 'text/plain' })).status, 404);
     assert.deepEqual(await linkOf(manager), { siteId: null, connected: false });
     assert.deepEqual(await manager.get('/site-requests/summary'), { newCount: 1 });
 });

@@ -1,5 +1,6 @@
 import { plantAttendance } from '../attendance.js';
 import { picture, upload } from '../files.js';
+import { plantForms } from '../forms.js';
 import { askToApprove, shareInto } from '../library.js';
 import { addComment, placeOf, postTopic, pressLabel, readTopic } from '../topics.js';
 
@@ -110,5 +111,6 @@ export async function plantMarkers(world) {
     await plantProject(world);
     for (const side of world.sides) await plantSpace(world, side);
     await plantFiles(world);
+    await plantForms(world, internal);
     await plantInLeftovers(world);
 }

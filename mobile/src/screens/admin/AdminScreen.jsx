@@ -13,7 +13,7 @@ import { WorkspaceSheet } from './WorkspaceSheet';
 const LINKS = {
     people: { Members: 'users', Departments: 'git-merge', Groups: 'user-check', Ranks: 'award', Permissions: 'shield' },
     work: { StatusSets: 'sliders', AttendancePlaces: 'map-pin' },
-    integrations: { MeetingService: 'video' },
+    integrations: { MeetingService: 'video', Sites: 'shopping-bag' },
 };
 
 export function AdminScreen() {

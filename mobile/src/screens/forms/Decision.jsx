@@ -18,7 +18,9 @@ import { dayName, timeOfDay } from '../../utils/dates';
 
 function RejectSheet({ decide, onClose }) {
     const { t } = useTranslation();
-    const form = useSchemaForm(formDecisionSchema, { status: 'rejected', reason: '' }, (body) => decide(body).then(onClose));
+    const form = useSchemaForm(formDecisionSchema, { status: 'rejected', reason: '' }, (body) =>
+        decide(body).then(onClose),
+    );
     return (
         <FormSheet title={t('forms.rejectTitle')} form={form} action={t('forms.rejectAndTell')} onClose={onClose}>
             <TextField name="reason" label={t('forms.reason')} hint={t('forms.reasonHint')} multiline />
@@ -54,7 +56,12 @@ export function Decision({ submission }) {
             {isOpen && !mayDecide && <Caption isCentered>{t('forms.waitsForApprover')}</Caption>}
             {isOpen && mayDecide && (
                 <View style={styles.actions}>
-                    <Button look="outline" title={t('forms.reject')} onPress={() => setIsRejecting(true)} style={styles.fill} />
+                    <Button
+                        look="outline"
+                        title={t('forms.reject')}
+                        onPress={() => setIsRejecting(true)}
+                        style={styles.fill}
+                    />
                     <Button icon="check" title={t('forms.approve')} {...approve} style={styles.fill} />
                 </View>
             )}

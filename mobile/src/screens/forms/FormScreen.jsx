@@ -33,7 +33,9 @@ function Overview({ template, onFill }) {
     const places = isGuest ? spaces.filter(({ archived }) => !archived) : [{}];
     return (
         <View style={styles.overview}>
-            {template.isPublished && <SharedBanner text={names ? t('forms.publishedTo', { names }) : t('forms.publishedElsewhere')} />}
+            {template.isPublished && (
+                <SharedBanner text={names ? t('forms.publishedTo', { names }) : t('forms.publishedElsewhere')} />
+            )}
             <Card>
                 <AppText numberOfLines={3}>{template.fields.map(({ label }) => label).join(' · ')}</AppText>
                 {!isGuest && <Caption>{t('forms.approvedBy', { level: template.approverLevel })}</Caption>}
@@ -77,7 +79,11 @@ function LoadedForm({ template, onDeleted }) {
         <Page
             title={template.name}
             subtitle={template.category}
-            actions={menu.some(Boolean) && <RoundButton icon="more-horizontal" label={t('forms.menu')} onPress={opens('menu')} />}
+            actions={
+                menu.some(Boolean) && (
+                    <RoundButton icon="more-horizontal" label={t('forms.menu')} onPress={opens('menu')} />
+                )
+            }
         >
             <QueryList
                 isCards

@@ -41,7 +41,7 @@ function Published({ templates, onFill, onChoose }) {
                         key={template.id}
                         template={template}
                         end={onFill && <Pill label={t('forms.fill')} />}
-                        onPress={onFill && (() => onFill(template.id))}
+                        onPress={onFill && (() => onFill(template))}
                     />
                 ))}
                 {templates.hasMore && <Button look="plain" title={t('forms.showMore')} onPress={templates.loadMore} />}
@@ -57,16 +57,17 @@ export function FormsPane({ spaceId }) {
     const templates = useList(formsApi.list(spaceId));
     const submissions = useList(formsApi.submissions({ spaceId }));
     const canPublish = useCan('edit', 'form');
-    const [filledId, setFilledId] = useState(null);
+    const [picked, setPicked] = useState(null);
     const [isChoosing, setIsChoosing] = useState(false);
     const isOpen = space?.archived === false;
-    const filled = templates.items.find(({ id }) => id === filledId);
+    // What was typed stays on screen even if the form is withdrawn meanwhile.
+    const filled = templates.items.find(({ id }) => id === picked?.id) ?? picked;
 
     const header = (
         <View style={[styles.stack, styles.header]}>
             <Published
                 templates={templates}
-                onFill={isOpen ? setFilledId : undefined}
+                onFill={isOpen ? setPicked : undefined}
                 onChoose={isOpen && canPublish ? () => setIsChoosing(true) : undefined}
             />
             {submissions.items.length > 0 && <Section title={t('forms.submissions')} />}
@@ -81,7 +82,7 @@ export function FormsPane({ spaceId }) {
     return (
         <>
             <QueryList isCards list={list} renderRow={renderSubmission} header={header} empty={null} />
-            {filled && <FillSheet template={filled} spaceId={spaceId} onClose={() => setFilledId(null)} />}
+            {filled && <FillSheet template={filled} spaceId={spaceId} onClose={() => setPicked(null)} />}
             {isChoosing && space && <FormsOfSpaceSheet space={space} onClose={() => setIsChoosing(false)} />}
         </>
     );

@@ -34,7 +34,11 @@ function Publications({ title, list, none, renderRow, onClose }) {
     const { t } = useTranslation();
     return (
         <Sheet title={title} onClose={onClose}>
-            {list.isLoaded ? <Caption>{list.items.length > 0 ? t('forms.publishHint') : none}</Caption> : <Awaiting query={list} />}
+            {list.isLoaded ? (
+                <Caption>{list.items.length > 0 ? t('forms.publishHint') : none}</Caption>
+            ) : (
+                <Awaiting query={list} />
+            )}
             <View style={styles.rows}>{list.items.map(renderRow)}</View>
             {list.hasMore && <Button look="plain" title={t('forms.showMore')} onPress={list.loadMore} />}
         </Sheet>
@@ -55,7 +59,15 @@ export function SpacesOfFormSheet({ template, onClose }) {
             detail={t('forms.guestCount', { count: space.guestIds.length })}
         />
     );
-    return <Publications title={t('forms.publish')} list={{ ...spaces, items }} none={t('forms.noSpaces')} renderRow={renderRow} onClose={onClose} />;
+    return (
+        <Publications
+            title={t('forms.publish')}
+            list={{ ...spaces, items }}
+            none={t('forms.noSpaces')}
+            renderRow={renderRow}
+            onClose={onClose}
+        />
+    );
 }
 
 /** Chooses the forms of one space. */
@@ -63,9 +75,23 @@ export function FormsOfSpaceSheet({ space, onClose }) {
     const { t } = useTranslation();
     const templates = useList(formsApi.list());
     const renderRow = (template) => (
-        <Publication key={template.id} template={template} space={space} title={template.name} detail={template.category} />
+        <Publication
+            key={template.id}
+            template={template}
+            space={space}
+            title={template.name}
+            detail={template.category}
+        />
     );
-    return <Publications title={t('forms.choose')} list={templates} none={t('forms.noneToPublish')} renderRow={renderRow} onClose={onClose} />;
+    return (
+        <Publications
+            title={t('forms.choose')}
+            list={templates}
+            none={t('forms.noneToPublish')}
+            renderRow={renderRow}
+            onClose={onClose}
+        />
+    );
 }
 
 const styles = StyleSheet.create({

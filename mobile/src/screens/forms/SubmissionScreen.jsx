@@ -24,7 +24,8 @@ function Answer({ field, submission: { values, attachments } }) {
     const value = values[field.key];
     if (value === undefined) return <AppText color={colors.muted}>{t('forms.noAnswer')}</AppText>;
     if (field.type === 'signature') return <Signature signature={value} label={t('forms.signed', field)} />;
-    if (field.type === 'file') return <Attachments isWide attachments={attachments.filter(({ id }) => value.includes(id))} />;
+    if (field.type === 'file')
+        return <Attachments isWide attachments={attachments.filter(({ id }) => value.includes(id))} />;
     return <AppText selectable>{answerText(field, value)}</AppText>;
 }
 

@@ -11,7 +11,12 @@ export function TemplateTile({ template: { id, name, category, fields }, end, on
     const { t } = useTranslation();
     const detail = `${category} · ${t('forms.fieldCount', { count: fields.length })}`;
     return (
-        <Card label={`${name}, ${detail}`} isSelected={useOpenBeside()?.id === id} onPress={onPress} style={styles.tile}>
+        <Card
+            label={`${name}, ${detail}`}
+            isSelected={useOpenBeside()?.id === id}
+            onPress={onPress}
+            style={styles.tile}
+        >
             <Avatar icon={iconOfCategory(category)} />
             <View style={styles.words}>
                 <AppText variant="strong" numberOfLines={2}>

@@ -7,6 +7,7 @@ import { CheckInCard } from '../attendance/CheckInCard';
 import { TodaysEvents } from '../calendar/TodaysEvents';
 import { MyTodos } from '../tasks/MyTodos';
 import { WaitingOnMe } from '../topics/WaitingOnMe';
+import { NewSiteRequests } from '../website/NewSiteRequests';
 import { AddressReminder } from './AddressReminder';
 import { Figures } from './Figures';
 import { FirstProject } from './FirstProject';
@@ -29,6 +30,7 @@ export function HomeScreen() {
                 <WaitingOnMe />
                 <MyTodos />
                 <TodaysEvents />
+                <NewSiteRequests />
             </View>
         </ScrollView>
     );

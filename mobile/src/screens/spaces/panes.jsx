@@ -1,3 +1,4 @@
+import { FormsPane } from '../forms/FormsPane';
 import { ProgressPane } from '../progress/ProgressPane';
 import { TopicsPane } from '../topics/TopicsPane';
 
@@ -5,4 +6,5 @@ import { TopicsPane } from '../topics/TopicsPane';
 export const panesOf = (spaceId) => [
     { value: 'progress', content: <ProgressPane spaceId={spaceId} /> },
     { value: 'topics', content: <TopicsPane containerType="extranet" containerId={spaceId} /> },
+    { value: 'forms', content: <FormsPane spaceId={spaceId} /> },
 ];

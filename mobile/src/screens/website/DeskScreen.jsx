@@ -11,7 +11,7 @@ import { useAction } from '../../hooks/useAction';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useList } from '../../hooks/useQuery';
 import { useCan, useIsAdmin } from '../../hooks/useViewer';
-import { useWebsiteDesk } from '../../hooks/useWebsiteDesk';
+import { useLinkedSiteId } from '../../hooks/useWebsiteDesk';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { RequestTile } from './RequestTile';
 import { optionsOf } from './wording';
@@ -21,11 +21,19 @@ const renderRow = (request) => <RequestTile request={request} />;
 function NoRequests({ onLink }) {
     const { t } = useTranslation();
     const { perform } = useWorkspace();
-    const { siteId } = useWebsiteDesk();
+    const siteId = useLinkedSiteId();
     const canTest = useCan('create', 'website');
     const test = useAction(() => perform(websiteApi.test(siteId)));
     if (siteId) {
-        return <Prompt icon="inbox" title={t('website.noneTitle')} message={t('website.none')} action={t('website.test')} onAction={canTest ? test.onPress : undefined} />;
+        return (
+            <Prompt
+                icon="inbox"
+                title={t('website.noneTitle')}
+                message={t('website.none')}
+                action={t('website.test')}
+                onAction={canTest ? test.onPress : undefined}
+            />
+        );
     }
     return (
         <Prompt
@@ -51,12 +59,20 @@ export function DeskScreen() {
         { field: 'siteType', name: t('website.site'), options: optionsOf('types', SITE_TYPES) },
     ];
     const empty = isFiltered ? (
-        <Prompt icon="filter" title={t('website.noMatches')} action={t('forms.showAll')} onAction={() => setFilter({})} />
+        <Prompt
+            icon="filter"
+            title={t('website.noMatches')}
+            action={t('forms.showAll')}
+            onAction={() => setFilter({})}
+        />
     ) : (
         <NoRequests onLink={openSites} />
     );
     return (
-        <Page title={t('website.title')} actions={openSites && <RoundButton icon="link" label={t('website.sites')} onPress={openSites} />}>
+        <Page
+            title={t('website.title')}
+            actions={openSites && <RoundButton icon="link" label={t('website.sites')} onPress={openSites} />}
+        >
             {(isFiltered || requests.items.length > 0 || !requests.isLoaded) && (
                 <FilterMenus menus={menus} filter={filter} onChange={setFilter} />
             )}

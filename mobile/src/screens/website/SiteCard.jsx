@@ -58,7 +58,9 @@ export function SiteCard({ site }) {
             await perform(websiteApi.unlink(site.id));
         }
     });
-    const heard = site.lastDeliveryAt ? t('website.lastDelivery', { time: briefTime(site.lastDeliveryAt) }) : t('website.noDelivery');
+    const heard = site.lastDeliveryAt
+        ? t('website.lastDelivery', { time: briefTime(site.lastDeliveryAt) })
+        : t('website.noDelivery');
 
     return (
         <Card style={styles.card}>
@@ -72,7 +74,12 @@ export function SiteCard({ site }) {
                 </View>
             </View>
             <Setting label={t('website.address')} text={site.webhookUrl} copyLabel={t('website.copyAddress')} />
-            <Setting label={t('website.secret')} text={secret} copyLabel={t('website.copySecret')} onReveal={reveal.onPress} />
+            <Setting
+                label={t('website.secret')}
+                text={secret}
+                copyLabel={t('website.copySecret')}
+                onReveal={reveal.onPress}
+            />
             <View style={styles.line}>
                 <Button look="tinted" icon="send" title={t('website.test')} {...test} style={styles.fill} />
                 <Button look="danger" title={t('website.unlink')} {...unlink} />

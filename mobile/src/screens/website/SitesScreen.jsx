@@ -9,7 +9,6 @@ import { Caption } from '../../components/AppText';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { TextField } from '../../components/forms/TextField';
-import { Page } from '../../components/Page';
 import { Prompt } from '../../components/Prompt';
 import { QueryList } from '../../components/QueryList';
 import { space } from '../../constants/theme';
@@ -17,6 +16,7 @@ import { newId } from '../../device/ids';
 import { useList } from '../../hooks/useQuery';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { AdminPage } from '../admin/AdminPage';
 import { SiteCard } from './SiteCard';
 import { optionsOf } from './wording';
 
@@ -45,18 +45,26 @@ export function SitesScreen() {
     const link = () => setIsLinking(true);
     const hasSites = sites.items.length > 0;
     return (
-        <Page title={t('website.sites')}>
+        <AdminPage title={t('website.sites')}>
             <QueryList
                 isCards
                 hasAddButton
                 list={sites}
                 renderRow={renderRow}
                 footer={hasSites ? <Caption style={styles.help}>{t('website.howToLink')}</Caption> : null}
-                empty={<Prompt icon="globe" title={t('website.noSitesTitle')} message={t('website.noSites')} action={t('website.link')} onAction={link} />}
+                empty={
+                    <Prompt
+                        icon="globe"
+                        title={t('website.noSitesTitle')}
+                        message={t('website.noSites')}
+                        action={t('website.link')}
+                        onAction={link}
+                    />
+                }
             />
             {hasSites && <AddButton label={t('website.link')} onPress={link} />}
             {isLinking && <LinkSheet onClose={() => setIsLinking(false)} />}
-        </Page>
+        </AdminPage>
     );
 }
 

@@ -30,7 +30,9 @@ export function BuilderSheet({ template, onClose }) {
     const form = useSchemaForm(newFormSchema, { name, category, fields, approverLevel }, async (values) => {
         if (template) {
             const changes = changedFields(before, values);
-            await saveOrAsk(before, Object.keys(changes), (baseVersion) => perform(formsApi.edit(id, { ...changes, baseVersion })));
+            await saveOrAsk(before, Object.keys(changes), (baseVersion) =>
+                perform(formsApi.edit(id, { ...changes, baseVersion })),
+            );
         } else {
             await perform(formsApi.create({ ...values, id }));
             openScreen('Form', { id });
@@ -39,11 +41,21 @@ export function BuilderSheet({ template, onClose }) {
     });
 
     return (
-        <FormSheet title={t(template ? 'forms.edit' : 'forms.new')} form={form} action={template ? undefined : t('forms.create')} onClose={onClose}>
+        <FormSheet
+            title={t(template ? 'forms.edit' : 'forms.new')}
+            form={form}
+            action={template ? undefined : t('forms.create')}
+            onClose={onClose}
+        >
             <TextField name="name" label={t('common.name')} />
             <CategoryField />
             <FieldList />
-            <ChoiceField name="approverLevel" label={t('forms.approverLevel')} hint={t('forms.approverHint')} options={LEVEL_OPTIONS} />
+            <ChoiceField
+                name="approverLevel"
+                label={t('forms.approverLevel')}
+                hint={t('forms.approverHint')}
+                options={LEVEL_OPTIONS}
+            />
         </FormSheet>
     );
 }

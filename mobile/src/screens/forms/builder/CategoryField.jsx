@@ -22,9 +22,20 @@ export function CategoryField() {
             <Labelled label={t('forms.category')} error={isOwn ? undefined : error}>
                 <View role="radiogroup" aria-label={t('forms.category')} style={chipRow}>
                     {FORM_CATEGORIES.map((category) => (
-                        <Chip key={category} role="radio" title={category} isOn={!isOwn && category === value} onPress={() => choose(category)} />
+                        <Chip
+                            key={category}
+                            role="radio"
+                            title={category}
+                            isOn={!isOwn && category === value}
+                            onPress={() => choose(category)}
+                        />
                     ))}
-                    <Chip role="radio" title={t('forms.otherCategory')} isOn={isOwn} onPress={() => isOwn || choose('')} />
+                    <Chip
+                        role="radio"
+                        title={t('forms.otherCategory')}
+                        isOn={isOwn}
+                        onPress={() => isOwn || choose('')}
+                    />
                 </View>
             </Labelled>
             {isOwn && <TextField name="category" label={t('forms.ownCategory')} />}

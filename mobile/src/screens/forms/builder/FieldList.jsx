@@ -30,8 +30,20 @@ function FieldLine({ field, onEdit, onMoveUp, onMoveDown }) {
                     onPress={onEdit}
                 />
             </View>
-            <RoundButton look="quiet" icon="arrow-up" label={t('forms.moveUp', field)} disabled={!onMoveUp} onPress={onMoveUp} />
-            <RoundButton look="quiet" icon="arrow-down" label={t('forms.moveDown', field)} disabled={!onMoveDown} onPress={onMoveDown} />
+            <RoundButton
+                look="quiet"
+                icon="arrow-up"
+                label={t('forms.moveUp', field)}
+                disabled={!onMoveUp}
+                onPress={onMoveUp}
+            />
+            <RoundButton
+                look="quiet"
+                icon="arrow-down"
+                label={t('forms.moveDown', field)}
+                disabled={!onMoveDown}
+                onPress={onMoveDown}
+            />
         </View>
     );
 }
@@ -40,7 +52,13 @@ function Preview({ fields, onClose }) {
     const { t } = useTranslation();
     const check = async () => showDone(t('forms.previewPassed'));
     return (
-        <AnswerSheet title={t('forms.preview')} fields={fields} action={t('forms.tryIt')} onSubmit={check} onClose={onClose}>
+        <AnswerSheet
+            title={t('forms.preview')}
+            fields={fields}
+            action={t('forms.tryIt')}
+            onSubmit={check}
+            onClose={onClose}
+        >
             <Caption>{t('forms.previewHint')}</Caption>
         </AnswerSheet>
     );
@@ -88,12 +106,20 @@ export function FieldList() {
                         look="tinted"
                         icon="plus"
                         title={t('forms.addField')}
-                        onPress={() => setEdited({ key: newKey(), label: '', type: 'text', required: true, options: [] })}
+                        onPress={() =>
+                            setEdited({ key: newKey(), label: '', type: 'text', required: true, options: [] })
+                        }
                         style={styles.fill}
                     />
                 )}
                 {fields.length > 0 && (
-                    <Button look="outline" icon="eye" title={t('forms.preview')} onPress={() => setIsPreviewing(true)} style={styles.fill} />
+                    <Button
+                        look="outline"
+                        icon="eye"
+                        title={t('forms.preview')}
+                        onPress={() => setIsPreviewing(true)}
+                        style={styles.fill}
+                    />
                 )}
             </View>
             {edited && (

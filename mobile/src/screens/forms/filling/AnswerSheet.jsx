@@ -56,7 +56,9 @@ export function AnswerSheet({ title, fields, action, onSubmit, onClose, children
                 <Answer key={`${field.key} ${field.type}`} field={field} files={files} />
             ))}
             {/* In a long form, the answer at fault may be out of sight. */}
-            {fields.length > 3 && wrong.length > 0 && <FieldError message={t('forms.checkAnswers', { count: wrong.length })} />}
+            {fields.length > 3 && wrong.length > 0 && (
+                <FieldError message={t('forms.checkAnswers', { count: wrong.length })} />
+            )}
         </FormSheet>
     );
 }

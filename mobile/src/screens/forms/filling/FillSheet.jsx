@@ -20,7 +20,13 @@ export function FillSheet({ template, spaceId, onClose }) {
     }
 
     return (
-        <AnswerSheet title={template.name} fields={template.fields} action={t('forms.submit')} onSubmit={submit} onClose={onClose}>
+        <AnswerSheet
+            title={template.name}
+            fields={template.fields}
+            action={t('forms.submit')}
+            onSubmit={submit}
+            onClose={onClose}
+        >
             <Caption>{t('forms.whoSees')}</Caption>
         </AnswerSheet>
     );

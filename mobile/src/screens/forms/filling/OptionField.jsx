@@ -30,7 +30,11 @@ export function OptionField({ name, label, options, isMultiple }) {
                         onPress={() => toggle(option)}
                         style={[styles.option, isChosen(option) && styles.chosen]}
                     >
-                        <Glyph name={isChosen(option) ? on : off} size={18} color={isChosen(option) ? colors.primary : colors.muted} />
+                        <Glyph
+                            name={isChosen(option) ? on : off}
+                            size={18}
+                            color={isChosen(option) ? colors.primary : colors.muted}
+                        />
                         <AppText style={styles.words}>{option}</AppText>
                     </Tappable>
                 ))}

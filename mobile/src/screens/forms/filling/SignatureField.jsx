@@ -24,10 +24,20 @@ function Signing({ onDone }) {
         <>
             <Caption>{t('forms.signHint')}</Caption>
             <View style={[styles.frame, styles.pad]}>
-                <SignaturePad key={attempt} label={t('forms.pad')} onChange={(strokes) => setSignature(signatureOf(strokes))} />
+                <SignaturePad
+                    key={attempt}
+                    label={t('forms.pad')}
+                    onChange={(strokes) => setSignature(signatureOf(strokes))}
+                />
             </View>
             <View style={styles.actions}>
-                <Button look="outline" title={t('forms.clear')} disabled={!signature} onPress={clear} style={styles.fill} />
+                <Button
+                    look="outline"
+                    title={t('forms.clear')}
+                    disabled={!signature}
+                    onPress={clear}
+                    style={styles.fill}
+                />
                 <Button
                     title={t('forms.useSignature')}
                     disabled={!signature}
@@ -59,10 +69,21 @@ export function SignatureField({ name, label }) {
                     <View style={styles.fill}>
                         <Signature signature={value} label={t('forms.signed', { label })} />
                     </View>
-                    <RoundButton look="quiet" icon="x" label={t('common.remove', { name: label })} onPress={() => onChange(null)} />
+                    <RoundButton
+                        look="quiet"
+                        icon="x"
+                        label={t('common.remove', { name: label })}
+                        onPress={() => onChange(null)}
+                    />
                 </View>
             ) : (
-                <Button look="outline" icon="edit-3" title={t('forms.sign')} label={t('forms.signNamed', { label })} onPress={start} />
+                <Button
+                    look="outline"
+                    icon="edit-3"
+                    title={t('forms.sign')}
+                    label={t('forms.signNamed', { label })}
+                    onPress={start}
+                />
             )}
             {isSigning && (
                 <Sheet title={label} canSwipeAway={false} onClose={() => setIsSigning(false)}>

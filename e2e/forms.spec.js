@@ -1,0 +1,110 @@
+import { buildForm } from '../server/testing/forms.js';
+import { teamWithSpace } from '../server/testing/spaces.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+
+async function addField(device, label, type, { options, isOptional } = {}) {
+    await device.button('Add a field').click();
+    await device.fill({ Label: label });
+    await device.role('radio', type).click();
+    if (options) await device.fill({ Options: options });
+    if (isOptional) await device.role('radio', 'Optional').click();
+    await device.button('Add to the form').click();
+}
+
+async function sign(device) {
+    await device.button('Sign: Signature').click();
+    const pad = device.role('img', 'Signature pad');
+    await pad.hover({ position: { x: 40, y: 120 } });
+    await device.page.mouse.down();
+    await pad.hover({ position: { x: 120, y: 40 } });
+    await pad.hover({ position: { x: 240, y: 140 } });
+    await device.page.mouse.up();
+    await device.button('Use signature').click();
+}
+
+test('acceptance 10: a required number field that is left empty gets an error on that field', async ({
+    team,
+    open,
+}) => {
+    const mina = await open(team.admin);
+    await (mina.isWide ? mina.tab('Forms') : mina.button('Forms')).click();
+    await mina.button('New form').click();
+    await mina.fill({ Name: 'Purchase request' });
+    await mina.role('radio', 'Purchase requests').click();
+    await addField(mina, 'Size', 'Choice', { options: 'Small\nLarge', isOptional: true });
+    await addField(mina, 'Cost', 'Number');
+    await mina.button('Move Cost up').click();
+    await mina.button('Preview').click();
+    await expect(mina.role('radio', 'Large')).toBeVisible();
+    await mina.role('dialog', 'Preview').getByRole('button', { name: 'Close' }).click();
+    await mina.button('Create form').click();
+
+    await mina.button('Fill in').click();
+    await mina.button('Submit').click();
+    const cost = mina.field('Cost');
+    const itsError = cost.locator('../..').getByRole('alert');
+    await expect(itsError).toHaveText('Enter a number');
+    await expect(cost).toHaveAttribute('aria-invalid', 'true');
+    await expect(mina.role('alert')).toHaveCount(1);
+    await expectAccessible(mina);
+    expect(await team.admin.all('/form-submissions')).toEqual([]);
+
+    await cost.fill('1,5');
+    await expect(itsError).toHaveText('Use a point for decimals, not a comma, as in 1.5');
+    await cost.fill('0');
+    await mina.button('Submit').click();
+    await mina.button('Purchase request, Mina Park, Submitted').click();
+    await mina.button('Approve').click();
+    await expect(mina.text('Approved by Mina Park')).toBeVisible();
+    const [{ fields, values }] = await team.admin.all('/form-submissions');
+    expect(fields.map(({ label }) => label)).toEqual(['Cost', 'Size']);
+    expect(values).toEqual({ [fields[0].key]: 0 });
+});
+
+test('a guest fills in a published form with a file and a signature, and learns why it was rejected @phone', async ({
+    server,
+    open,
+}) => {
+    const { admin, guest, space } = await teamWithSpace(server);
+    const fields = [
+        { key: 'due', label: 'Needed by', type: 'date' },
+        { key: 'areas', label: 'Areas', type: 'multiChoice', options: ['Counter', 'Seating'] },
+        { key: 'sketch', label: 'Sketch', type: 'file' },
+        { key: 'signed', label: 'Signature', type: 'signature' },
+    ].map((field) => ({ ...field, required: true }));
+    await buildForm(admin, { name: 'Change request', fields });
+    const pane = `/spaces/${space.id}?segment=forms`;
+    const [mina, ana] = await Promise.all([open(admin, pane), open(guest, pane)]);
+    await expect(ana.text('No forms yet')).toBeVisible();
+    await mina.button('Choose forms').click();
+    await mina.role('switch', 'Change request').click();
+
+    await ana.button(/^Change request, Purchase/).click();
+    await ana.button('Submit').click();
+    await expect(ana.text('Check the 4 answers marked above.')).toBeVisible();
+    await ana.fill({ 'Needed by': '2027-06-03' });
+    await ana.role('checkbox', 'Seating').click();
+    const chooser = ana.page.waitForEvent('filechooser');
+    await ana.button('Document').click();
+    await (await chooser).setFiles({ name: 'sketch.txt', mimeType: 'text/plain', buffer: Buffer.from('Here') });
+    await sign(ana);
+    await ana.setOffline(true);
+    await ana.button('Submit').click();
+    await expect(ana.role('dialog', 'Change request').getByRole('alert')).toHaveText(/connection|reach/i);
+    await ana.setOffline(false);
+    await ana.button('Submit').click();
+    await ana.button('Change request, Ana Ruiz, Submitted').click();
+    await expect(ana.text('Waiting for an approver')).toBeVisible();
+
+    await mina.page.goto('/');
+    await mina.button(/^Change request, Ana Ruiz asks for approval/).click();
+    await expect(mina.text('3 Jun 2027')).toBeVisible();
+    await expect(mina.button('sketch.txt')).toBeVisible();
+    await expect(mina.role('img', 'Signature, signed').locator('path')).toHaveAttribute('d', /^M0 80L.* 200 100$/);
+    await expectAccessible(mina);
+    await mina.button('Reject').click();
+    await mina.fill({ Reason: 'That wall is listed.' });
+    await mina.button('Reject and send the reason').click();
+    await expect(ana.text('Rejected by Mina Park')).toBeVisible();
+    await expect(ana.text('That wall is listed.')).toBeVisible();
+});
