@@ -104,10 +104,10 @@ test('a manager follows the team, reviews a flagged day and moves a place on the
     await expect(mina.role('img', "Map of the team's last locations")).toContainText('SL');
     await expectAccessible(mina);
     await mina.button('Previous day').click();
-    await mina.role('checkbox', 'No check-out · 1').click();
+    await mina.role('checkbox', 'Flagged · 1').click();
     await expect(mina.button(/^Sam Lee/)).toHaveCount(0);
     await mina.tab('Flags').click();
-    await mina.button(/^Jo Okafor No check-out .* Yesterday$/).click();
+    await mina.button(/^Jo Okafor Flagged .* Yesterday$/).click();
     await expect(mina.text('The day was closed at midnight')).toBeVisible();
     await mina.button('Close').click();
 
