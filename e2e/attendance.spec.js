@@ -40,6 +40,8 @@ test('acceptance 7: check-in is refused 400 m from a 100 m place, and accepted a
     await expect(mina.text(/^Since \d\d:\d\d · Riverside site$/)).toBeVisible();
     expect(await team.admin.all('/attendance/records')).toMatchObject([{ state: 'in' }]);
 
+    await mina.page.goto('/');
+    await expect(mina.text('Checked in')).toBeVisible();
     await mina.button('Check out').click();
     await mina.role('alertdialog').getByRole('button', { name: 'Check out' }).click();
     await expect(mina.text('Done for today')).toBeVisible();
@@ -53,9 +55,12 @@ test('acceptance 8: with location denied, check-in is disabled and a settings pr
     const sam = await open();
     // Granting a list of permissions denies all the others.
     await sam.context.grantPermissions([]);
-    await sam.signIn(team.sam, '/attendance');
+    await sam.signIn(team.sam);
     await expect(sam.button('Check in')).toBeDisabled();
     await expect(sam.text(/Open the site settings/)).toBeVisible();
+    await sam.tab('Attendance').click();
+    await sam.role('switch', 'Share my location').waitFor();
+    await expect(sam.button('Check in')).toBeDisabled();
     await expect(sam.tab('Team')).toHaveCount(0);
 
     await moveTo(sam, metresAway(0));
