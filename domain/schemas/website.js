@@ -35,6 +35,7 @@ const word = (values) =>
     z
         .string(`Use one of ${values.join(', ')}`)
         .trim()
+        .normalize('NFKC')
         .toLowerCase()
         .pipe(oneOf(values));
 

@@ -19,9 +19,16 @@ function demandSignature(secret, bytes, headers) {
     }
 }
 
+// eslint-disable-next-line no-control-regex
+const CONTROL_CHARACTERS = /[\u0000-\u0008\u000e-\u001f]/g;
+
+// A site cannot ask its customer to type it again, so a broken character must not cost the request.
+const mendText = (key, value) =>
+    typeof value === 'string' ? value.replace(CONTROL_CHARACTERS, '').toWellFormed() : value;
+
 function parseJson(bytes) {
     try {
-        return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+        return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes), mendText);
     } catch (error) {
         throw invalid('body', `Send JSON in UTF-8. ${error.message}`);
     }

@@ -129,8 +129,8 @@ test('a repeat is stored once, even at the same moment or after a deletion', asy
 test('bodies are taken as sites write them, or refused with the cause', async () => {
     const { admin } = await smallTeam(server);
     const site = await linkSite(admin);
-    const data = { externalId: 7, kind: ' Inquiry', siteType: 'EDUCATION', customerName: null, phone: 5550100 };
-    const body = `\ufeff${JSON.stringify({ type: 'form.sent', data: { ...data, summary: 'Hi', amount: '1,200.50', email: '' } })}`;
+    const data = { externalId: 7, kind: ' Ｉnquiry', siteType: 'EDUCATION', customerName: null, phone: 5550100 };
+    const body = `\ufeff${JSON.stringify({ type: 'form.sent', data: { ...data, summary: 'Hi\0', amount: '1,200.50', email: '' } })}`;
     const { body: answer } = await post(site, body, {
         ...signedHeaders(site.secret, body),
         'content-type': 'text/plain',
@@ -140,6 +140,8 @@ test('bodies are taken as sites write them, or refused with the cause', async ()
         [stored.kind, stored.siteType, stored.customerName, stored.phone, stored.email, stored.amount],
         ['inquiry', 'education', '', '5550100', null, 1200.5],
     );
+
+    assert.equal(stored.summary, 'Hi');
 
     await assert.rejects(site.send({ ...ORDER, amount: '12,50' }), /400 amount: Use a point/);
     await assert.rejects(site.send({ ...ORDER, externalId: 2 ** 60 }), /400 externalId: .* as text/);

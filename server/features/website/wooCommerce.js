@@ -24,7 +24,7 @@ export function isPlacedOrder(payload, { 'x-wc-webhook-topic': topic = 'order.cr
 
 // A shopper cannot be asked to type less, so what is too long is cut.
 const joined = (parts, separator, length = LIMITS.nameLength) =>
-    parts.filter(Boolean).join(separator).replaceAll('\0', '').slice(0, length).toWellFormed();
+    parts.filter(Boolean).join(separator).slice(0, length).toWellFormed();
 
 const nameOn = (address) => joined([address?.first_name, address?.last_name], ' ').trim() || joined([address?.company]);
 
@@ -35,7 +35,7 @@ const addressOf = (to) =>
 export function deliveryOfOrder(order) {
     const { id, number, billing, shipping, line_items: items, customer_note: note, total, currency } = order ?? {};
     const lines = [
-        ...(Array.isArray(items) ? items : []).map((item) => `${item?.quantity} × ${item?.name}`),
+        ...(Array.isArray(items) ? items : []).map((item) => joined([item?.quantity, item?.name], ' × ', 1000)),
         note && `Customer's note: ${note}`,
         shipping?.address_1 && `Ship to: ${joined([nameOn(shipping), addressOf(shipping)], ', ', 1000)}`,
         // A plugin may number orders differently from their ids.
