@@ -1,0 +1,154 @@
+import { randomUUID } from 'node:crypto';
+import { addDays, dateIn } from '../domain/dates.js';
+import { upload } from '../server/testing/files.js';
+import { addGuest, teamWithSpace } from '../server/testing/spaces.js';
+import { addComment, placeOf, postTopic } from '../server/testing/topics.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+
+const storedOn = (device) => device.page.evaluate(() => JSON.stringify(localStorage));
+
+async function chooseFromMenu(device, item) {
+    await device.button('Space menu').click();
+    await device.role('dialog').getByRole('button', { name: item }).click();
+}
+
+test("acceptance 11: a guest's search and lists show only their space's content", async ({ open, team, mailbox }) => {
+    const { admin, project, threadId } = team;
+    const other = await admin.post('/spaces', { name: 'Hidden partner' });
+    await addGuest(admin, other.id, 'Hidden Tom');
+    await postTopic(admin, other, { title: 'Hidden lighting quote' });
+    await postTopic(admin, project, { title: 'Hidden lighting budget' });
+    await upload(admin, { ...placeOf(project), name: 'Hidden lighting costs.txt' });
+    await admin.post(`/threads/${threadId}/messages`, { text: 'Hidden lighting chat' });
+
+    const mina = await open(admin, '/spaces');
+    await mina.button('New space').click();
+    await mina.fill({ Name: 'Harbour Cafe' });
+    await mina.button('Create space').click();
+    await mina.button('Invite guests').click();
+    const email = `${randomUUID()}@example.com`;
+    await mina.fill({ 'Email addresses': `Ana Ruiz <${email}>, ben@example` });
+    await mina.button('Send invites').click();
+    await expect(mina.role('alert')).toHaveText(/“ben@example” is not an email address/);
+    await mina.fill({ 'Email addresses': `Ana Ruiz <${email}>, ben@example.com` });
+    await mina.button('Send invites').click();
+    await expect(mina.role('img', 'QR code of the invite link')).toBeVisible();
+
+    const space = (await admin.all('/spaces')).find(({ name }) => name === 'Harbour Cafe');
+    const topic = await postTopic(admin, space, { title: 'Lighting over the counter' });
+    await addComment(admin, topic, 'Hidden lighting margin', { internal: true });
+    await upload(admin, { ...placeOf(space), name: 'Lighting plan.txt' });
+
+    const ana = await open();
+    await ana.page.goto((await mailbox.take(email)).text.match(/http\S+/)[0]);
+    await expect(ana.text('Join Harbour Cafe')).toBeVisible();
+    await ana.fill({ 'Your name': 'Ana Ruiz', Password: 'a long password' });
+    await ana.button('Sign up and join').click();
+    await expect(ana.page).toHaveURL(`/spaces/${space.id}`);
+    await ana.tab('Topics').click();
+    await expect(ana.text(/Lighting over the counter/)).toBeVisible();
+    await ana.tab('Files').click();
+    await expect(ana.text('Lighting plan.txt')).toBeVisible();
+    await expectAccessible(ana);
+    await ana.button('People').click();
+    await expect(ana.text('Mina Park')).toBeVisible();
+    await expect(ana.page.locator('body')).not.toContainText(/Hidden|Sam Lee|@/);
+
+    await ana.page.goto('/');
+    await expect(ana.button(/^Harbour Cafe/)).toBeVisible();
+    await expect(ana.page.getByRole('tab')).toHaveText([/Spaces/, /Waiting/, /Search/, /Profile/]);
+    await ana.tab('Search').click();
+    await ana.fill({ 'Search for anything': 'lighting' });
+    await expect(ana.role('link')).toHaveText([/Lighting over the counter/, /Lighting plan.txt/]);
+    await ana.fill({ 'Search for anything': 'hidden' });
+    await expect(ana.text('Nothing matches “hidden”')).toBeVisible();
+
+    await ana.page.goto(`/spaces/${other.id}`);
+    await expect(ana.text('Not available')).toBeVisible();
+    await expect.poll(() => storedOn(ana)).toContain('Harbour Cafe');
+    expect(await storedOn(ana)).not.toMatch(/Hidden|Riverside/);
+});
+
+test('staff view a space as its guest, read-only, and leave no trace @phone', async ({ open, server }) => {
+    const { admin, sam, guest, space } = await teamWithSpace(server);
+    const topic = await postTopic(admin, space, { title: 'Door closer sticks', body: 'We will come on Friday.' });
+    await addComment(admin, topic, 'Under warranty, do not invoice', { internal: true });
+
+    const device = await open(sam, `/spaces/${space.id}`);
+    await device.button('View as a guest').click();
+    await device.button(/^Ana Ruiz/).click();
+    await expect(device.text('Viewing as Ana Ruiz')).toBeVisible();
+    await device.tab('Topics').click();
+    await device.text(/Door closer sticks/).click();
+    await expect(device.text('We will come on Friday.')).toBeVisible();
+    await addComment(admin, topic, 'The part has arrived');
+    await expect(device.text('The part has arrived')).toBeVisible();
+    await expect(device.text(/Under warranty/)).toHaveCount(0);
+    await expectAccessible(device);
+
+    // Longer than a receipt or a save of the cache waits.
+    await device.page.waitForTimeout(2000);
+    expect((await guest.get(`/topics/${topic.id}`)).isUnread).toBe(true);
+    expect(await storedOn(device)).not.toContain('The part has arrived');
+
+    await device.button('Exit').click();
+    await device.tab('Topics').click();
+    await device.text(/Door closer sticks/).click();
+    await expect(device.text('Under warranty, do not invoice')).toBeVisible();
+});
+
+test('an admin dates, archives and ends a guest’s access, and the log tells it @phone', async ({ open, server }) => {
+    const { admin, guest, space } = await teamWithSpace(server);
+    await postTopic(admin, space, { title: 'Door closer sticks' });
+    const { code } = await admin.post(`/spaces/${space.id}/invites`, { email: 'ben@example.com' });
+    const [mina, ana] = await Promise.all(
+        [admin, guest].map((person) => open(person, `/spaces/${space.id}?segment=topics`)),
+    );
+    await expect.poll(() => storedOn(ana)).toContain('Door closer sticks');
+
+    await chooseFromMenu(mina, 'Archive space');
+    await mina.role('alertdialog').getByRole('button', { name: 'Archive space' }).click();
+    await expect(ana.text(/This space is archived/)).toBeVisible();
+
+    await chooseFromMenu(mina, 'People');
+    await mina.button(/^ben@example.com/).click();
+    await mina.button('Revoke invite').click();
+    await expect(mina.text('Invited')).toHaveCount(0);
+    expect(await guest.status('POST', '/invites/preview', { code })).toBe(400);
+
+    await mina.button(/^Ana Ruiz/).click();
+    await mina.button('Set the last day of access').click();
+    await mina.field('Last day of access').fill(addDays(dateIn('UTC'), 30));
+    await mina.button('Save').click();
+    await expect(mina.text(/^Came .* · until /)).toBeVisible();
+    await expectAccessible(mina);
+
+    await mina.button(/^Ana Ruiz/).click();
+    await mina.button('Remove from space').click();
+    await mina.role('alertdialog').getByRole('button', { name: 'Remove from space' }).click();
+    await expect(ana.text('Not available')).toBeVisible();
+    await expect.poll(() => storedOn(ana)).not.toMatch(/Door closer|Harbour Cafe|Mina Park/);
+
+    await mina.button('Back').click();
+    await chooseFromMenu(mina, 'Activity');
+    for (const line of ['removed Ana Ruiz', 'revoked the invite to ben@example.com', 'archived the space'])
+        await expect(mina.text(`Mina Park ${line}`)).toBeVisible();
+});
+
+test('a guest with an account joins a second space, and a spent link leads back in @phone', async ({
+    open,
+    server,
+}) => {
+    const { admin, guest } = await teamWithSpace(server);
+    const second = await admin.post('/spaces', { name: 'Second site' });
+    const { url } = await admin.post(`/spaces/${second.id}/invites`, { email: guest.email });
+    const ana = await open();
+    await ana.page.goto(url);
+    await ana.button('I already have an account').click();
+    await ana.fill({ Password: guest.password });
+    await ana.button('Sign in and join').click();
+    await expect(ana.page).toHaveURL(`/spaces/${second.id}`);
+    await ana.page.goto(url);
+    await expect(ana.page).toHaveURL(`/spaces/${second.id}`);
+    await expect(ana.role('heading', 'Second site')).toBeVisible();
+});

@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+import { teamWithSpace } from '../../../server/testing/spaces';
+import { addComment, postTopic } from '../../../server/testing/topics';
+import { fill, launchApp, see, TABLET, tap } from '../support/app';
+import { phoneHardware } from '../support/hardware';
+import { runServer } from '../support/server';
+
+const server = runServer();
+
+test('a pasted link leads a guest into their space, with their own tabs and search', async () => {
+    const { admin, space } = await teamWithSpace(server.current);
+    const topic = await postTopic(admin, space, { title: 'Door closer sticks' });
+    await addComment(admin, topic, 'Closer under warranty', { internal: true });
+    const { url } = await admin.post(`/spaces/${space.id}/invites`, { email: 'lu@example.com' });
+
+    await launchApp();
+    await fill({ 'Server address or invite link': url });
+    await tap('Continue');
+    await see('Mina Park of Acme invited you as a guest.');
+    await fill({ 'Your name': 'Lu Chen', Password: 'a long password' });
+    await tap('Sign up and join');
+    await see('With Acme');
+    await tap('Back');
+    expect(screen.queryByRole('tab', { name: /^Chat/ })).toBeNull();
+    await tap('Search', 'tab');
+    await fill({ 'Search for anything': 'closer' });
+    await see('Topics · 1');
+    expect(screen.queryByText(/^Comments/)).toBeNull();
+    expect(JSON.stringify([...phoneHardware.disk])).not.toContain('warranty');
+});
+
+test('on a tablet an admin invites guests, views the space as one, and reads the log', async () => {
+    const { admin } = await teamWithSpace(server.current);
+    await launchApp(admin, TABLET);
+    await tap(/^Extranet/, 'tab');
+    await tap(/^Harbour Cafe/);
+    await tap('Space menu');
+    await tap('Invite guests');
+    await fill({ 'Email addresses': 'lu@example.com max@example.com' });
+    await tap('Create invites');
+    await tap('max@example.com', 'radio');
+    await see(/Give this link or QR code to max@example.com/);
+    await tap('Close');
+
+    await tap('View as a guest');
+    await tap(/^Ana Ruiz/);
+    await see('Viewing as Ana Ruiz');
+    await see('With Acme');
+    await tap('Exit');
+    await tap('Space menu');
+    await tap('Activity');
+    await see('Mina Park invited max@example.com');
+});
