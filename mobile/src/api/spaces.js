@@ -11,6 +11,7 @@ export const spacesApi = {
     joinable: () => answerQuery('/spaces/joinable', { limit: 200 }, ['space']),
     create: (body) => ({ method: 'POST', path: '/spaces', body, type: 'space' }),
     edit: (id, body) => ({ method: 'PATCH', path: at(id), body, type: 'space', id }),
+    remove: (id) => ({ method: 'DELETE', path: at(id), type: 'space', id }),
     join: (id) => ({ method: 'POST', path: at(id, '/join'), type: 'space' }),
     noteVisit: () => ({ method: 'POST', path: '/spaces/visits' }),
     activity: (id) => listQuery('spaceActivity', at(id, '/activity')),

@@ -33,8 +33,8 @@ export function RaisedTab({ section: { title, icon }, isActive, onPress, style }
 const styles = StyleSheet.create({
     slot: { alignItems: 'center' },
     ring: {
-        width: sizes.tabBar,
-        height: sizes.tabBar,
+        width: sizes.addButton + space.sm,
+        height: sizes.addButton + space.sm,
         marginTop: -space.lg,
         padding: space.xs,
         borderRadius: radii.round,

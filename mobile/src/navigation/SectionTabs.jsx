@@ -84,9 +84,11 @@ const styles = StyleSheet.create({
         right: space.lg,
         height: sizes.tabBar,
         flexDirection: 'row',
+        paddingHorizontal: space.xs,
         borderRadius: radii.tabBar,
         backgroundColor: colors.card,
         boxShadow: shadows.floating,
     },
-    tab: { flex: 1 },
+    // On a narrow phone a long label takes room from a short one.
+    tab: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touch },
 });

@@ -20,6 +20,11 @@ async function revokeWhere(tx, columns) {
     for (const { id } of revoked) tx.changed('invite', id, audiences.staff(tx.workspaceId));
 }
 
+export async function deleteInvitesTo(tx, spaceId) {
+    const deleted = await tx.db.deleteFrom('invites').where('spaceId', '=', spaceId).returning('id').execute();
+    for (const { id } of deleted) tx.changed('invite', id, audiences.staff(tx.workspaceId));
+}
+
 /** Someone who stops being an admin must not be able to come back through a link of their own. */
 export const revokeInvitesBy = (tx, memberId) => revokeWhere(tx, { createdBy: memberId });
 

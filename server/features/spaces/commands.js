@@ -1,8 +1,9 @@
 import { audiences } from '@tcb/domain/audiences';
 import { rowsById } from '../../platform/database/rows.js';
-import { notFound } from '../../platform/errors.js';
+import { notFound, Refusal } from '../../platform/errors.js';
+import { deleteInvitesTo } from '../invites/revoking.js';
 import { demandStaff } from '../members/commands.js';
-import { containerChanged, findOpenContainer } from '../projects/containers.js';
+import { containerChanged, containerDeleted, findOpenContainer } from '../projects/containers.js';
 import { changeContainerSet, chooseContainerSet } from '../status/items.js';
 import { logActivity } from './activity.js';
 import { findGuest, removeGuest } from './guests.js';
@@ -62,6 +63,18 @@ export async function editSpace(tx, { params, body }) {
     await addStaff(tx, space, 'addMemberIds', addMemberIds);
     await removeStaff(tx, space, removeMemberIds);
     return space.id;
+}
+
+export async function deleteSpace(tx, { params }) {
+    const space = await tx.row('space', params.id);
+    tx.demand('delete', 'extranet');
+    if (!space.archived) throw new Refusal(400, 'not_archived', 'Archive the space before you delete it');
+    await containerDeleted(tx, space);
+    for (const id of space.guestIds) await removeGuest(tx, await findGuest(tx.db, space.id, id), 'removed');
+    await deleteInvitesTo(tx, space.id);
+    // With nobody left in its audiences, every device drops what it held of the space.
+    await removeFromSpace(tx, space, space.staffIds);
+    await tx.db.deleteFrom('spaces').where('id', '=', space.id).execute();
 }
 
 export async function joinSpace(tx, { params }) {

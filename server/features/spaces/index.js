@@ -7,7 +7,7 @@ import {
     spaceEditSchema,
 } from '@tcb/domain/schemas/spaces';
 import { activityType, listActivity } from './activity.js';
-import { createSpace, editSpace, joinSpace, removeSpaceMember } from './commands.js';
+import { createSpace, deleteSpace, editSpace, joinSpace, removeSpaceMember } from './commands.js';
 import { editGuest, endingAccess, guestType, listGuests, noteVisit } from './guests.js';
 import { listJoinableSpaces, listSpaces, spaceType } from './record.js';
 import { shareItem, typeOfShare, withdrawItem } from './shares.js';
@@ -71,6 +71,13 @@ export const spaces = {
             body: spaceEditSchema,
             answers: 'space',
             write: editSpace,
+        },
+        {
+            method: 'DELETE',
+            path: '/spaces/:id',
+            summary: 'Delete an archived space with all that was made in it',
+            access: 'staff',
+            write: deleteSpace,
         },
         {
             method: 'POST',

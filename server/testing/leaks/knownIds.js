@@ -7,6 +7,7 @@ const TABLES_BY_NAME = [
     [/^attachment|^versionof/, /^files$/],
     [/owner|assignee|guest|approver|attendee|member/, /^members$/],
     [/^space$/, /^spaces$/],
+    [/^(shared)?task$/, /^(shared)?tasks$|^taskshares$/],
     [/^item/, /^(tasks|files)$/],
     [/status$|^start/, /^statusbuttons$/],
     [/^press|^undo|^overrule/, /^statuschanges$/],

@@ -2,6 +2,7 @@ import { plantAttendance } from '../attendance.js';
 import { picture, upload } from '../files.js';
 import { plantForms } from '../forms.js';
 import { askToApprove, shareInto } from '../library.js';
+import { shareTask } from '../tasks.js';
 import { addComment, placeOf, postTopic, pressLabel, readTopic } from '../topics.js';
 
 /** No outsider may ever meet `internal`. The other two are only for the guests of their own space. */
@@ -90,6 +91,48 @@ async function plantFiles({ admin, sam, project, sides }) {
     }
 }
 
+async function plantTasks({ admin, sam, jo, project, sides }) {
+    await admin.patch(`/projects/${project.id}`, { addMemberIds: [jo.id] });
+    const inProject = { projectId: project.id, notes: internal, assigneeIds: [sam.id, jo.id], endDate: '2099-06-03' };
+    const hidden = await admin.post('/tasks', { ...inProject, title: internal });
+    for (const [n, editor] of [admin, sam].entries()) {
+        await editor.patch(`/tasks/${hidden.id}`, {
+            title: `${internal} ${n}`,
+            baseVersion: hidden.version,
+            merge: true,
+        });
+    }
+
+    // One task in both spaces: each side's assignee, reports and updates stay apart.
+    const task = await admin.post('/tasks', {
+        ...inProject,
+        title: 'Joinery',
+        attachmentIds: await attach(admin, internal),
+    });
+    const shares = [];
+    for (const { space } of sides) shares.push(await shareTask(admin, space, task));
+    await admin.patch(`/tasks/${task.id}`, { assigneeIds: [jo.id, ...sides.map(({ guest }) => guest.id)] });
+    for (const [index, { space, guest, marker }] of sides.entries()) {
+        const words = { note: marker, blocker: marker, attachmentIds: await attach(guest, marker) };
+        const report = await guest.post(`/shared-tasks/${shares[index].id}/reports`, { percent: 70, ...words });
+        await admin.post(`/reports/${report.id}/send-back`, { reply: marker });
+        await admin.post(`/spaces/${space.id}/updates`, {
+            health: 'onTrack',
+            note: marker,
+            attachmentIds: await attach(admin, marker),
+        });
+        await admin.post('/tasks', {
+            spaceId: space.id,
+            title: marker,
+            notes: internal,
+            attachmentIds: await attach(admin, internal),
+        });
+    }
+    const { statusId, statusSetId } = await admin.get(`/tasks/${task.id}`);
+    const { buttons } = await admin.get(`/status-sets/${statusSetId}`);
+    await admin.post(`/tasks/${task.id}/status`, { fromStatusId: statusId, statusId: buttons[1].id, note: internal });
+}
+
 /** What a removed guest once wrote is now the space's, and goes on changing without them. */
 async function plantInLeftovers({ admin, leftovers }) {
     const { customer } = MARKERS;
@@ -111,6 +154,7 @@ export async function plantMarkers(world) {
     await plantProject(world);
     for (const side of world.sides) await plantSpace(world, side);
     await plantFiles(world);
+    await plantTasks(world);
     await plantForms(world, internal);
     await plantInLeftovers(world);
 }

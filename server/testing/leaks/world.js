@@ -29,8 +29,8 @@ export async function buildWorld(server, mailbox) {
     ];
 
     const ofStaff = [MARKERS.internal, project.id, jo.id, admin.email, sam.email];
-    const ofCustomer = [MARKERS.customer, space.id];
-    const ofPartner = [MARKERS.partner, otherSpace.id];
+    const ofCustomer = [MARKERS.customer, space.id, sides[0].guest.id];
+    const ofPartner = [MARKERS.partner, otherSpace.id, sides[1].guest.id];
     const everything = [...ofStaff, ...ofCustomer, ...ofPartner];
     const outsiders = [
         { who: 'A guest', client: guest, secrets: [...ofStaff, ...ofPartner], ownMarker: MARKERS.customer },

@@ -9,7 +9,7 @@ import { signInBy } from '../../store/session';
 export function SignUpForm({ action, email, inviteCode }) {
     const { t } = useTranslation();
     const form = useSchemaForm(signUpSchema, { displayName: '', email: email ?? '', password: '' }, (fields) =>
-        signInBy(accountApi.signUp(fields), inviteCode),
+        signInBy(accountApi.signUp({ ...fields, inviteCode }), inviteCode),
     );
     return (
         <Form form={form} action={action}>

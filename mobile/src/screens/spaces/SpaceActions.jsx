@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canViewAsGuest } from '@tcb/domain/access';
@@ -38,16 +39,20 @@ function SpaceMenu({ space, onSheet, onClose }) {
     const openScreen = useOpenScreen();
     const isAdmin = useIsAdmin();
     const canEdit = useCan('edit', 'extranet');
+    const canDelete = useCan('delete', 'extranet');
+    const navigation = useNavigation();
     const { id, name, archived } = space;
 
-    const asks = (key, call, isDestructive) => async () => {
+    /** After an action that `takesItAway`, there is nothing left to show here. */
+    const asks = (key, call, takesItAway) => async () => {
         const question = {
             title: t(`spaces.${key}Title`, { name }),
             message: t(`spaces.${key}Warning`),
             action: t(`spaces.${key}`),
-            isDestructive,
+            isDestructive: takesItAway,
         };
-        if (await confirm(question)) await perform(call).catch(showError);
+        if (await confirm(question))
+            await perform(call).then(() => takesItAway && navigation.navigate('Extranet'), showError);
     };
 
     const items = [
@@ -66,6 +71,13 @@ function SpaceMenu({ space, onSheet, onClose }) {
             isDanger: true,
             onPress: asks('leave', spacesApi.removeMember(id, memberId), true),
         },
+        canDelete &&
+            archived && {
+                icon: 'trash-2',
+                title: t('spaces.delete'),
+                isDanger: true,
+                onPress: asks('delete', spacesApi.remove(id), true),
+            },
     ];
     return <MenuSheet title={name} items={items} onClose={onClose} />;
 }

@@ -1,3 +1,4 @@
+import { FilesPane } from '../files/FilesPane';
 import { FormsPane } from '../forms/FormsPane';
 import { ProgressPane } from '../progress/ProgressPane';
 import { TopicsPane } from '../topics/TopicsPane';
@@ -6,5 +7,6 @@ import { TopicsPane } from '../topics/TopicsPane';
 export const panesOf = (spaceId) => [
     { value: 'progress', content: <ProgressPane spaceId={spaceId} /> },
     { value: 'topics', content: <TopicsPane containerType="extranet" containerId={spaceId} /> },
+    { value: 'files', content: <FilesPane containerType="extranet" containerId={spaceId} /> },
     { value: 'forms', content: <FormsPane spaceId={spaceId} /> },
 ];
