@@ -39,11 +39,11 @@ export default defineConfig([
         },
     },
     {
-        files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**', 'mobile/testing/**', 'mobile/*.js', '*.js'],
+        files: ['server/**', 'scripts/**', 'soak/**', 'bench/**', 'e2e/**', 'mobile/testing/**', 'mobile/*.js', '*.js'],
         languageOptions: { globals: globals.node },
     },
     {
-        files: ['server/**', 'scripts/**', 'bench/**', 'e2e/**'],
+        files: ['server/**', 'scripts/**', 'soak/**', 'bench/**', 'e2e/**'],
         rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off' },
     },
     {

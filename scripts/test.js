@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { ensureChromium } from './lib/chromium.js';
+import { checkInstalls } from './lib/installs.js';
 import { checkPhoneBuilds } from './lib/phoneBuilds.js';
 import { MOBILE, ROOT, run } from './lib/run.js';
 import { buildWebApp, filesUnder, install } from './lib/setUp.js';
@@ -31,7 +32,7 @@ const STAGES = {
 };
 
 /** Slow, so they run only when named. */
-const EXTRA_STAGES = { 'phone-builds': checkPhoneBuilds };
+const EXTRA_STAGES = { 'phone-builds': checkPhoneBuilds, installs: checkInstalls };
 
 const known = { ...STAGES, ...EXTRA_STAGES };
 const named = process.argv.slice(2);

@@ -66,7 +66,7 @@ const FEATURES = [
 
 const LONGEST_STOP_MS = 10_000;
 
-const allOf = (part) => FEATURES.flatMap((feature) => feature[part] ?? []);
+export const allOf = (part) => FEATURES.flatMap((feature) => feature[part] ?? []);
 
 // Database errors carry the offending values in other properties, and those may be secret.
 const describeError = ({ message, code, stack }) => ({ message, code, stack });
