@@ -2,10 +2,17 @@ const DAY_MS = 86_400_000;
 
 // A calendar date is `YYYY-MM-DD`, the same in every zone, so its arithmetic is done in UTC.
 
+// Making a format costs far more than using one.
+const formats = new Map();
+
 /** The calendar date that an instant falls on in a time zone. */
 export function dateIn(timeZone, instant = Date.now()) {
-    const format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
-    const [month, day, year] = format.format(new Date(instant)).match(/\d+/g);
+    if (!formats.has(timeZone))
+        formats.set(
+            timeZone,
+            new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' }),
+        );
+    const [month, day, year] = formats.get(timeZone).format(new Date(instant)).match(/\d+/g);
     return `${year}-${month}-${day}`;
 }
 

@@ -2,6 +2,7 @@ import { cp, mkdtemp, readFile, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { MOBILE, ROOT, run } from './run.js';
+import { filesUnder } from './setUp.js';
 
 /** What can be checked of the phone builds without their SDKs: the Hermes bundles and the generated projects. */
 export async function checkPhoneBuilds() {
@@ -22,6 +23,10 @@ export async function checkPhoneBuilds() {
         const manifest = await readFile(path.join(app, 'android/app/src/main/AndroidManifest.xml'), 'utf8');
         const unwanted = manifest.match(/(RECORD_AUDIO|SYSTEM_ALERT_WINDOW)"(?! tools:node="remove")/);
         if (unwanted) throw new Error(`The Android app asks for ${unwanted[1]}, which it does not use`);
+        for (const file of filesUnder(path.join(app, 'ios')).filter((name) => name.endsWith('.entitlements'))) {
+            if ((await readFile(file, 'utf8')).includes('aps-environment'))
+                throw new Error('The iOS app asks for remote push');
+        }
     } finally {
         await rm(scratch, { recursive: true, force: true });
     }
