@@ -14,14 +14,19 @@ export function useBoardSets(scope) {
     const sets = useStatusSets();
     const totals = useAnswer(boardApi.sets(scope));
     const [chosenId, choose] = useState(null);
+    // The order is settled once, so that the sets do not swap places under a finger.
+    const [order, setOrder] = useState([]);
     const countOf = (set) => totals.answer?.topicsBySet[set.id] ?? 0;
     const isLoaded = sets.isLoaded && totals.isLoaded;
     const set = sets.items.find(({ id }) => id === chosenId);
     if (isLoaded && !set && sets.items.length > 0) {
-        choose(sets.items.reduce((fullest, each) => (countOf(each) > countOf(fullest) ? each : fullest)).id);
+        const fullestFirst = [...sets.items].sort((a, b) => countOf(b) - countOf(a)).map(({ id }) => id);
+        setOrder(fullestFirst);
+        choose(fullestFirst[0]);
     }
+    const placeOf = ({ id }) => (order.includes(id) ? order.indexOf(id) : order.length);
     return {
-        sets: sets.items,
+        sets: [...sets.items].sort((a, b) => placeOf(a) - placeOf(b)),
         set,
         countOf,
         choose,

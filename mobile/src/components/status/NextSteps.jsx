@@ -5,10 +5,10 @@ import { Button } from '../Button';
 const iconOf = (button) =>
     (button.needsPhoto && 'camera') || (button.needsNote && 'edit-3') || (button.isDone ? 'check' : undefined);
 
-/** The usual way on: the nearest later button, and rather one that asks for no explanation. */
+/** The usual way on: the nearest later button that asks for no explanation, unless it is the only choice. */
 function likeliest(choices, current) {
     const later = choices.filter((button) => button.order > current.order);
-    return later.find((button) => !button.needsNote) ?? later[0];
+    return later.find((button) => !button.needsNote || choices.length === 1);
 }
 
 /** The `choices` that follow `current`, as large buttons with the likeliest one last and filled. */

@@ -41,6 +41,7 @@ export function StatusPanel({ type, item, readOnly }) {
     const menu = isChanging && <TopicButtonsMenu topic={item} set={set} onClose={() => setIsChanging(false)} />;
     const change = () => setIsChanging(true);
     const stuck = isStuck(item, button, now);
+    const time = timeInStatus(item, now);
     return (
         <>
             {button && (
@@ -61,7 +62,9 @@ export function StatusPanel({ type, item, readOnly }) {
                         )}
                     </View>
                     <Caption style={[styles.standing, stuck && styles.stuck]}>
-                        {[stuck && t('status.stuck'), turn, timeInStatus(item, now)].filter(Boolean).join(' · ')}
+                        {[turn, time && t(stuck ? 'status.stuckFor' : 'status.hereFor', { time })]
+                            .filter(Boolean)
+                            .join(' · ')}
                     </Caption>
                     {!readOnly && <NextSteps choices={choices} current={button} onPress={press} />}
                 </Card>

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sizes } from '../../constants/theme';
+import { colors, sizes } from '../../constants/theme';
 import { useWrites } from '../../hooks/useRecords';
 import { isStatusWrite, reviewRefusal } from '../../store/presses';
+import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
 import { ButtonPill } from './ButtonPill';
 import { useStatusPress } from './useStatusPress';
@@ -27,6 +28,11 @@ export function StatusPill({ type, item, readOnly, style }) {
                     style={styles.target}
                 >
                     <ButtonPill button={button} icon={icon} endIcon="chevron-down" />
+                    {refused && (
+                        <AppText variant="tiny" color={colors.errorText} isCentered>
+                            {t('status.notApplied')}
+                        </AppText>
+                    )}
                 </Tappable>
             ) : (
                 <ButtonPill button={button} icon={icon} />

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Awaiting } from '../../components/Awaiting';
 import { Chip } from '../../components/Chip';
 import { Page } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
-import { space } from '../../constants/theme';
+import { sizes, space } from '../../constants/theme';
 import { useBoardSets, useContainerOf } from '../../hooks/useBoard';
 import { ScopeSheet } from './ScopeSheet';
 import { SetBoard } from './SetBoard';
@@ -30,7 +30,7 @@ function ScopedBoard({ scope, onChangeScope }) {
             )}
         </>
     );
-    const fullestFirst = [...sets.filter(countOf), ...sets.filter((each) => !countOf(each))];
+
     return (
         <Page
             title={t('status.board')}
@@ -47,14 +47,15 @@ function ScopedBoard({ scope, onChangeScope }) {
                         style={styles.strip}
                         contentContainerStyle={styles.sets}
                     >
-                        {fullestFirst.map((each) => (
-                            <Chip
-                                key={each.id}
-                                role="radio"
-                                title={`${each.name} · ${countOf(each)}`}
-                                isOn={each === set}
-                                onPress={() => choose(each.id)}
-                            />
+                        {sets.map((each) => (
+                            <View key={each.id} style={styles.set}>
+                                <Chip
+                                    role="radio"
+                                    title={`${each.name} · ${countOf(each)}`}
+                                    isOn={each === set}
+                                    onPress={() => choose(each.id)}
+                                />
+                            </View>
                         ))}
                     </ScrollView>
                     <SetBoard
@@ -94,6 +95,7 @@ export function BoardScreen({ route, navigation }) {
 }
 
 const styles = StyleSheet.create({
+    set: { maxWidth: sizes.narrowListPane },
     strip: { flexGrow: 0, flexShrink: 0 },
     sets: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });
