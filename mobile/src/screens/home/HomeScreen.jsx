@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { RefusedWork } from '../../components/RefusedWork';
 import { colors, sizes, space } from '../../constants/theme';
@@ -15,24 +17,33 @@ import { HomeHeader } from './HomeHeader';
 import { Shortcuts } from './Shortcuts';
 
 export function HomeScreen() {
+    const { top } = useSafeAreaInsets();
+    const [isScrolled, setIsScrolled] = useState(false);
     return (
-        <ScrollView style={styles.page} contentContainerStyle={{ paddingBottom: useFootRoom() }}>
-            <HomeHeader>
-                <Figures />
-            </HomeHeader>
-            <View style={styles.sections}>
-                <OfflineBanner style={styles.banner} />
-                <RefusedWork style={styles.banner} />
-                <Shortcuts />
-                <FirstProject />
-                <CheckInCard />
-                <AddressReminder />
-                <WaitingOnMe />
-                <MyTodos />
-                <TodaysEvents />
-                <NewSiteRequests />
-            </View>
-        </ScrollView>
+        <View style={styles.page}>
+            <ScrollView
+                contentContainerStyle={{ paddingBottom: useFootRoom() }}
+                scrollEventThrottle={50}
+                onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > space.xl)}
+            >
+                <HomeHeader>
+                    <Figures />
+                </HomeHeader>
+                <View style={styles.sections}>
+                    <OfflineBanner style={styles.banner} />
+                    <RefusedWork style={styles.banner} />
+                    <Shortcuts />
+                    <FirstProject />
+                    <CheckInCard />
+                    <AddressReminder />
+                    <WaitingOnMe />
+                    <MyTodos />
+                    <TodaysEvents />
+                    <NewSiteRequests />
+                </View>
+            </ScrollView>
+            {isScrolled && <View style={[styles.underStatusBar, { height: top }]} />}
+        </View>
     );
 }
 
@@ -46,5 +57,7 @@ const styles = StyleSheet.create({
         paddingTop: space.md,
         gap: space.md,
     },
+    // The header scrolls away, and the white status bar would vanish on the page.
+    underStatusBar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.primary },
     banner: { marginHorizontal: 0, marginTop: 0 },
 });

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
         columnGap: 0,
     },
     // Five to a row on a phone, and all in one row on a tablet.
-    shortcut: { width: '20%', maxWidth: 80, alignItems: 'center', gap: space.xs },
+    shortcut: { width: '20%', minWidth: 68, maxWidth: 80, alignItems: 'center', gap: space.xs },
     tile: {
         width: sizes.field,
         height: sizes.field,
