@@ -1,7 +1,8 @@
 import { addDays, dateIn } from '@tcb/domain/dates';
 import { STATUS_COLORS } from '@tcb/domain/status';
-import { picture, upload } from '../../server/testing/files.js';
+import { upload } from '../../server/testing/files.js';
 import { addComment, postTopic, pressLabel, readTopic } from '../../server/testing/topics.js';
+import { counterPhoto } from './drawings.js';
 
 const inDays = (days) => addDays(dateIn('UTC'), days);
 
@@ -73,10 +74,10 @@ async function seedHarbour({ mina, sam, ana, ben }, harbour) {
     await readTopic(sam, door, [note]);
     for (const reader of [mina, ben]) await readTopic(reader, door, [reply]);
 
-    const photo = await upload(ben, { name: 'floor.jpg', bytes: await picture({ color: 'burlywood' }) });
+    const photo = await upload(ben, { name: 'counter.jpg', bytes: await counterPhoto('#DCE3DA') });
     await postTopic(ben, harbour, {
-        title: 'Scratch by the till',
-        body: 'It appeared after the counter went in.',
+        title: 'Scratch on the counter',
+        body: 'Next to the till, about a hand long.',
         attachmentIds: [photo.id],
     });
     return { door, dimmer };

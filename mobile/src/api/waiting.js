@@ -4,6 +4,7 @@ import { answerQuery } from './queries';
 const SOURCES = [
     'topic',
     'statusSet',
+    'member',
     'project',
     'space',
     'task',

@@ -37,6 +37,20 @@ test('a request goes from the guest to the staff and back, each in their own wor
     await readTopic(sam, request);
 });
 
+test('a request whose owner has left falls to the rest of the staff', async () => {
+    const { admin, sam, guest, space } = await teamWithSpace(server);
+    const request = await postTopic(guest, space, { title: 'Drip' });
+    await admin.patch(`/topics/${request.id}`, { ownerId: sam.id });
+    await readTopic(admin, request);
+    await addComment(guest, request, 'Any news?');
+    assert.deepEqual([await waitingOn(admin), await admin.all('/notifications?unread=true')], [[], []]);
+
+    await admin.patch(`/members/${sam.id}`, { active: false });
+    await addComment(guest, request, 'Hello?');
+    assert.deepEqual(await waitingOn(admin), ['#1 Drip: Received']);
+    assert.equal((await admin.all('/notifications?unread=true'))[0].text, 'Ana Ruiz: Hello?');
+});
+
 test('a guest changes only their own words', async () => {
     const { admin, guest, space, project } = await teamWithSpace(server);
     const [own, other] = [await postTopic(guest, space), await postTopic(admin, space)];

@@ -35,6 +35,11 @@ export async function refreshHeadings(tx, topic) {
 export const refreshPlaceNames = async (tx, container) =>
     refreshNotices(tx, { type: 'topic', ids: await idsIn(tx, 'topics', 'containerId', container.id) });
 
-/** What a guest writes in a topic that nobody owns yet goes to all of the space's staff. */
-export const staffOnCall = (tx, topic) =>
-    tx.viewer.isGuest && !topic.ownerId ? membersOfAudience(tx.db, audiences.spaceStaff(topic.containerId)) : [];
+/** What a guest writes in a topic that has no owner, or whose owner has left, goes to all of the space's staff. */
+export async function staffOnCall(tx, topic) {
+    if (!tx.viewer.isGuest) return [];
+    const owner = topic.ownerId && (await tx.viewerOf(topic.ownerId));
+    return owner?.audiences.has(topic.audience)
+        ? []
+        : membersOfAudience(tx.db, audiences.spaceStaff(topic.containerId));
+}

@@ -1,24 +1,50 @@
 import { audienceKind } from '@tcb/domain/audiences';
 import { talliesOf, topicAudiences, topicsOf } from './listing.js';
+import { NO_OWNER } from './tallies.js';
 
 const MOST_WAITING = 50;
 
+const audiencesOf = (containers) => containers.map(({ audience }) => audience);
+
 const oldestFirst = (items) => items.sort((a, b) => a.since.localeCompare(b.since));
 
-async function unarchivedAudiences(scope) {
+function unarchivedContainers(scope) {
     const openIn = (table) =>
         scope.db
             .selectFrom(table)
-            .select('audience')
+            .select(['id', 'audience'])
             .where((eb) => eb.and({ workspaceId: scope.viewer.workspaceId, archived: false }))
             .where('audience', 'in', topicAudiences(scope));
-    return (await openIn('projects').unionAll(openIn('spaces')).execute()).map(({ audience }) => audience);
+    return openIn('projects').unionAll(openIn('spaces')).execute();
 }
 
-/** The topics whose button makes it my turn. A request that nobody owns is the turn of all its space's staff. */
+/** Those who still own topics in these spaces but are no longer in them, as `{ containerId, ownerId }`. */
+function departedOwners({ db }, spaces) {
+    const membership = (eb) =>
+        eb
+            .selectFrom('audienceMembers')
+            .innerJoin('members', 'members.id', 'audienceMembers.memberId')
+            .select('memberId')
+            .whereRef('audienceMembers.audience', '=', 'spaces.audience')
+            .whereRef('memberId', '=', 'ownerId')
+            .where('active', '=', true);
+    const spaceIds = spaces.map(({ id }) => id);
+    return db
+        .selectFrom('topicOwnerTallies')
+        .innerJoin('spaces', 'spaces.id', 'topicOwnerTallies.containerId')
+        .select(['containerId', 'ownerId'])
+        .where('containerId', 'in', spaceIds)
+        .where('count', '>', 0)
+        .where('ownerId', '!=', NO_OWNER)
+        .where((eb) => eb.not(eb.exists(membership(eb))))
+        .execute();
+}
+
+/** The topics whose button makes it my turn. A request with no owner at hand is the turn of its space's staff. */
 export async function waitingTopicIds(scope) {
     const { db, viewer } = scope;
-    const inSight = await unarchivedAudiences(scope);
+    const containers = await unarchivedContainers(scope);
+    const inSight = audiencesOf(containers);
     const inUse = await talliesOf(scope, inSight).select(['statusId', 'turn']).execute();
     const statusIdsFor = (turn) => inUse.filter((each) => each.turn === turn).map(({ statusId }) => statusId);
     const onTurnOf = (turn, audiences = inSight) =>
@@ -27,12 +53,14 @@ export async function waitingTopicIds(scope) {
             .where('statusId', 'in', statusIdsFor(turn))
             .orderBy('statusAt')
             .limit(MOST_WAITING);
-    const staffedSpaces = viewer.isGuest ? [] : inSight.filter((audience) => audienceKind(audience) === 'space');
+    const staffedSpaces = containers.filter(({ audience }) => !viewer.isGuest && audienceKind(audience) === 'space');
+    const staffsTurn = onTurnOf('owner', audiencesOf(staffedSpaces));
+    const departed = await departedOwners(scope, staffedSpaces);
+    const isOrphaned = (eb) => eb.or(departed.map((pair) => eb.and(pair)));
     const found = [
         ...(await onTurnOf('owner').where('ownerId', '=', viewer.id).execute()),
-        ...(staffedSpaces.length > 0
-            ? await onTurnOf('owner', staffedSpaces).where('ownerId', 'is', null).execute()
-            : []),
+        ...(staffedSpaces.length > 0 ? await staffsTurn.where('ownerId', 'is', null).execute() : []),
+        ...(departed.length > 0 ? await staffsTurn.where(isOrphaned).execute() : []),
         ...(await onTurnOf('requester').where('authorId', '=', viewer.id).execute()),
     ];
     return oldestFirst(found).slice(0, MOST_WAITING);

@@ -1,0 +1,207 @@
+import { picture } from '../server/testing/files.js';
+import { addGuest, teamWithSpace } from '../server/testing/spaces.js';
+import { addComment, postTopic, pressLabel } from '../server/testing/topics.js';
+import { chooseOn } from './support/chat.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+
+const shown = (device, testId) => device.page.getByTestId(testId).filter({ visible: true });
+const commentOn = (device, text) => shown(device, 'comment').filter({ hasText: text });
+const inDialog = (device, name) => device.role('dialog', name);
+
+async function reply(device, box, text) {
+    await device.field(box).fill(text);
+    await device.button('Send').click();
+}
+
+test('acceptance 5: the author sees "Read by 1/1" with the name and time of who opened it', async ({ open, team }) => {
+    const mina = await open(team.admin, `/projects/${team.project.id}`);
+    await mina.tab('Topics').click();
+    await mina.button('Start a topic').click();
+    await mina.fill({ Title: 'Paint colour', Details: 'Sage or **white**?' });
+    await mina.button('Post topic').click();
+    await expect(mina.button('Read by 0/1')).toBeVisible();
+
+    const sam = await open(team.sam, '/topics/unread');
+    await sam.button(/^#1 Paint colour, Unread/).click();
+    await mina.button('Read by 1/1').click();
+    await expect(mina.role('list', 'Read')).toHaveText(/Sam LeeToday \d\d:\d\d$/);
+    await mina.button('Close').click();
+
+    await sam.setOffline(true);
+    const chooser = sam.page.waitForEvent('filechooser');
+    await sam.button('Attach').click();
+    await sam.button('Document').click();
+    await (await chooser).setFiles({ name: 'swatch.txt', mimeType: 'text/plain', buffer: Buffer.from('Sage') });
+    await expect(sam.button(/^Remove swatch/)).toBeVisible();
+    await reply(sam, 'Comment', 'Sage');
+    await expect(commentOn(sam, 'Sage')).toContainText('pending');
+    await sam.setOffline(false);
+    await expect(commentOn(mina, 'Sage')).toContainText(/Sam Lee.*swatch\.txt/);
+    await expect(commentOn(sam, 'Sage')).toContainText('Read by 1/1');
+    await expectAccessible(sam);
+    await sam.button('Back').click();
+    await expect(sam.text('You have read everything')).toBeVisible();
+});
+
+test("acceptance 6: level 3 may delete their own topic but not other people's @phone", async ({ open, team }) => {
+    const { admin, project } = team;
+    expect((await admin.get('/workspace')).permissions.topic.delete).toBe(5);
+    await admin.patch(`/members/${team.sam.id}`, { level: 3 });
+    await postTopic(admin, project, { title: 'Hers' });
+    await postTopic(team.sam, project, { title: 'His', ownerId: team.sam.id });
+    const sam = await open(team.sam, `/projects/${project.id}`);
+    await sam.tab('Topics').click();
+    await sam.role('checkbox', 'Unread 1').click();
+    await expect(shown(sam, 'topic')).toHaveText([/#1 Hers/]);
+    await sam.role('checkbox', 'Unread 1').click();
+    await sam.button('Owner filter').click();
+    await sam.role('radio', 'Sam Lee 1').click();
+    await expect(shown(sam, 'topic')).toHaveText([/#2 His/]);
+    await sam.button('Owner filter: Sam Lee').click();
+    await sam.role('radio', 'All 2').click();
+
+    await sam.button(/^#1 Hers/).click();
+    await sam.button('Topic options').click();
+    await expect(sam.button('Follow')).toBeVisible();
+    await expect(sam.button('Delete topic')).toBeHidden();
+    await sam.button('Close').click();
+    await sam.button('Back').click();
+
+    await sam.button(/^#2 His/).click();
+    await sam.button('Topic options').click();
+    await sam.button('Delete topic').click();
+    await sam.button('Delete').click();
+    await expect(shown(sam, 'topic')).toHaveText([/#1 Hers/]);
+});
+
+async function longTopic({ admin, project }, length) {
+    const topic = await postTopic(admin, project);
+    const comments = [];
+    for (let n = 1; n <= length; n++) comments.push(await addComment(admin, topic, `Comment ${n}.`));
+    return { topic, comments };
+}
+
+test('a long topic pages, and only what is on screen with the app in front gets a receipt @phone', async ({
+    open,
+    team,
+}) => {
+    const { topic, comments } = await longTopic(team, 70);
+    const readNow = async () =>
+        (await team.admin.all(`/topics/${topic.id}/comments`)).filter((each) => each.readCount).map(({ body }) => body);
+
+    const sam = await open(team.sam, `/topics/${topic.id}?comment=${comments[9].id}`);
+    const batches = [];
+    sam.page.on('request', (request) => request.method() === 'POST' && batches.push(request.url()));
+    await expect(commentOn(sam, 'Comment 10.')).toBeInViewport();
+    await expect.poll(readNow).toContain('Comment 10.');
+    const read = await readNow();
+    expect(read.length).toBeGreaterThan(3);
+    expect(read.length).toBeLessThan(15);
+    expect(batches.length).toBeLessThan(3);
+
+    const setInFront = (isInFront) =>
+        sam.page.evaluate(
+            (value) => {
+                Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+                document.dispatchEvent(new Event('visibilitychange'));
+            },
+            isInFront ? 'visible' : 'hidden',
+        );
+    await setInFront(false);
+    await sam.button(/^\d+ new comments$/).click();
+    await sam.page.waitForTimeout(1800);
+    expect(await readNow()).toEqual(read);
+    await setInFront(true);
+    await expect.poll(async () => (await readNow()).length).toBeGreaterThan(read.length);
+
+    await sam.page.goto(`/topics/${(await longTopic(team, 51)).topic.id}`);
+    await expect(commentOn(sam, 'Comment 2.')).toBeVisible();
+    await expect(commentOn(sam, 'Comment 1.')).toBeHidden();
+    await sam.button('Show earlier comments').click();
+    await expect(commentOn(sam, 'Comment 1.')).toBeInViewport();
+    await reply(sam, 'Comment', 'Mine is last');
+    await expect(commentOn(sam, 'Mine is last')).toBeInViewport();
+    await sam.button('Options for the comment by Sam Lee').click();
+    await sam.button('Edit comment').click();
+    await inDialog(sam, 'Edit comment').getByLabel('Comment').fill('Mine is best');
+    await sam.button('Save').click();
+    await expect(commentOn(sam, 'Mine is best')).toContainText('edited');
+    await sam.button('Options for the comment by Sam Lee').click();
+    await sam.button('Delete comment').click();
+    await sam.button('Delete').click();
+    await expect(commentOn(sam, 'Mine is best')).toBeHidden();
+});
+
+test("a message becomes a topic, and a press shows live on another device's chat card @phone", async ({
+    open,
+    team,
+}) => {
+    const { admin, project } = team;
+    const thread = await admin.post('/threads', { type: 'group', name: 'Site', memberIds: [team.sam.id, team.jo.id] });
+    await team.jo.post(`/threads/${thread.id}/messages`, { text: 'Water behind the east wall' });
+    const path = `/chat/${thread.id}`;
+    const [mina, sam] = [await open(admin, path), await open(team.sam, path)];
+
+    await chooseOn(mina, 'Water behind', 'Make it a topic');
+    await expect(mina.field('Title')).toHaveValue('Water behind the east wall');
+    await mina.button('Post topic').click();
+    await expect(mina.text('Choose where it belongs')).toBeVisible();
+    await mina.role('radio', project.name).click();
+    await mina.role('radio', 'Sam Lee').click();
+    await mina.button('Post topic').click();
+    await expect(shown(sam, 'topic-card')).toContainText(/Topic #1.*Owner: Sam Lee.*To do/);
+
+    await sam.button('Status: To do').click();
+    await inDialog(sam, 'Move to').getByRole('button', { name: 'Doing', exact: true }).click();
+    await expect(shown(mina, 'topic-card')).toContainText('Doing');
+
+    const jo = await open(team.jo, path);
+    await admin.post(`/threads/${thread.id}/messages`, { text: 'After the card' });
+    await expect(jo.message('After the card')).toBeVisible();
+    await expect(shown(jo, 'topic-card')).toBeHidden();
+});
+
+test('case 11: a guest reports with a photo and signs off, seeing only their space @phone', async ({
+    open,
+    server,
+}) => {
+    const { admin, guest, space, ...team } = await teamWithSpace(server);
+    await addGuest(admin, (await admin.post('/spaces', { name: 'Oak & Co' })).id, 'Tom Oakley');
+    const ana = await open(guest, `/spaces/${space.id}`);
+    await ana.tab('Topics').click();
+    await ana.button('New request').click();
+    await ana.fill({ Title: 'Door closer sticks' });
+    const chooser = ana.page.waitForEvent('filechooser');
+    await ana.button('Photos').click();
+    await (await chooser).setFiles({ name: 'door.jpg', mimeType: 'image/jpeg', buffer: await picture() });
+    await ana.button('Send request').click();
+    await ana.button('Read by 0/2').click();
+    await expect(ana.role('list', 'Not read yet')).toHaveText(/^MPMina ParkSLSam Lee$/);
+    await ana.button('Close').click();
+    await ana.field('Comment').pressSequentially('@');
+    await expect(ana.button(/Sam Lee/)).toBeVisible();
+    await expect(ana.text(/Tom Oakley|Jo Okafor/)).toBeHidden();
+    await ana.field('Comment').clear();
+
+    const sam = await open(team.sam, '/waiting');
+    await sam.button(/^#1 Door closer sticks, Received/).click();
+    await expect(sam.text('Shared with Harbour Cafe (1 guest)')).toBeVisible();
+    await expect(shown(sam, 'opening-post')).toContainText('Ana RuizGuest');
+    await expect(shown(sam, 'opening-post').getByRole('button', { name: /door\.jpg/ })).toBeVisible();
+    await sam.role('radio', 'Internal note').click();
+    await sam.field('Note for staff only').fill('Under warranty');
+    await sam.page.reload();
+    await expect(sam.field('Note for staff only')).toHaveValue('Under warranty');
+    await sam.button('Send').click();
+    await expect(commentOn(sam, 'Under warranty')).toContainText('guests cannot see this');
+    await sam.role('radio', 'Shared reply').click();
+    await reply(sam, 'Reply to Harbour Cafe', 'Fixed today');
+    await expectAccessible(sam);
+    await expect(shown(ana, 'comment')).toHaveText([/Fixed today/]);
+
+    const [request] = await admin.all('/topics');
+    for (const label of ['In progress', 'Ready to sign off']) await pressLabel(team.sam, request, label);
+    await expect(shown(ana, 'status-panel')).toContainText('Ready for your sign-off');
+    await ana.button('Signed off').click();
+    await expect(shown(sam, 'status-panel')).toContainText('Signed off');
+});
