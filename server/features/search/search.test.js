@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { smallTeam } from '../../testing/client.js';
 import { useServer } from '../../testing/server.js';
+import { postTopic } from '../../testing/topics.js';
 
 const server = useServer();
 
@@ -24,6 +25,18 @@ test('hidden hits do not crowd out visible ones, and a type gives its newest 50'
     assert.deepEqual(await messagesFor(jo, 'INVO'), ['Invoice for Jo']);
     const newest = await messagesFor(admin, 'invoice');
     assert.deepEqual([newest.length, newest[0], newest[49]], [50, 'invoice 149', 'invoice 100']);
+});
+
+test('the answer has every group, and a hit says how to show it and where it opens', async () => {
+    const { admin, project } = await smallTeam(server);
+    const topic = await postTopic(admin, project, { title: 'Tiles', body: 'Green for the café' });
+    const answer = await search(admin, 'CAFE');
+    assert.deepEqual(Object.keys(answer), ['tasks', 'topics', 'comments', 'messages', 'files', 'forms', 'members']);
+    assert.deepEqual(answer.topics[0].hit, {
+        title: '#1 Tiles',
+        excerpt: 'Green for the café',
+        link: `/topics/${topic.id}`,
+    });
 });
 
 test('query syntax is text, and one character is too few', async () => {

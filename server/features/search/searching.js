@@ -12,7 +12,10 @@ function findRows(scope, type, query) {
 function describeHit(scope, type, row, query) {
     const { title = '', link = null } = type.describe?.(row, scope.viewer, scope.services.records) ?? {};
     const searched = type.excerptText?.(row, scope.viewer) ?? type.searchText(row);
-    const rest = searched.startsWith(title) ? searched.slice(title.length) : searched;
+    // The text often opens with the title, which may have a number before it.
+    const [firstLine] = searched.split('\n', 1);
+    const repeated = searched.startsWith(title) ? title : title.endsWith(firstLine) ? firstLine : '';
+    const rest = searched.slice(repeated.length);
     return { title, excerpt: excerptAround(rest, query), link };
 }
 

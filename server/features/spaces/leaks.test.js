@@ -22,6 +22,7 @@ const IS_FULL_WALK = process.env.LEAK_WALK === 'full';
 const GUEST_WRITES = [
     'POST /files',
     'POST /files/{id}/comments',
+    'POST /files/{id}/comments/read',
     // It does nothing to a file that is not in the bin, and the bin hides other people's files.
     'POST /files/{id}/restore',
     'POST /forms/{id}/submissions',
@@ -125,7 +126,10 @@ test('nothing leaks to a guest, a guest of another space, a removed guest or ano
         assert.equal(walked.sawOwnMarker, Boolean(ownMarker), `${who} should see their own space and no other`);
         for (const problem of [...walked.problems, ...wrongOutcomes(outsider, walked)])
             problems.add(`${who} ${problem}`);
-        if (isPreview) continue;
+        if (isPreview) {
+            assert.deepEqual(await allRows(server.services.db), rows, 'A preview must leave no trace');
+            continue;
+        }
 
         for (const [channel, content] of Object.entries(await overheardBy(outsider, world.threadId))) {
             const text = JSON.stringify(content);

@@ -133,6 +133,18 @@ async function plantTasks({ admin, sam, jo, project, sides }) {
     await admin.post(`/tasks/${task.id}/status`, { fromStatusId: statusId, statusId: buttons[1].id, note: internal });
 }
 
+async function plantForGuestInBoth({ admin, inBoth, sides: [, { space, marker }] }) {
+    await attach(inBoth, marker);
+    await addComment(admin, await postTopic(inBoth, space, { title: marker }), `@Bo Both ${marker}`);
+    await askToApprove(
+        admin,
+        await upload(inBoth, { ...placeOf(space), name: `${marker}.txt`, bytes: marker }),
+        inBoth,
+    );
+    await admin.post(`/spaces/${space.id}/file-requests`, { title: marker, guestId: inBoth.id, dueDate: '2099-06-03' });
+    await admin.post('/tasks', { spaceId: space.id, title: marker, assigneeIds: [inBoth.id] });
+}
+
 /** What a removed guest once wrote is now the space's, and goes on changing without them. */
 async function plantInLeftovers({ admin, leftovers }) {
     const { customer } = MARKERS;
@@ -156,5 +168,6 @@ export async function plantMarkers(world) {
     await plantFiles(world);
     await plantTasks(world);
     await plantForms(world, internal);
+    await plantForGuestInBoth(world);
     await plantInLeftovers(world);
 }

@@ -28,6 +28,13 @@ export async function buildWorld(server, mailbox) {
         { space: otherSpace, guest: await addGuest(admin, otherSpace.id), marker: MARKERS.partner },
     ];
 
+    // A preview shows one space of a guest who is in both, and has things of their own in the other.
+    const inBoth = await addGuest(admin, space.id, 'Bo Both');
+    await inBoth.post(
+        '/workspaces/join',
+        await admin.post(`/spaces/${otherSpace.id}/invites`, { email: inBoth.email }),
+    );
+
     const ofStaff = [MARKERS.internal, project.id, jo.id, admin.email, sam.email];
     const ofCustomer = [MARKERS.customer, space.id, sides[0].guest.id];
     const ofPartner = [MARKERS.partner, otherSpace.id, sides[1].guest.id];
@@ -55,6 +62,6 @@ export async function buildWorld(server, mailbox) {
     socket.frames.length = 0;
     mailbox.mails.length = 0;
 
-    const preview = { ...outsiders[0], who: 'A preview', client: viewingAs(admin, space.id, guest) };
-    return { ...team, stranger, sides, leftovers, outsiders, preview };
+    const preview = { ...outsiders[0], who: 'A preview', client: viewingAs(admin, space.id, inBoth) };
+    return { ...team, stranger, inBoth, sides, leftovers, outsiders, preview };
 }

@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
+import { projectsApi } from '../../api/projects';
 import { Caption } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { GuestBadge } from '../../components/GuestBadge';
 import { Tappable } from '../../components/Tappable';
 import { colors, radii, space, tones } from '../../constants/theme';
 import { useMemberName } from '../../hooks/useMembers';
+import { useOne } from '../../hooks/useQuery';
+import { useSpace } from '../../hooks/useSpaces';
 import { briefTime } from '../../utils/dates';
+import { plainText } from '../../utils/formatting';
 import { Highlighted } from './Highlighted';
 
 const ICONS = {
@@ -19,9 +23,18 @@ const ICONS = {
 
 const FACE = 40;
 
+/** The project or space that a hit is in, which tells a project's file from its shares. */
+function usePlaceName({ containerType, containerId, projectId, spaceId }) {
+    const inProject = projectId ?? (containerType === 'project' && containerId);
+    const project = useOne(inProject && projectsApi.one(inProject)).record;
+    const shared = useSpace(spaceId ?? (containerType === 'extranet' && containerId)).record;
+    return (project ?? shared)?.name;
+}
+
 export function HitRow({ group, record, query, onPress }) {
     const { title, excerpt } = record.hit;
     const writer = useMemberName(record.senderId ?? record.authorId);
+    const place = usePlaceName(record);
     const isPerson = group === 'members';
     const when = !isPerson && (record.sentAt ?? record.createdAt);
     return (
@@ -42,10 +55,11 @@ export function HitRow({ group, record, query, onPress }) {
                         variant="caption"
                         color={colors.muted}
                         numberOfLines={2}
-                        text={excerpt}
+                        text={plainText(excerpt)}
                         query={query}
                     />
                 )}
+                {Boolean(place) && <Caption numberOfLines={1}>{place}</Caption>}
             </View>
             {isPerson && <GuestBadge memberId={record.id} />}
             {Boolean(when) && <Caption>{briefTime(when)}</Caption>}
