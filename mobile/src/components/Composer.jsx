@@ -11,6 +11,7 @@ import { composerProps, fitToContent, takesEnter } from '../device/inputs';
 import { useAttachmentTray, useDroppedFiles } from '../hooks/useAttachmentTray';
 import { useMentionPicker } from '../hooks/useMentions';
 import { useWorkspace, useWorkspaceState } from '../hooks/useWorkspace';
+import { messageOf } from '../utils/feedback';
 import { AttachButton } from './attachments/AttachButton';
 import { AttachmentTray } from './attachments/AttachmentTray';
 import { FieldError } from './forms/Labelled';
@@ -60,9 +61,9 @@ export function Composer({ draftId, placeholder, people, above, focusKey, onType
             // Without files nothing is awaited first, so the message is in the very next frame.
             await onSend({ text: parsed.data, attachments: hasFiles ? await tray.queue() : [] });
             if (hasFiles) tray.clear();
-        } catch {
+        } catch (failure) {
             change(draft);
-            setError(t('errors.deviceFull'));
+            setError(messageOf(failure));
         }
         isQueueingFiles.current = false;
     }

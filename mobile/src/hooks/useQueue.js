@@ -9,7 +9,7 @@ export function useQueue() {
     return useCallback(
         (call) => {
             feelTap();
-            outbox.add(call).catch(() => showError({ code: 'deviceFull' }));
+            outbox.add(call).catch(showError);
         },
         [outbox],
     );

@@ -101,6 +101,25 @@ test('the last sync can be read after an offline start', async () => {
     expect(phone.transcript(threadId)).toEqual(['Gate code 4711: sent']);
 });
 
+test('a long list is kept in pieces, and is read again if one of them is lost', async () => {
+    const { admin, sam } = await smallTeam(server.current);
+    await Promise.all(
+        Array.from({ length: 300 }, () => admin.post('/threads', { type: 'group', memberIds: [sam.id] })),
+    );
+    const phone = await Phone.signedInAs(sam, server.current);
+    await phone.workspace.savedCache.saveNow();
+    phone.setOnline(false);
+    await phone.restart();
+    expect(phone.state.records.thread.size).toBe(301);
+
+    phone.kill();
+    phone.hardware.disk.delete([...phone.hardware.disk.keys()].find((key) => /\/threads\?.*\|1$/.test(key)));
+    await phone.launch();
+    expect(phone.state.records.thread.size).toBe(250);
+    phone.setOnline(true);
+    await settles(() => expect(phone.state.records.thread.size).toBe(301));
+});
+
 test('losing a thread takes its messages off the device', async () => {
     const { phone, admin, sam, project, threadId } = await samOnHisPhone();
     await admin.post(`/threads/${threadId}/messages`, { text: 'Confidential' });

@@ -51,7 +51,7 @@ export async function launchApp(person, size = PHONE) {
 }
 
 export async function tap(name, role = 'button') {
-    const target = (await screen.findAllByRole(role, { name }, { onTimeout })).at(-1);
+    const target = (await screen.findAllByRole(role, { name, disabled: false }, { onTimeout })).at(-1);
     await act(async () => fireEvent.press(target));
 }
 

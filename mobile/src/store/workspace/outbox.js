@@ -121,7 +121,7 @@ export function createOutbox(workspace) {
                 await remove(replaced);
             } catch (error) {
                 store.setState(without([write]));
-                throw error;
+                throw Object.assign(error, { code: 'deviceFull' });
             } finally {
                 beingStored.delete(write.key);
                 flush();

@@ -1,10 +1,10 @@
 import { shallow } from 'zustand/shallow';
 import { storage } from '../../device/storage';
 import { prefixOf } from '../storageKeys';
-import { shardsOf } from './shards';
+import { shardsOf, wholeResultsIn } from './shards';
 
-// Android allows 6 MB in all and about 2 MB in one value, and a character can take three bytes.
-const MOST_CHARACTERS = 1_500_000;
+// Android allows 6 MB in all and about 2 MB in one value. Most of this is ids and keys, at a byte a character.
+const MOST_CHARACTERS = 2_400_000;
 const LARGEST_SHARD = 800_000;
 const SAVE_DELAY_MS = 1000;
 const MANIFEST = 'manifest';
@@ -12,7 +12,7 @@ const MANIFEST = 'manifest';
 /** A cache in another format is ignored and read again from the server. */
 const FORMAT = 1;
 
-const isSame = (a, b) => shallow(a.entries, b.entries) && shallow(a.result, b.result);
+const isSame = (a, b) => shallow(a.entries, b.entries) && shallow(a.result, b.result) && a.total === b.total;
 
 /** The copy of the cache that a cold or offline start opens. */
 export function createSavedCache(workspace) {
@@ -77,8 +77,8 @@ export function createSavedCache(workspace) {
         const items = shards.flatMap(({ type, entries }) =>
             entries.map((entry) => ({ type, id: entry.record.id, ...entry })),
         );
-        const queries = Object.fromEntries(shards.filter(({ key }) => key).map(({ key, result }) => [key, result]));
-        workspace.records.put(items, { ...manifest.marks, queries });
+
+        workspace.records.put(items, { ...manifest.marks, queries: wholeResultsIn(shards) });
     }
 
     return {

@@ -2,6 +2,7 @@ import { entriesOf, recordsIn } from './records';
 import { byActivity, messagesOf, PAGE_SIZE } from './timelines';
 
 const MOST_THREADS = 40;
+const ENTRIES_PER_PIECE = 250;
 
 const matches = (record, where = {}) =>
     Object.entries(where).every(([field, value]) => [record[field]].flat().includes(value));
@@ -32,7 +33,34 @@ function threadShard(state, { id }) {
     return { name: `thread|${id}`, type: 'message', entries: newest.map((message) => entries.get(message.id)) };
 }
 
-/** The cache as pieces that each make sense alone, the most useful first. Any of them may be lost. */
+/** A storage value has a size limit, so a long result is cut up. `total` tells on loading whether all of it came back. */
+function inPieces(shard) {
+    const total = shard.entries.length;
+    return Array.from({ length: Math.max(1, Math.ceil(total / ENTRIES_PER_PIECE)) }, (_, piece) => ({
+        ...shard,
+        name: `${shard.name}|${piece}`,
+        result: piece === 0 ? shard.result : undefined,
+        total,
+        entries: shard.entries.slice(piece * ENTRIES_PER_PIECE, (piece + 1) * ENTRIES_PER_PIECE),
+    }));
+}
+
+/** The results whose records all came back. The others are read again. */
+export function wholeResultsIn(shards) {
+    const countOf = (key) =>
+        new Set(
+            shards
+                .filter((shard) => shard.key === key)
+                .flatMap(({ entries }) => entries.map(({ record }) => record.id)),
+        ).size;
+    return Object.fromEntries(
+        shards
+            .filter(({ key, result, total }) => result && countOf(key) === total)
+            .map(({ key, result }) => [key, result]),
+    );
+}
+
+/** The cache in pieces, the most useful first. Any of them may be lost. */
 export function shardsOf(state, isWatched) {
     const results = Object.entries(state.queries)
         .filter(([, result]) => result.at >= state.resetAt)
@@ -46,5 +74,6 @@ export function shardsOf(state, isWatched) {
             ...shard,
             entries: shard.entries.filter((entry) => entry?.record && entry.at >= state.resetAt),
         }))
-        .filter((shard) => shard.result || shard.entries.length > 0);
+        .filter((shard) => shard.result || shard.entries.length > 0)
+        .flatMap(inPieces);
 }
