@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { forgetDownloads } from '../device/downloads';
 import { useSession } from './session';
 import { openPreview } from './workspace/preview';
 
@@ -6,7 +7,11 @@ import { openPreview } from './workspace/preview';
 export const useGuestPreview = create(() => ({ preview: null }));
 
 function dropPreview() {
-    useGuestPreview.getState().preview?.workspace.close();
+    const { preview } = useGuestPreview.getState();
+    if (!preview) return;
+    preview.workspace.close();
+    // A phone has to put pictures and documents on its disk to show them.
+    forgetDownloads().catch(() => {});
     useGuestPreview.setState({ preview: null });
 }
 
