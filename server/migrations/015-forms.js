@@ -46,6 +46,7 @@ export async function createForms(db) {
                 ['workspaceId', 'status', 'createdAt', 'id'],
                 ['workspaceId', 'approverLevel'],
                 ['submitterId', 'createdAt', 'id'],
+                ['submitterId', 'templateId', 'createdAt', 'id'],
                 ['templateId', 'createdAt', 'id'],
                 ['spaceId', 'createdAt', 'id'],
                 ['spaceId', 'status', 'approverLevel'],

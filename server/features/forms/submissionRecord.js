@@ -1,5 +1,6 @@
 import { isApprover, mayUseForms } from '@tcb/domain/forms';
 import { pick } from '../../platform/database/rows.js';
+import { retract } from '../notifications/notify.js';
 import { countWaitingInSpaces, waitingSubmissionIds } from './listing.js';
 
 const FIELDS = [
@@ -53,4 +54,8 @@ export const submissionType = {
     }),
     waitingIds: waitingSubmissionIds,
     countInSpaces: countWaitingInSpaces,
+    async containerDeleted(tx, { id }) {
+        const deleted = await tx.db.deleteFrom('formSubmissions').where('spaceId', '=', id).returning('id').execute();
+        await retract(tx, { type: 'formSubmission', ids: deleted.map((row) => row.id) });
+    },
 };

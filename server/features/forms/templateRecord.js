@@ -65,6 +65,12 @@ export const templateType = {
     searchGroup: 'forms',
     searchText,
     find: findTemplates,
+    async containerDeleted(tx, { id }) {
+        const deleting = tx.db.deleteFrom('formPublications').where('spaceId', '=', id);
+        for (const { templateId } of await deleting.returning('templateId').execute()) {
+            tx.changed('formTemplate', templateId, audiences.staff(tx.workspaceId));
+        }
+    },
 };
 
 export async function listTemplates(scope, { query }) {

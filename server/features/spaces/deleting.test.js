@@ -32,6 +32,6 @@ test('deleting an archived space leaves nothing of it, and spares what projects 
         JSON.stringify(row).includes(MARKERS.customer),
     );
     // A guest's name is their own, and a form is the workspace's.
-    const kept = ['formSubmissions', 'formTemplates', 'members', 'users'];
+    const kept = ['formTemplates', 'members', 'users'];
     assert.deepEqual([...new Set(left.map(({ table }) => table))].sort(), kept);
 });
