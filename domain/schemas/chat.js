@@ -54,7 +54,7 @@ export const newMessageSchema = z
 
 export const messageEditSchema = z.object({
     text: text(LIMITS.messageLength, 'Write a message'),
-    editedAt: instant.optional().describe('When it was made. An edit older than the last one is ignored.'),
+    editedAt: instant.optional().describe('When it was made. An edit older than the last one is a conflict.'),
 });
 
 export const reactionSchema = z.object({ emoji: z.emoji('Choose an emoji').max(16), isOn: z.boolean().default(true) });

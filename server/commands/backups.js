@@ -1,5 +1,3 @@
-import { existsSync } from 'node:fs';
-import { readConfig } from '../config.js';
 import { backUp } from '../features/backup/backup.js';
 import { migrationsOf, restoreData, restoreSearch } from '../features/backup/restore.js';
 import { migrations } from '../migrations/index.js';
@@ -25,12 +23,8 @@ function progress() {
 }
 
 export async function backupCommand(file) {
-    const { databaseUrl, dataDir } = readConfig(process.env);
-    // Opening it would make an empty installation, and the backup of that would look fine.
-    if (!databaseUrl && !existsSync(`${dataDir}/tcb.sqlite`))
-        throw new Error(`There is no database in ${dataDir}. Set DATA_DIR as the server has it.`);
     const { report, summary } = progress();
-    await withServices((services) => backUp(services, { file, migrationNames: Object.keys(migrations), report }));
+    await withServices((services) => backUp(services, { file, report }));
     console.log(`Saved ${summary()} to ${file}`);
 }
 
@@ -38,6 +32,6 @@ export async function restoreCommand(file) {
     const { report, summary } = progress();
     const itsMigrations = pick(migrations, await migrationsOf(file, Object.keys(migrations)));
     await withServices((services) => restoreData(services, { file, report }), { migrations: itsMigrations });
-    await withServices((services) => restoreSearch(services, { file, report }));
+    await withServices((services) => restoreSearch(services, { file, report }), { migrations });
     console.log(`Restored ${summary()}. Everyone signs in again; what they had not sent is kept.`);
 }

@@ -41,7 +41,7 @@ const DUPLICATE_KEY = new Set(['SQLITE_CONSTRAINT_PRIMARYKEY', 'SQLITE_CONSTRAIN
 
 // Node's, SQLite's and PostgreSQL's codes for each.
 const OUT_OF_SPACE = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_WRITE|53100)$/;
-const UNREACHABLE = /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|57P0\d|08\w{3})$/;
+const UNREACHABLE = /^(ECONNREFUSED|ECONNRESET|ETIMEDOUT|57P0\d|25P03|08\w{3})$/;
 const CONNECTION_LOST =
     /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 

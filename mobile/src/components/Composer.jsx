@@ -28,7 +28,7 @@ export function Composer({ draftId, placeholder, people, above, focusKey, onType
     const [error, setError] = useState(null);
     const input = useRef(null);
     const isQueueingFiles = useRef(false);
-    const tray = useAttachmentTray();
+    const tray = useAttachmentTray({ keptAs: draftId });
     useDroppedFiles(tray);
     useLayoutEffect(() => fitToContent(input.current), [draft]);
 

@@ -1,4 +1,4 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
 import { createContext, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,6 +8,8 @@ import { colors, radii, sizes, space } from '../constants/theme';
 import { holdFocus, onDismissKey } from '../device/keys';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
+
+const CLOSE_AGAIN_MS = 600;
 
 export const InSheetContext = createContext(false);
 
@@ -79,6 +81,12 @@ function Content({ title, onClose, presence, children }) {
     const { bottom } = useSafeAreaInsets();
     const isOpen = useStore(presence, (state) => state.isOpen);
     const dialog = useRef(null);
+    const { forceClose } = useBottomSheet();
+    useEffect(() => {
+        // The library ignores a dismissal that comes before the sheet has begun to slide up.
+        const timer = !isOpen && setInterval(() => forceClose(), CLOSE_AGAIN_MS);
+        return () => clearInterval(timer);
+    }, [isOpen, forceClose]);
     useEffect(() => (isOpen ? holdFocus(dialog.current) : undefined), [isOpen]);
     return (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">

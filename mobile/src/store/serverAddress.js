@@ -19,7 +19,9 @@ export async function chooseServer(typed) {
     const invite = parseInviteUrl(typed);
     const serverUrl = originOf(invite?.serverUrl ?? typed);
     const health = await send(accountApi.checkServer(serverUrl)).catch(() => null);
-    if (health?.data?.product !== 'team-collaboration-builder') throw new ApiError({ code: 'no_server' });
+    if (health?.data?.product !== 'team-collaboration-builder') {
+        throw new ApiError({ code: serverUrl.startsWith('http:') ? 'no_server_on_http' : 'no_server' });
+    }
     await updateSession({ serverUrl, startPath: invite && `/join/${invite.code}` });
 }
 

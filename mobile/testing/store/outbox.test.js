@@ -92,6 +92,30 @@ test('a message that the device cannot keep is refused, not shown as pending', a
     expect(phone.transcript(threadId)).toEqual([]);
 });
 
+test('a message that is taken back before it left never reaches the server', async () => {
+    const { phone, threadId, stored } = await samOnHisPhone();
+    phone.link.losesAnswers = true;
+    await phone.say(threadId, 'Already there');
+    await eventually(async () => (await stored()).length === 1);
+    phone.setOnline(false);
+    await phone.say(threadId, 'Regretted');
+    const takenBack = await Promise.all(phone.state.writes.map(({ id }) => phone.workspace.outbox.takeBack(id)));
+    expect(takenBack).toEqual([false, true]);
+    phone.setOnline(true);
+    await settles(() => expect(phone.state.writes).toEqual([]));
+    expect(await stored()).toEqual(['Already there']);
+});
+
+test("after an offline start, writes are still dated by the server's clock", async () => {
+    const realNow = Date.now;
+    const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() - 3_600_000);
+    const { phone } = await samOnHisPhone();
+    phone.setOnline(false);
+    await phone.restart();
+    await settles(() => expect(realNow() - Date.parse(phone.workspace.connection.now())).toBeLessThan(60_000));
+    clock.mockRestore();
+});
+
 test('the last sync can be read after an offline start', async () => {
     const { phone, admin, threadId } = await samOnHisPhone();
     await admin.post(`/threads/${threadId}/messages`, { text: 'Gate code 4711' });

@@ -1,5 +1,5 @@
 import { createReadStream, createWriteStream } from 'node:fs';
-import { link, rm, stat } from 'node:fs/promises';
+import { rename, rm, stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
@@ -37,7 +37,9 @@ async function addTables(archive, { tables, pagesOf }, report) {
     return fileKeys;
 }
 
-async function fill(archive, { database, fileStore }, migrationNames, report) {
+async function fill(archive, { db, database, fileStore }, report) {
+    const executed = await db.selectFrom('kysely_migration').select('name').orderBy('name').execute();
+    const migrationNames = executed.map(({ name }) => name);
     await addJson(archive, 'manifest.json', { format: FORMAT, migrations: migrationNames, createdAt: new Date() });
     for (const key of await withSnapshot(database, (snapshot) => addTables(archive, snapshot, report))) {
         await fileStore.withLocalCopy(key, async (file) => {
@@ -53,16 +55,16 @@ async function fill(archive, { database, fileStore }, migrationNames, report) {
 }
 
 /** The archive gets its name only once it is whole, and never replaces another. */
-export async function backUp(services, { file, migrationNames, report }) {
+export async function backUp(services, { file, report }) {
     if (await stat(file).catch(() => null)) throw new Error(`${file} already exists`);
     const unfinished = `${file}.${process.pid}.part`;
     const archive = tar.pack();
     try {
         await Promise.all([
             pipeline(archive, createGzip({ level: 3 }), createWriteStream(unfinished, { mode: 0o600, flush: true })),
-            fill(archive, services, migrationNames, report),
+            fill(archive, services, report),
         ]);
-        await link(unfinished, file);
+        await rename(unfinished, file);
     } finally {
         archive.destroy();
         await rm(unfinished, { force: true });

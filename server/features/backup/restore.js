@@ -1,13 +1,24 @@
 import { open } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { pipeline, Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
+import { sql } from 'kysely';
 import tar from 'tar-stream';
 import { inChunks } from '../../platform/database/rows.js';
 import { loadChanged } from '../../platform/feed.js';
 import { FORMAT } from './archive.js';
 
 const damaged = (file) => new Error(`${file} is not a whole backup. Nothing was restored.`);
+
+/** Stands between the two steps of a restore, so that running it again finishes one that was interrupted. */
+const unindexed = (file) => ({ name: 'restoredWithoutSearch', value: basename(file) });
+
+const inLongTransaction = ({ writer, dialect }, work) =>
+    writer.transaction().execute(async (db) => {
+        if (dialect === 'postgres') await sql`set local idle_in_transaction_session_timeout = 0`.execute(db);
+        await work(db);
+    });
 
 async function* entriesOf(file) {
     const handle = await open(file);
@@ -57,6 +68,14 @@ async function resetCursors(db) {
 export async function restoreData({ database, fileStore }, { file, report }) {
     const storedKeys = [];
     const load = async (db) => {
+        if (
+            await db
+                .selectFrom('secrets')
+                .select('name')
+                .where((eb) => eb.and(unindexed(file)))
+                .executeTakeFirst()
+        )
+            return;
         if (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
             throw new Error('This installation already has accounts. Restore into an empty one.');
         }
@@ -82,9 +101,10 @@ export async function restoreData({ database, fileStore }, { file, report }) {
         }
         if (!isWhole) throw damaged(file);
         await resetCursors(db);
+        await db.insertInto('secrets').values(unindexed(file)).execute();
     };
     try {
-        await database.writer.transaction().execute(load);
+        await inLongTransaction(database, load);
     } catch (error) {
         for (const key of storedKeys) await fileStore.remove(key);
         throw error.code?.startsWith('Z_') ? damaged(file) : error;
@@ -93,7 +113,8 @@ export async function restoreData({ database, fileStore }, { file, report }) {
 
 /** After the data has been migrated, since today's code reads the records' text. */
 export function restoreSearch(services, { file, report }) {
-    return services.database.writer.transaction().execute(async (db) => {
+    return inLongTransaction(services.database, async (db) => {
+        await db.deleteFrom('secrets').where('name', '=', unindexed(file).name).execute();
         for await (const { path, bytes } of entriesOf(file)) {
             if (path[0] === 'files' || path[0] === 'end') break;
             const docs = await json(bytes);

@@ -1,5 +1,5 @@
 import { ERASED, mayHoldLink, MOST_KINDS_OF_REACTION, quoteOf, withReaction } from '@tcb/domain/chat';
-import { forbidden, invalid } from '../../platform/errors.js';
+import { conflict, forbidden, invalid } from '../../platform/errors.js';
 import { setAttachments } from '../files/attachments.js';
 import { refreshNotices, retract } from '../notifications/notify.js';
 import { updateMentions } from './alerts.js';
@@ -26,7 +26,9 @@ export async function editMessage(tx, { params, body: { text, editedAt: claimedA
     if (!text && !message.attachments?.length) throw invalid('text', 'Write a message, or delete this one');
 
     const editedAt = claimedAt && claimedAt < tx.now ? claimedAt : tx.now;
-    if (text === message.text || editedAt < (message.editedAt ?? '')) return message.id;
+    if (text === message.text) return message.id;
+    if (editedAt < (message.editedAt ?? ''))
+        throw conflict('You have since edited this on another device', tx.present('message', message));
     await rewrite(tx, message, { text, editedAt });
     await refreshNotices(tx, aboutMessage(message));
     return message.id;

@@ -24,8 +24,11 @@ test('only the sender edits or deletes, and an edit is marked', async () => {
     assert.equal(await jo.status('POST', `/messages/${id}/reactions`, { emoji: '👍' }), 404);
     const edited = await sam.patch(`/messages/${id}`, { text: 'Plumber at 11' });
     assert.ok(edited.editedAt);
-    const stale = await sam.patch(`/messages/${id}`, { text: 'Plumber at 9', editedAt: '2020-01-01T00:00:00Z' });
-    assert.deepEqual(stale, edited);
+    const stale = await sam.request('PATCH', `/messages/${id}`, {
+        text: 'Plumber at 9',
+        editedAt: '2020-01-01T00:00:00Z',
+    });
+    assert.deepEqual([stale.status, stale.body.current], [409, edited]);
 });
 
 test('an edit reaches quotes, search and notifications, and a deletion leaves the text nowhere', async () => {

@@ -1,7 +1,8 @@
 import { Migrator, sql } from 'kysely';
 
 /**
- * Opens and migrates the database. `reader` sees committed data only; `writer` is for the write path.
+ * Opens the database, and migrates it if given `migrations`.
+ * `reader` sees committed data only; `writer` is for the write path.
  * Both take and return booleans and JSON values. Instants and dates are ISO text.
  */
 export async function openDatabase(config, migrations, log) {
@@ -12,7 +13,7 @@ export async function openDatabase(config, migrations, log) {
         await sql`select 1`.execute(database.writer).catch((error) => {
             throw new Error(`DATABASE_URL: the database did not let us in (${error.message || error.code})`);
         });
-        await migrate(database, migrations);
+        if (migrations) await migrate(database, migrations);
     } catch (error) {
         await database.close();
         throw error;

@@ -29,13 +29,18 @@ class Client extends pg.Client {
     }
 }
 
+const NOTICE_DEAD_PEERS = { connectionTimeoutMillis: 10_000, keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
+
+// A server that loses power in a batch would otherwise hold its workspace's lock for hours.
+const RELEASE_ABANDONED_LOCKS = { idle_in_transaction_session_timeout: 20_000 };
+
 export function connect({ databaseUrl }, log) {
-    const open = (max) => {
-        const pool = new pg.Pool({ connectionString: databaseUrl, Client, max, connectionTimeoutMillis: 10_000 });
+    const open = (options) => {
+        const pool = new pg.Pool({ connectionString: databaseUrl, Client, ...NOTICE_DEAD_PEERS, ...options });
         pool.on('error', (error) => log.warn(error));
         return new Kysely({ dialect: new Dialect({ pool }) });
     };
     // Separate pools, so that a burst of reads never holds up a commit.
-    const [writer, reader] = [open(4), open(6)];
+    const [writer, reader] = [open({ max: 4, ...RELEASE_ABANDONED_LOCKS }), open({ max: 6 })];
     return { dialect: 'postgres', writer, reader, close: () => Promise.all([writer.destroy(), reader.destroy()]) };
 }

@@ -8,7 +8,7 @@ import { useActiveMembers } from '../../hooks/useMembers';
 import { useQuietFor } from '../../hooks/useQuietFor';
 import { useReadPositions } from '../../hooks/useReadPositions';
 import { useThreadName } from '../../hooks/useThreads';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { useWorkspace, useWorkspaceState } from '../../hooks/useWorkspace';
 import { ConversationContext } from './messages/ConversationContext';
 import { MessageList } from './messages/MessageList';
 import { NoticeBanner } from './NoticeBanner';
@@ -27,13 +27,15 @@ function useSteadyIds(ids) {
 
 export const ThreadScreen = withThread(function Conversation({ thread, route }) {
     const { t } = useTranslation();
-    const { memberId } = useWorkspace();
+    const { memberId, drafts } = useWorkspace();
     const members = useActiveMembers(useSteadyIds(thread.memberIds));
     const people = useMemo(() => members.filter(({ id }) => id !== memberId), [members, memberId]);
     const readPositions = useReadPositions(thread.id);
     const { start, unread, jumpTo, jumpToLatest } = useReadingPlace(thread, route.params);
     const [sheet, setSheet] = useState(null);
-    const [replyToId, setReplyToId] = useState(null);
+    const replyKey = `${thread.id}|reply`;
+    const replyToId = useWorkspaceState((state) => state.drafts[replyKey]);
+    const setReplyToId = (id) => id !== replyToId && drafts.set(replyKey, id);
     const show = useCallback((name, message) => setSheet({ name, message }), []);
     const meeting = useStartMeeting(thread.id, () => show('meeting'));
     useQuietFor(`thread:${thread.id}`);
@@ -72,7 +74,7 @@ export const ThreadScreen = withThread(function Conversation({ thread, route }) 
                         thread={thread}
                         people={people}
                         replyToId={replyToId}
-                        onReplyDone={() => setReplyToId(null)}
+                        onReplyDone={() => setReplyToId(undefined)}
                     />
                 </Page>
             </KeyboardAvoidingView>

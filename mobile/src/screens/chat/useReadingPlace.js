@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 function firstPlace({ lastSeq, readSeq, unreadCount }, linkedSeq) {
-    if (linkedSeq >= 1) return { seq: Math.min(Math.floor(linkedSeq), lastSeq), isHighlighted: true };
+    if (linkedSeq >= 1 && linkedSeq <= lastSeq) return { seq: Math.floor(linkedSeq), isHighlighted: true };
     return unreadCount > 0 ? { seq: readSeq + 1 } : { seq: lastSeq, isEnd: true };
 }
 
@@ -12,8 +12,10 @@ export function useReadingPlace(thread, params) {
     const [start, setStart] = useState(() => ({ ...firstPlace(thread, Number(params.seq)), key: 0 }));
     const moveTo = useCallback((place) => setStart(({ key }) => ({ ...place, key: key + 1 })), []);
 
-    const [followedParams, setFollowedParams] = useState(params);
-    if (params !== followedParams) {
+    // An alert can name a message that the cache has not heard of yet. Its link is followed after catch-up.
+    const isAhead = Number(params.seq) > thread.lastSeq;
+    const [followedParams, setFollowedParams] = useState(isAhead ? null : params);
+    if (params !== followedParams && !isAhead) {
         setFollowedParams(params);
         if (params.seq) moveTo(firstPlace(thread, Number(params.seq)));
     }

@@ -1,6 +1,9 @@
 import { CLOSE, openSocket } from '../../api/socket';
 import { watchNetwork } from '../../device/network';
+import { storage } from '../../device/storage';
 import { backoffMs } from '../../utils/backoff';
+
+const CLOCK_TOLERANCE_MS = 5000;
 
 /** Keeps a socket open for as long as the workspace is, and catches up each time that it opens. */
 export function createConnection(workspace, credentials, onDoubt) {
@@ -10,6 +13,7 @@ export function createConnection(workspace, credentials, onDoubt) {
     let isConnecting = false;
     let failures = 0;
     let retryTimer;
+    const clockKey = `clock|${serverUrl}`;
     let clockOffset = 0;
 
     function retryLater() {
@@ -29,8 +33,16 @@ export function createConnection(workspace, credentials, onDoubt) {
         }
     }
 
+    /** Kept on the device, because edits made after an offline start are dated by it too. */
+    function noteServerTime(now) {
+        const offset = now - Date.now();
+        if (Math.abs(offset - clockOffset) < CLOCK_TOLERANCE_MS) return;
+        clockOffset = offset;
+        storage.keep(clockKey, offset).catch(() => {});
+    }
+
     function onFrame(frame) {
-        if (frame.now) clockOffset = frame.now - Date.now();
+        if (frame.now) noteServerTime(frame.now);
         if (frame.type === 'ready' || frame.type === 'access') catchUp();
         if (frame.type === 'ready') {
             store.setState({ connection: 'online' });
@@ -60,7 +72,9 @@ export function createConnection(workspace, credentials, onDoubt) {
     const tryNow = () => (socket ? socket.ping() : connect());
 
     return {
-        start() {
+        async start() {
+            clockOffset = (await storage.read(clockKey)) ?? 0;
+            if (signal.aborted) return;
             const stopWatching = watchNetwork(serverUrl, { onLost: () => socket?.close(), onChance: tryNow });
             workspace.onClose(() => {
                 stopWatching();

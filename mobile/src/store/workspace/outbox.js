@@ -66,6 +66,7 @@ export function createOutbox(workspace) {
     async function deliver(write) {
         const kind = kindOf(write);
         try {
+            if (write.creates && !write.wasTried) await save([{ ...write, wasTried: true }]).catch(() => {});
             const { data, at } = await kind.send(workspace, write);
             workspace.sync.applyAnswer(write, data, at, without([write]));
             await rebaseOn(write, data);
@@ -98,6 +99,8 @@ export function createOutbox(workspace) {
             isSending = false;
         }
     }
+
+    const discard = (key) => remove(withUploads(withDependents(key))).then(flush);
 
     return {
         flush,
@@ -134,6 +137,15 @@ export function createOutbox(workspace) {
             flush();
         },
 
-        discard: (key) => remove(withUploads(withDependents(key))).then(flush),
+        discard,
+
+        /** Drops a queued create that the server cannot have stored. Resolves with whether there was one. */
+        async takeBack(id) {
+            const create = writes().find(
+                (write) => write.creates && write.id === id && (write.failure || !write.wasTried),
+            );
+            if (create) await discard(create.key);
+            return Boolean(create);
+        },
     };
 }

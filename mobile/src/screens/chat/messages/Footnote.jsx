@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Caption } from '../../../components/AppText';
 import { Tappable } from '../../../components/Tappable';
 import { UnsentState } from '../../../components/UnsentState';
-import { colors, sizes, space } from '../../../constants/theme';
+import { colors, space } from '../../../constants/theme';
 import { readersOf } from '../../../hooks/useReadPositions';
 import { useWorkspaceState } from '../../../hooks/useWorkspace';
 import { dayName, isSameDay, timeOfDay } from '../../../utils/dates';
@@ -16,7 +16,7 @@ function Delivery({ message }) {
     const count = useStore(readPositions, (positions) => readersOf(positions, message, memberIds).length);
     const state = count === 0 ? t('common.sent') : t(isDirect ? 'chat.read' : 'chat.readBy', { count });
     return (
-        <Tappable onPress={() => show('readers', message)} style={styles.delivery}>
+        <Tappable onPress={() => show('readers', message)} hitSlop={space.md} style={styles.delivery}>
             <Caption>{`${timeOfDay(message.sentAt)} · ${state}`}</Caption>
         </Tappable>
     );
@@ -52,6 +52,5 @@ export function Footnote({ message, isMine, endsGroup }) {
 }
 
 const styles = StyleSheet.create({
-    // A full touch target that takes the room of one line.
-    delivery: { height: sizes.touch, justifyContent: 'flex-start', marginBottom: space.lg + space.xxs - sizes.touch },
+    delivery: { minHeight: space.xl, justifyContent: 'center' },
 });

@@ -28,8 +28,8 @@ export function MessageList({ thread, start, unread, onJumpToLatest }) {
     const timeline = useTimeline(thread, start.seq);
     const [highlightedSeq, setHighlightedSeq] = useState(start.isHighlighted ? start.seq : null);
     const rows = useMemo(
-        () => toMessageRows(timeline.messages, { unread, highlightedSeq }),
-        [timeline.messages, unread, highlightedSeq],
+        () => toMessageRows(timeline.messages, { unread, startSeq: start.seq, highlightedSeq }),
+        [timeline.messages, unread, start.seq, highlightedSeq],
     );
 
     useEffect(() => {

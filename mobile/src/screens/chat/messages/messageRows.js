@@ -1,5 +1,6 @@
 import { isSameDay } from '../../../utils/dates';
 
+const SCREENFUL = 25;
 const GROUP_WINDOW_MS = 5 * 60_000;
 
 const continues = (earlier, later) =>
@@ -12,19 +13,21 @@ const continues = (earlier, later) =>
     Date.parse(later.sentAt) - Date.parse(earlier.sentAt) < GROUP_WINDOW_MS;
 
 /** Marks where each day, each burst of one sender, and the unread messages start. */
-export function toMessageRows(messages, { unread, highlightedSeq }) {
+export function toMessageRows(messages, { unread, startSeq, highlightedSeq }) {
     const startsUnread = (message) => unread.count > 0 && message?.seq === unread.seq;
-    return messages.map((message, index) => {
+    const rows = messages.map((message, index) => {
         const [earlier, later] = [messages[index - 1], messages[index + 1]];
-        // What comes before the top row is unknown. Guessing would change its height when the older page arrives.
-        const isCutOff = !earlier && message.seq > 1;
+
         return {
             message,
-            startsDay: !isCutOff && (!earlier || !isSameDay(earlier.sentAt, message.sentAt)),
+            startsDay: !earlier || !isSameDay(earlier.sentAt, message.sentAt),
             startsGroup: !continues(earlier, message) || startsUnread(message),
             endsGroup: !continues(message, later) || startsUnread(later),
             unreadCount: startsUnread(message) ? unread.count : 0,
             isHighlighted: message.seq !== undefined && message.seq === highlightedSeq,
         };
     });
+    // The top row's shape depends on the message before it, so it waits for the older page rather than change under the eye.
+    const waitsForOlder = rows.length > SCREENFUL && messages[0].seq > 1 && messages[0].seq !== startSeq;
+    return waitsForOlder ? rows.slice(1) : rows;
 }

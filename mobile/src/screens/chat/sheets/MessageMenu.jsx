@@ -11,7 +11,7 @@ import { ReactionPicker } from './ReactionPicker';
 
 export function MessageMenu({ message, thread, show, onReply, onClose }) {
     const { t } = useTranslation();
-    const { memberId, connection } = useWorkspace();
+    const { memberId, connection, outbox } = useWorkspace();
     const queue = useQueue();
     const canPostTopics = useCan('create', 'topic');
     const { id, text, meetingUrl, pinnedAt } = message;
@@ -36,7 +36,8 @@ export function MessageMenu({ message, thread, show, onReply, onClose }) {
             action: t('chat.delete'),
             isDestructive: true,
         };
-        if (await confirm(question)) queue(messagesApi.remove(id, connection.now()));
+        if (!(await confirm(question))) return;
+        if (!(await outbox.takeBack(id))) queue(messagesApi.remove(id, connection.now()));
     }
 
     const items = [
