@@ -31,12 +31,13 @@ export const extentOf = (rows) => ({
     last: rows.reduce((last, row) => Math.max(last, row.last), -Infinity),
 });
 
-/** Where to open: the first task that has not ended, or else the last one. */
+/** Where to open: the running task that began last, or else the next to begin, or else the last of all. */
 export function focusOf(rows, today) {
-    const running = rows.findIndex(({ last }) => last >= today);
-    const index = running < 0 ? rows.length - 1 : running;
-    const { first, last } = rows[index];
-    return { index, day: last >= today ? Math.max(first, today) : first };
+    const running = rows.map(({ first, last }) => first <= today && last >= today).lastIndexOf(true);
+    if (running >= 0) return { index: running, day: today };
+    const next = rows.findIndex(({ first }) => first > today);
+    const index = next >= 0 ? next : rows.length - 1;
+    return { index, day: rows[index].first };
 }
 
 /** The days that can be scrolled through: the tasks and the `anchor`, with `margin` days to spare. */

@@ -9,19 +9,20 @@ const STEP = 4 * ROW_HEIGHT;
 /** A day that the chart is sent to lands this far from its left edge. */
 const LEAD = 40;
 
-const ROWS_ABOVE = 3;
-
 /** Follows the chart's two scroll views, and says which days and rows are near enough to draw. */
 export function useChartWindow({ rows, today, dayWidth, width, height }) {
     const sideways = useAnimatedRef();
     const scrolled = useScrollOffset(sideways);
     const upright = useRef(null);
+    const hasBeenLaidOut = useRef(false);
     const extent = useMemo(() => extentOf(rows), [rows]);
     const [lead, stepDays, shownDays] = [LEAD, STEP, width].map((points) => Math.ceil(points / dayWidth));
+    const rowsShown = Math.ceil(height / ROW_HEIGHT);
+    const topRowFor = (index) => Math.max(0, index - Math.floor(rowsShown / 2));
     const [destination, setDestination] = useState(() => {
         // It opens with a little of the past in view, where there is one.
         const { index, day } = focusOf(rows, today);
-        return { index, day: Math.max(extent.first, day - Math.floor(shownDays / 3)) };
+        return { index: topRowFor(index), day: Math.max(extent.first, day - Math.floor(shownDays / 3)) };
     });
     const [near, setNear] = useState(destination);
     const range = rangeAround(destination.day, extent, shownDays + lead);
@@ -37,7 +38,7 @@ export function useChartWindow({ rows, today, dayWidth, width, height }) {
     }
     const showRow = () => {
         if (destination.index === undefined) return;
-        upright.current?.scrollTo({ y: Math.max(0, destination.index - ROWS_ABOVE) * ROW_HEIGHT, animated: false });
+        upright.current?.scrollTo({ y: destination.index * ROW_HEIGHT, animated: false });
     };
     /* eslint-disable react-hooks/exhaustive-deps -- Each runs for what moves its own axis. */
     useLayoutEffect(() => {
@@ -49,7 +50,7 @@ export function useChartWindow({ rows, today, dayWidth, width, height }) {
 
     const moveNear = (part, value) => setNear((now) => (now[part] === value ? now : { ...now, [part]: value }));
     const firstDay = Math.floor((near.day - lead) / stepDays) * stepDays - stepDays;
-    const rowsShown = Math.ceil(height / ROW_HEIGHT);
+
     const firstRow = Math.max(0, Math.min(near.index, rows.length - rowsShown) - STEP / ROW_HEIGHT);
 
     return {
@@ -63,7 +64,7 @@ export function useChartWindow({ rows, today, dayWidth, width, height }) {
 
         /** Brings a day into view, and the row at `index` if there is one. */
         goTo(day, index) {
-            setDestination({ day, index });
+            setDestination({ day, index: index === undefined ? undefined : topRowFor(index) });
             moveNear('day', day);
         },
         sidewaysProps: {
@@ -79,7 +80,10 @@ export function useChartWindow({ rows, today, dayWidth, width, height }) {
         },
         uprightProps: {
             ref: upright,
-            onLayout: showRow,
+            onContentSizeChange() {
+                if (!hasBeenLaidOut.current) showRow();
+                hasBeenLaidOut.current = true;
+            },
             onScroll: ({ nativeEvent }) =>
                 moveNear('index', Math.floor(nativeEvent.contentOffset.y / STEP) * (STEP / ROW_HEIGHT)),
         },

@@ -24,7 +24,7 @@ export function TimelineCard({ tasks, onPress }) {
     const allRows = useMemo(() => rowsOf(tasks), [tasks]);
     if (allRows.length === 0) return null;
 
-    const start = Math.max(0, Math.min(focusOf(allRows, today).index - 2, allRows.length - MOST_ROWS));
+    const start = Math.max(0, Math.min(focusOf(allRows, today).index - MOST_ROWS / 2, allRows.length - MOST_ROWS));
     const rows = allRows.slice(start, start + MOST_ROWS);
     const { first, last } = extentOf(rows);
     const dayWidth = width / (last - first + 1);

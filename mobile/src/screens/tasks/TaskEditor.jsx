@@ -81,7 +81,7 @@ export function TaskEditor({ task, containerType, container, onClose }) {
                 ))}
             </View>
             {task ? (
-                <Labelled label={t('tasks.status')}>
+                <Labelled label={t('tasks.status')} hint={t('tasks.statusHint')}>
                     <StatusPill type="task" item={task} style={styles.pill} />
                 </Labelled>
             ) : (
