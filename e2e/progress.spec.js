@@ -17,7 +17,7 @@ test('staff share a task after a preview, and the guest follows it live and prin
     await mina.button('Add to this space').click();
     await mina.button('Share tasks from a project').click();
     await mina.role('checkbox', title).click();
-    await expect(mina.page.getByTestId('share-preview')).toContainText(`${title}3 Jun 2020 – 7 Jun 2020To do`);
+    await expect(mina.page.getByTestId('share-preview')).toContainText(`${title}3 Jun – 7 Jun 2020To do`);
     await mina.button('Share 1 task').click();
     await expect(ana.text('0 of 1 task done').last()).toBeVisible();
     await expect(ana.text('1 late')).toBeVisible();

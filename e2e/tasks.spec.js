@@ -27,13 +27,28 @@ async function colorOf({ admin, project }, label) {
     return set.buttons.find((button) => button.label === label).color;
 }
 
-async function drag({ page }, target, points, { holdMs = 0 } = {}) {
+async function swipe({ page }, target, points) {
     const { x, y, height } = await target.boundingBox();
     await page.mouse.move(x + 20, y + height / 2);
     await page.mouse.down();
-    await page.waitForTimeout(holdMs);
+
     await page.mouse.move(x + 20 + points, y + height / 2, { steps: 8 });
     await page.mouse.up();
+}
+
+/** A long press and a drag with a finger, which the page must not take for a scroll. */
+async function holdAndDrag({ context, page }, target, points) {
+    const { x, y, height } = await target.boundingBox();
+    const session = await context.newCDPSession(page);
+    const touch = (type, ...moves) =>
+        session.send('Input.dispatchTouchEvent', {
+            type,
+            touchPoints: moves.map((moved) => ({ x: x + 20 + moved, y: y + height / 2 })),
+        });
+    await touch('touchStart', 0);
+    await expect.poll(async () => (await target.boundingBox()).height).toBeGreaterThan(height);
+    for (let step = 1; step <= 4; step++) await touch('touchMove', (points * step) / 4);
+    await touch('touchEnd');
 }
 
 async function edit(device, fields) {
@@ -96,12 +111,15 @@ test('acceptance 4: a done button makes the progress 100% and changes the bar @p
 test('case 18: in New York, a drag across the clock change moves a task by one day @phone', async ({ open, team }) => {
     const { id } = await addTask(team, { title: 'Tiles', startDate: '2027-03-12', endDate: '2027-03-16' });
     const dates = async () => team.admin.get(`/tasks/${id}`).then(({ startDate, endDate }) => [startDate, endDate]);
-    const sam = await open(team.sam, `/projects/${team.project.id}?segment=gantt`, { timezoneId: 'America/New_York' });
+    const sam = await open(team.sam, `/projects/${team.project.id}?segment=gantt`, {
+        timezoneId: 'America/New_York',
+        hasTouch: true,
+    });
     await expectBarOver(sam, '2027-03-12', '2027-03-16');
-    await drag(sam, bar(sam), (await boxOfDay(sam, '2027-03-12')).width, { holdMs: 900 });
+    await holdAndDrag(sam, bar(sam), (await boxOfDay(sam, '2027-03-12')).width);
     await expect.poll(dates).toEqual(['2027-03-13', '2027-03-17']);
     await expectBarOver(sam, '2027-03-13', '2027-03-17');
-    await expect(sam.button(/^Tiles, 13 Mar( 2027)? – 17 Mar/)).toBeVisible();
+    await expect(sam.button(/^Tiles, 13 Mar – 17 Mar/)).toBeVisible();
 
     await team.admin.patch(`/tasks/${id}`, { startDate: null, endDate: '9999-12-31' });
     await expect(sam.button(/^Tiles, /)).toBeHidden();
@@ -143,7 +161,7 @@ test('a swipe moves a to-do on, and tasks filter by assignee @phone', async ({ o
     const sam = await open(team.sam, '/todos');
     const rows = sam.page.getByTestId('task').filter({ visible: true });
     await expect(rows).toHaveText([/Tiles.*1 day overdue/]);
-    await drag(sam, rows, 140);
+    await swipe(sam, rows, 140);
     await expect(sam.role('heading', 'Doing')).toBeVisible();
     const { Doing } = await buttonIds(team.admin, team.project);
     await expect.poll(async () => (await team.admin.get(`/tasks/${id}`)).statusId).toBe(Doing);

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import moment from 'moment';
 import { daysBetween } from '@tcb/domain/dates';
 import { spanOf } from '@tcb/domain/tasks';
 import { calendarDate } from './dates';
@@ -7,8 +8,10 @@ import { calendarDate } from './dates';
 export function spanText(task) {
     const span = spanOf(task);
     if (!span) return '';
-    const [start, end] = [calendarDate(span.start), calendarDate(span.end)];
-    return span.start === span.end ? start : t('tasks.span', { start, end });
+    const isOneYear = span.start.slice(0, 4) === span.end.slice(0, 4);
+    const start = isOneYear ? moment(span.start).format('D MMM') : calendarDate(span.start);
+    const end = calendarDate(span.end);
+    return span.start === span.end ? end : t('tasks.span', { start, end });
 }
 
 /** The deadline in words, for a task that is not done. */

@@ -38,7 +38,7 @@ test('a task gets its dates from the system picker, and a swipe to the Gantt pag
     expect(screen.getByRole('tab', { name: 'Gantt', selected: true })).toBeTruthy();
     const layout = { width: 390, height: 600 };
     await act(async () => fireEvent(screen.getByTestId('gantt'), 'layout', { nativeEvent: { layout } }));
-    await tap('Tiles, 3 Jun 2031 – 7 Jun 2031, To do');
+    await tap('Tiles, 3 Jun – 7 Jun 2031, To do');
     await see('Nobody is assigned');
 });
 

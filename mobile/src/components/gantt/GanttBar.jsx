@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -43,8 +43,7 @@ export const GanttBar = memo(function GanttBar({ row, index, button, origin, fro
     const isDragged = shift !== null;
 
     const target = useRef(null);
-    const isHeld = useEffectEvent(() => isDragged);
-    useEffect(() => holdTouchesWhile(target.current, isHeld), []);
+    useEffect(() => holdTouchesWhile(target.current, () => isDragged), [isDragged]);
     const tap = useStillTap(() => onOpen(task));
 
     const width = Math.max(NARROWEST, (to - from + 1) * dayWidth);
