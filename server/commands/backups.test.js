@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { readFile, writeFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { seedDemo } from '../../scripts/demo/index.js';
-import { Client, PASSWORD } from '../testing/client.js';
 import { emptyInstallation } from '../testing/databases.js';
 import { spawnNode } from '../testing/process.js';
+import { readWorkspace, signInToDemo } from '../testing/releases/index.js';
 import { useServer } from '../testing/server.js';
 import { ROOT, tcb } from '../testing/tcb.js';
 
@@ -20,26 +20,14 @@ async function newInstallation(postgresUrl) {
     return installation.settings;
 }
 
-async function whatIsSeenBy(person) {
-    const seen = {};
-    for (const path of ['/members', '/projects', '/threads', '/spaces', '/status-sets', '/topics', '/files'])
-        seen[path] = await person.all(path);
-    for (const { id } of seen['/threads']) seen[id] = await person.all(`/threads/${id}/messages`);
-    for (const { id, hasThumbnail } of seen['/files']) {
-        seen[id] = (await person.request('GET', `/files/${id}/content`)).bytes;
-        if (hasThumbnail) assert.equal(await person.status('GET', `/files/${id}/thumbnail`), 200);
-    }
-    return { ...seen, search: await person.get('/search?q=wall') };
-}
-
 // With PostgreSQL configured, this moves a team to SQLite and back.
 test('a backup of a running server restores whole, from one database to the other', async () => {
     demo = await seedDemo(server);
     file = `${server.settings.DATA_DIR}/backup.tar.gz`;
     const { mina } = demo.people;
-    const expected = await whatIsSeenBy(mina);
+    const expected = await readWorkspace(mina);
     const { cursor } = await mina.get('/changes');
-    assert.ok(expected['/files'].length > 0 && expected.search.messages.length > 0);
+    assert.ok(expected['/files'].length > 0 && expected['/search'].messages.length > 0);
 
     let source = server.settings;
     for (const [hop, postgresUrl] of [null, process.env.TEST_DATABASE_URL].entries()) {
@@ -51,11 +39,8 @@ test('a backup of a running server restores whole, from one database to the othe
 
     const restored = await spawnNode(ROOT, source);
     try {
-        const again = new Client(
-            restored.url,
-            await new Client(restored.url).post('/auth/login', { email: mina.email, password: PASSWORD }),
-        );
-        assert.deepEqual(await whatIsSeenBy(again), expected);
+        const again = await signInToDemo(restored, mina.email);
+        assert.deepEqual(await readWorkspace(again), expected);
         assert.ok((await again.get(`/changes?cursor=${cursor}`)).reset);
         await again.post(`/threads/${demo.projects.riverside.threadId}/messages`, { text: 'Life goes on' });
     } finally {
@@ -79,10 +64,7 @@ test('a backup that is taken under load is of one instant', async () => {
     await tcb(['restore', file], target);
     const restored = await spawnNode(ROOT, target);
     try {
-        const again = new Client(
-            restored.url,
-            await new Client(restored.url).post('/auth/login', { email: sam.email, password: PASSWORD }),
-        );
+        const again = await signInToDemo(restored, sam.email);
         const { lastSeq, lastMessage } = await again.get(`/threads/${threadId}`);
         assert.match(lastMessage.text, /^Busy/);
         assert.equal((await again.post(`/threads/${threadId}/messages`, { text: 'Next' })).seq, lastSeq + 1);
