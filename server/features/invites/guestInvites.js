@@ -21,7 +21,7 @@ async function demandOutsiders(tx, space, field, emails) {
         .execute();
     for (const { id, email, isGuest, active } of known) {
         const obstacle =
-            (!active && 'was deactivated. Restore them in Members first.') ||
+            (!active && 'left or was deactivated. Restore them in Members first.') ||
             (!isGuest && 'is on your staff. Add them to the space as a colleague.') ||
             (space.guestIds.includes(id) && 'is already a guest here.');
         if (obstacle) throw invalid(field, `${email} ${obstacle}`);

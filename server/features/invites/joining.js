@@ -73,7 +73,7 @@ export async function joinWorkspace(services, { caller: { userId }, body }) {
         const invite = await findInvite(tx.db, body.code);
         const member = await findMemberOfUser(tx, userId);
         if (member && !member.active) {
-            throw forbidden('You were deactivated in this workspace. Ask an admin to restore you.');
+            throw forbidden('You left this workspace or were deactivated in it. Ask an admin to restore you.');
         }
         await tx.actAs(await (invite.spaceId ? admitGuest : admitStaff)(tx, invite, userId, member));
         return { ...(await tx.record('member', tx.viewer.id)), ...(invite.spaceId && { spaceId: invite.spaceId }) };

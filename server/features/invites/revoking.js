@@ -28,4 +28,6 @@ export async function deleteInvitesTo(tx, spaceId) {
 /** Someone who stops being an admin must not be able to come back through a link of their own. */
 export const revokeInvitesBy = (tx, memberId) => revokeWhere(tx, { createdBy: memberId });
 
+export const revokeInvitesTo = (tx, email) => revokeWhere(tx, { email });
+
 export const revokeGuestInvites = (tx, spaceId, email) => revokeWhere(tx, { spaceId, email, uses: 0 });

@@ -3,7 +3,7 @@ import { isAdmin, LEVELS } from '@tcb/domain/access';
 import { audiences } from '@tcb/domain/audiences';
 import { invalid, Refusal } from '../../platform/errors.js';
 import { findUser } from '../auth/users.js';
-import { revokeInvitesBy } from '../invites/revoking.js';
+import { revokeInvitesBy, revokeInvitesTo } from '../invites/revoking.js';
 
 export const findMemberOfUser = (tx, userId) =>
     tx.db
@@ -66,6 +66,8 @@ async function changeStanding(tx, member, { level = member.level, active = membe
         await revokeInvitesBy(tx, member.id);
     }
     if (member.isGuest && level !== member.level) throw invalid('level', 'A guest has no level');
+    // A link works for whoever opens it, so it would let them back in under another account.
+    if (!active) await revokeInvitesTo(tx, member.email);
     await updateMember(tx, member, { level, active });
     if (!active || level < member.level) tx.accessLost([member.id]);
     else tx.accessGained([member.id]);

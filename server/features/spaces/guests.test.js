@@ -108,6 +108,14 @@ test("access ends at midnight after the last day, in the workspace's zone, with 
     assert.deepEqual([verb, subject, actorId], ['accessEnded', 'Ben Carter', null]);
 });
 
+test('deactivating a guest withdraws the links that are out to them', async () => {
+    const { admin, guest } = await teamWithSpace(server);
+    const second = await admin.post('/spaces', { name: 'Second site' });
+    const { code } = await admin.post(`/spaces/${second.id}/invites`, { email: guest.email });
+    await admin.patch(`/members/${guest.id}`, { active: false });
+    assert.match((await join(code)).body.error.message, /withdrawn/);
+});
+
 test('staff see when a guest last came', async (t) => {
     const { sam, guest, space } = await teamWithSpace(server);
     const later = new Date(Date.now() + 3_600_000);
