@@ -22,7 +22,10 @@ test('case 19: an all-day event made in Seoul is on the same day in Los Angeles,
     await expect(mina.role('dialog')).toHaveCount(0);
 
     await mina.button('New event').click();
-    await mina.fill({ Title: 'Site call', Start: `${month}-03T10:00`, 'Meeting link': 'meet.example.com/site' });
+    await mina.fill({ Title: 'Site call', Start: `${month}-03T10:00` });
+    await team.admin.put('/meeting-service', { name: 'Jitsi', roomAddress: 'https://meet.example.com' });
+    await mina.button('Make a room on Jitsi').click();
+    await expect(mina.field('Meeting link')).toHaveValue(/^https:\/\/meet\.example\.com\/\w{20}$/);
     await expect(mina.field('End')).toHaveValue(`${month}-03T11:00`);
     await mina.role('radio', 'Project').click();
     await mina.role('radio', 'Riverside fit-out').click();
