@@ -147,6 +147,23 @@ test('a report is sent back, sent again and published, and neither outsider lear
         assert.ok(verbs.includes(verb), verb);
 });
 
+test('a partner hears when staff move their task, and a returned report waits only while it can be answered', async () => {
+    const { admin, guest, partner, project, partnerSpace, task, partnerShare } = await teamWithPartner(server);
+    const { Doing, Done } = await buttonIds(admin, project);
+    const waitingOnGuests = async () =>
+        (await admin.get('/spaces/summaries')).items.find(({ id }) => id === partnerSpace.id).waitingOnGuests;
+    const report = await partner.post(`/shared-tasks/${partnerShare.id}/reports`, { percent: 90 });
+    await admin.post(`/reports/${report.id}/send-back`, { reply: 'Add a photo' });
+    await admin.patch(`/tasks/${task.id}`, { statusId: Done });
+    assert.ok((await inbox(partner)).includes('status: Oak & Co'));
+    assert.deepEqual([await inbox(guest), await waiting(partner), await waitingOnGuests()], [[], [], 0]);
+
+    await admin.patch(`/tasks/${task.id}`, { statusId: Doing });
+    assert.equal(await waitingOnGuests(), 1);
+    await admin.delete(`/spaces/${partnerSpace.id}/members/${partner.id}`);
+    assert.equal(await waitingOnGuests(), 0);
+});
+
 test('accepting an older report does not take the percentage back', async () => {
     const { admin, partner, task, partnerShare } = await teamWithPartner(server);
     const path = `/shared-tasks/${partnerShare.id}/reports`;

@@ -34,6 +34,24 @@ const PILLS = {
 
 const reportsWithSpace = (db) => db.selectFrom('taskReports').innerJoin('spaces', 'spaces.id', 'taskReports.spaceId');
 
+/** A report that was sent back stops waiting once its task is done, or its author is off the task or out of the space. */
+const isStillWaiting = (eb) =>
+    eb.or([
+        eb('taskReports.waitsOn', '=', 'staff'),
+        eb.exists(
+            eb
+                .selectFrom('taskAssignees')
+                .innerJoin('tasks', 'tasks.id', 'taskAssignees.taskId')
+                .innerJoin('statusButtons', 'statusButtons.id', 'tasks.statusId')
+                .innerJoin('audienceMembers', 'audienceMembers.memberId', 'taskAssignees.memberId')
+                .select('tasks.id')
+                .whereRef('taskAssignees.taskId', '=', 'taskReports.taskId')
+                .whereRef('taskAssignees.memberId', '=', 'taskReports.waitsOn')
+                .whereRef('audienceMembers.audience', '=', 'taskReports.audience')
+                .where('statusButtons.isDone', '=', false),
+        ),
+    ]);
+
 async function loadReports(db, ids) {
     const rows = await reportsWithSpace(db)
         .innerJoin('tasks', 'tasks.id', 'taskReports.taskId')
@@ -87,6 +105,7 @@ export const taskReportType = {
             .select((eb) => ['spaceId', 'state', eb.fn.countAll().as('count')])
             .where('audience', 'in', seesTasks(viewer) ? spaceIds.map(audiences.space) : [])
             .where('waitsOn', 'is not', null)
+            .where(isStillWaiting)
             .groupBy(['spaceId', 'state'])
             .execute();
         return counts.map(({ spaceId, state, count }) => ({
@@ -103,6 +122,7 @@ export const taskReportType = {
             .select(['taskReports.id', `${since} as since`])
             .where('taskReports.audience', 'in', scope.audiences)
             .where('waitsOn', '=', viewer.isGuest ? viewer.id : 'staff')
+            .where(isStillWaiting)
             .where('spaces.archived', '=', false)
             .orderBy(since)
             .limit(MOST_WAITING)

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { refreshNotices, retract } from '../notifications/notify.js';
+import { notify, refreshNotices, retract } from '../notifications/notify.js';
 import { hideStatusInSpace, showStatusInSpace } from '../status/items.js';
 import { idsOf } from '../tasks/rows.js';
 import { eraseReports, reportsChanged } from './reportRows.js';
@@ -56,4 +56,19 @@ export async function removeShares(tx, shares) {
         shares.map((share) => share.taskId),
         { forStaffOnly: true },
     );
+}
+
+/** Guests get no status history of tasks, so those who are assigned hear of a move through their share. */
+export async function tellAssignedGuests(tx, taskIds) {
+    const rows = await tx.db
+        .selectFrom('sharedTasks')
+        .innerJoin('taskAssignees', 'taskAssignees.taskId', 'sharedTasks.taskId')
+        .innerJoin('members', 'members.id', 'taskAssignees.memberId')
+        .select(['sharedTasks.id', 'taskAssignees.memberId'])
+        .where('sharedTasks.taskId', 'in', taskIds)
+        .where('members.isGuest', '=', true)
+        .execute();
+    for (const { id, memberId } of rows) {
+        await notify(tx, { kind: 'status', to: [memberId], about: { type: 'sharedTask', id }, group: `status:${id}` });
+    }
 }

@@ -4,7 +4,7 @@ import { STATUS_FIELDS } from '@tcb/domain/status';
 import { pick } from '../../platform/database/rows.js';
 import { refreshNotices } from '../notifications/notify.js';
 import { shareTask, unshareTask } from '../progress/sharing.js';
-import { sharesChanged } from '../progress/shares.js';
+import { sharesChanged, tellAssignedGuests } from '../progress/shares.js';
 import { statusPill } from '../status/items.js';
 import { eraseTasks, findOpenTask, progressMoved } from './commands.js';
 import { waitingTasks } from './lists.js';
@@ -65,6 +65,7 @@ export const taskType = {
             if (fromId === toId) for (const { id, audience } of tasks) tx.changed('task', id, audience);
             progressMoved(tx, tasks);
             await sharesChanged(tx, idsOf(tasks));
+            if (fromId !== toId) await tellAssignedGuests(tx, idsOf(tasks));
         },
     },
 
