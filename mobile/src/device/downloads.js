@@ -7,7 +7,8 @@ import { splitFileName } from '@tcb/domain/files';
 import { newId } from './ids';
 import { downloadTransfer } from './transfers';
 
-// A `download` is `{ url, key, name, mime, fetch(transferFor) }`. Equal keys mean equal bytes.
+// A `download` is `{ url, key, name, mime, fetch(transferFor) }`. Equal keys mean equal bytes,
+// except that one which `isFresh` replaces whatever its key held.
 
 const GRANT_READ_PERMISSION = 1;
 // A name may take 255 bytes, and a letter three.
@@ -36,7 +37,9 @@ async function fetchToCache(download) {
 }
 
 async function localFile(download) {
-    if (!placeOf(download).exists) await fetchToCache(download);
+    if (download.isFresh && cache(download.key).exists) cache(download.key).delete();
+    if (placeOf(download).exists) download.onCacheHit?.();
+    else await fetchToCache(download);
     return placeOf(download);
 }
 
@@ -70,6 +73,7 @@ export async function saveFile(download) {
         await file.copy(renamed);
         await renamed.move(folder);
     });
+    if (download.isFresh) file.delete();
     return true;
 }
 

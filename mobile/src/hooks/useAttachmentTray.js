@@ -8,16 +8,28 @@ import { useDrops, useFilePicker } from './useFilePicker';
 import { useIsInFront } from './useIsInFront';
 import { useWorkspace } from './useWorkspace';
 
+const trayStore = (initial) =>
+    createStore(() => ({ entries: initial.map((file) => ({ file })), isChanged: false, problem: null }));
+
+const keptTrays = new WeakMap();
+
+function keptTray(workspace, key) {
+    if (!keptTrays.has(workspace)) keptTrays.set(workspace, new Map());
+    const trays = keptTrays.get(workspace);
+    if (!trays.has(key)) trays.set(key, trayStore([]));
+    return trays.get(key);
+}
+
 /**
  * The attachments of something that is being written, starting from the summaries in `initial`.
  * `items` are summaries too. Nothing leaves the device before `queue()` or `upload()`.
+ * A tray that is `keptAs` a key outlives its screen, for as long as the workspace is open.
  */
-export function useAttachmentTray({ initial = [], max = LIMITS.attachments } = {}) {
+export function useAttachmentTray({ initial = [], max = LIMITS.attachments, keptAs } = {}) {
     const { t } = useTranslation();
     const workspace = useWorkspace();
-    const [store] = useState(() =>
-        createStore(() => ({ entries: initial.map((file) => ({ file })), isChanged: false, problem: null })),
-    );
+    const [ownStore] = useState(() => trayStore(initial));
+    const store = keptAs ? keptTray(workspace, keptAs) : ownStore;
     const { entries, isChanged, problem } = useStore(store);
     const current = () => store.getState().entries;
     const unsent = () => current().filter(({ source, isHandedOver }) => source && !isHandedOver);

@@ -62,6 +62,18 @@ test('case 14: a queued file survives a restart, keeps its name, and its copy go
     expect([uri.split('/').at(-1), String(phoneFiles.get(uri))]).toEqual(['이름변경-2.jpg', 'site photo']);
 });
 
+test('saving a file that the phone already holds still counts as a download', async () => {
+    const { phone, admin, project } = await samOnHisPhone();
+    const { openFile, shareFile, contentOf } = modules();
+    const place = { containerType: 'project', containerId: project.id };
+    const file = { id: randomUUID(), name: 'Plan.pdf', mime: 'application/pdf' };
+    await modules().queueUploads(phone.workspace, [{ file, source: { uri: pickerCopy('plan') } }], place);
+    await eventually(() => phone.state.writes.length === 0);
+    await openFile(contentOf(phone.workspace, file));
+    await shareFile(contentOf(phone.workspace, file, 'download'));
+    await eventually(async () => (await admin.all(`/files/${file.id}/holders`))[0].action === 'downloaded');
+});
+
 test('a cancelled upload fails its message and holds up nothing, and a retry sends both', async () => {
     const { phone, threadId, sendFile, stored, shows } = await samOnHisPhone();
     const { useTransfers, cancelUpload } = modules();

@@ -4,8 +4,9 @@ import { STATUS_COLORS } from '@tcb/domain/status';
 import { pick } from '../../platform/database/rows.js';
 import { conflict, forbidden, invalid } from '../../platform/errors.js';
 import { markGroupRead, notify, refreshNotices, retract } from '../notifications/notify.js';
-import { findChangeable, isNotArchived } from './finding.js';
+import { findChangeable, isNotArchived, isStillIn } from './finding.js';
 import { ifViewable } from './listing.js';
+import { insertReceipts } from './receipts.js';
 import { loadWithFile } from './record.js';
 import { spaceIdOf } from './rows.js';
 import { logInSpace, withVersion } from './telling.js';
@@ -40,7 +41,8 @@ const pendingInSight = (scope) =>
         .where('files.deletedAt', 'is', null)
         .where('files.state', '!=', 'withdrawn')
         .where('files.audience', 'in', scope.audiences)
-        .where(isNotArchived('files.containerId'));
+        .where(isNotArchived('files.containerId'))
+        .where(isStillIn('approverId', 'files.audience'));
 
 export const approvalType = {
     name: 'fileApproval',
@@ -140,6 +142,8 @@ export async function decideApproval(tx, { params, body: { decision, comment } }
     demandPending(tx, approval);
     await tx.update('fileApprovals', 'fileApproval', approval, { state: decision, comment, decidedAt: tx.now });
     await touchFile(tx, file);
+    // A picture can be judged from its preview, which leaves no receipt.
+    await insertReceipts(tx, [file], 'opened');
     const notice = noticeOf(approval);
     await markGroupRead(tx, tx.viewer.id, notice.group);
     await refreshNotices(tx, notice.about);

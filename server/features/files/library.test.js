@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
 import { picture, tryUpload, upload } from '../../testing/files.js';
+import { buildForm, submitForm } from '../../testing/forms.js';
 import { askToApprove, at, history, inbox, namesOf, shareInto } from '../../testing/library.js';
 import { useServer } from '../../testing/server.js';
 import { teamWithSpace } from '../../testing/spaces.js';
@@ -137,6 +138,19 @@ describe("a project's and a space's files", () => {
         assert.deepEqual([await namesOf(sam, inProject), await namesOf(sam, {})], [[], []]);
         assert.equal(await sam.status('GET', `/files/${file.id}/content`), 404);
         assert.equal(await sam.status('GET', at('/files/archive', inProject)), 403);
+    });
+
+    test("other people's answers to a form take up no room on a page", async () => {
+        const form = await buildForm(admin, { fields: [{ key: 'scan', label: 'Scan', type: 'file' }] });
+        for (const [person, name] of [
+            [sam, 'Mine.txt'],
+            [jo, 'Theirs.txt'],
+        ]) {
+            await submitForm(person, form, { scan: [(await upload(person, { name })).id] });
+        }
+        const { items, next } = await sam.get('/files?limit=1');
+        assert.deepEqual([items.map(({ name }) => name), next], [['Mine.txt'], null]);
+        assert.deepEqual(await namesOf(admin, {}), ['Theirs.txt', 'Mine.txt']);
     });
 
     test('attachments are gathered by thread and project, and lead back to their message', async () => {

@@ -1,3 +1,4 @@
+import { can } from '@tcb/domain/access';
 import { mayViewFiles, nameKeyOf } from '@tcb/domain/files';
 import { findContainer } from '../projects/containers.js';
 import { findPlace } from './finding.js';
@@ -36,6 +37,28 @@ async function inThread(scope, files, { threadId }) {
         );
 }
 
+const PARENTS_BY_RESOURCE = {
+    topic: ['topic', 'comment', 'statusChange'],
+    task: ['task', 'taskReport', 'progressUpdate', 'statusChange'],
+    form: ['formSubmission'],
+};
+
+/** Leaves out attachments whose parent is hidden inside a visible audience, so that pages come full. */
+const parentInSight = (viewer) => (eb) => {
+    const mayView = (resource) =>
+        viewer.isGuest ? !(viewer.isPreview && resource === 'form') : can(viewer, 'view', resource);
+    const hidden = Object.entries(PARENTS_BY_RESOURCE).flatMap(([resource, types]) => (mayView(resource) ? [] : types));
+    const submission = eb
+        .selectFrom('formSubmissions')
+        .select('formSubmissions.id')
+        .whereRef('formSubmissions.id', '=', 'files.parentId')
+        .where((row) =>
+            row.or([row('submitterId', '=', viewer.id), row('approverLevel', '<=', viewer.isGuest ? 0 : viewer.level)]),
+        );
+    const isAllowed = eb.or([eb('parentType', '!=', 'formSubmission'), eb.exists(submission)]);
+    return eb.or([eb('parentType', 'is', null), eb.and([eb('parentType', 'not in', hidden), isAllowed])]);
+};
+
 async function anywhere(scope, files, { projectId }) {
     const within = projectId
         ? files.where('audience', '=', (await scope.row('project', projectId)).audience)
@@ -46,6 +69,7 @@ async function anywhere(scope, files, { projectId }) {
             .whereRef('source.id', '=', 'files.sourceId')
             .where('source.audience', 'in', scope.audiences);
     return within
+        .where(parentInSight(scope.viewer))
         .where('state', 'not in', ['upload', 'binned', 'withdrawn', ...(mayViewFiles(scope.viewer) ? [] : ['listed'])])
         .where((eb) => eb.or([eb('sourceId', 'is', null), eb.not(eb.exists(sourceInSight))]));
 }

@@ -5,7 +5,7 @@ import { forbidden, invalid } from '../../platform/errors.js';
 import { markGroupRead, notify, refreshNotices, retract } from '../notifications/notify.js';
 import { findOpenContainer } from '../projects/containers.js';
 import { logActivity } from '../spaces/activity.js';
-import { findPlace, isNotArchived } from './finding.js';
+import { findPlace, isNotArchived, isStillIn } from './finding.js';
 import { ifViewable } from './listing.js';
 
 const MOST_WAITING = 50;
@@ -31,7 +31,10 @@ const openInSight = (scope) =>
         .where('fulfilledAt', 'is', null)
         .where('audience', 'in', scope.audiences);
 
-const stillAsked = (scope) => openInSight(scope).where(isNotArchived('fileRequests.spaceId'));
+const stillAsked = (scope) =>
+    openInSight(scope)
+        .where(isNotArchived('fileRequests.spaceId'))
+        .where(isStillIn('guestId', 'fileRequests.audience'));
 
 export const requestType = {
     name: 'fileRequest',

@@ -158,6 +158,17 @@ describe('files shared with guests', () => {
         );
         assert.equal((await sam.get(`/files/${file.id}`)).approval, 'approved');
         assert.equal((await verbs())[0], 'fileApproved');
+        const holders = await admin.all(`/files/${shared.id}/holders`);
+        assert.equal(holders.find(({ memberId }) => memberId === guest.id).versionNumber, 3);
+
+        await ask(shared, guest, 3);
+        await admin.post(`/spaces/${space.id}/file-requests`, {
+            title: 'Logo',
+            dueDate: '2027-06-03',
+            guestId: guest.id,
+        });
+        await admin.delete(`/spaces/${space.id}/members/${guest.id}`);
+        assert.equal((await admin.get('/spaces/summaries')).items[0].waitingOnGuests, 0);
     });
 
     test('staff see who has which version, and remind those on an old one', async () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { projectsApi } from '../../api/projects';
@@ -9,18 +9,22 @@ import { Page } from '../../components/Page';
 import { SegmentPager } from '../../components/SegmentPager';
 import { Segments } from '../../components/Segments';
 import { sizes, space } from '../../constants/theme';
-import { useList } from '../../hooks/useQuery';
+import { useProjects } from '../../hooks/useProjects';
+import { useOne } from '../../hooks/useQuery';
 import { GatheredFiles, GatheredImages } from './GatheredFiles';
 import { GatheredMembers } from './GatheredMembers';
 
 export function CollectionsScreen({ route }) {
     const { t } = useTranslation();
-    const projects = useList(projectsApi.list()).items;
+    const { items: projects, hasMore, error, loadMore } = useProjects();
+    useEffect(() => {
+        if (hasMore && !error) loadMore();
+    });
     const [segment, setSegment] = useState(route.params?.segment ?? 'files');
     const [projectId, setProjectId] = useState(route.params?.projectId);
     const [isFiltering, setIsFiltering] = useState(false);
     const everything = { name: t('files.collections.allProjects') };
-    const project = projects.find(({ id }) => id === projectId);
+    const project = useOne(projectId && projectsApi.one(projectId)).record;
     const chosen = project ?? everything;
 
     const segments = [
@@ -32,7 +36,7 @@ export function CollectionsScreen({ route }) {
     const choices = [everything, ...projects].map((choice) => ({
         key: choice.id ?? 'all',
         title: choice.name,
-        end: choice === chosen && <Glyph name="check" />,
+        end: choice.id === chosen.id && <Glyph name="check" />,
         onPress: () => setProjectId(choice.id),
     }));
 

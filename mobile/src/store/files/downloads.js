@@ -1,6 +1,5 @@
 import { filesApi } from '../../api/files';
 import { http, send } from '../../api/http';
-import { newId } from '../../device/ids';
 import { runTransfer, untimed } from './transfers';
 
 /** What `device/downloads` takes. Progress shows under `transferId`. */
@@ -32,8 +31,19 @@ export const transferIdOf = (file) => `download ${keyOf(file)}`;
 export function contentOf(workspace, file, intent) {
     const call = filesApi.content(file.id, file.versionNumber);
     const { name, mime } = file;
-    if (intent === 'download') call.params.download = true;
-    return describe(workspace, call, { key: keyOf(file), name, mime, transferId: transferIdOf(file) });
+    if (intent !== 'download')
+        return describe(workspace, call, { key: keyOf(file), name, mime, transferId: transferIdOf(file) });
+    const params = { ...call.params, download: true };
+    // The server hears of it even if the bytes are on the device already, and that must not hold up saving.
+    const onCacheHit = () =>
+        workspace
+            .send({ ...call, params, headers: { Range: 'bytes=0-0' }, transfer: { responseType: 'text' } })
+            .catch(() => {});
+    return describe(
+        workspace,
+        { ...call, params },
+        { key: keyOf(file), name, mime, transferId: transferIdOf(file), onCacheHit },
+    );
 }
 
 export const thumbnailOf = (workspace, file) =>
@@ -46,7 +56,8 @@ export const archiveIdOf = ({ containerId }) => `archive ${containerId}`;
 
 export const archiveOf = (workspace, container, { folderId, name }) =>
     describe(workspace, filesApi.archive(container, folderId), {
-        key: newId(),
+        key: 'archive',
+        isFresh: true,
         name: `${name.replace(/[/\\]/g, '-')}.zip`,
         mime: 'application/zip',
         transferId: archiveIdOf(container),
