@@ -10,9 +10,10 @@ import { useTimeline } from '../../../hooks/useTimeline';
 import { ChatSkeleton } from './ChatSkeleton';
 import { MessageRow } from './MessageRow';
 import { toMessageRows } from './messageRows';
+import { useEndOfList } from './useEndOfList';
 import { useMarkRead } from './useMarkRead';
 
-const NEAR_THE_END = 120;
+
 const HIGHLIGHT_MS = 2500;
 const VIEWABILITY = { itemVisiblePercentThreshold: 1, minimumViewTime: 100 };
 
@@ -50,12 +51,10 @@ function Rows({ thread, timeline, rows, start, onJumpToLatest }) {
     const [startIndex] = useState(() =>
         start.isEnd ? -1 : rows.findIndex(({ message }) => message.seq === start.seq),
     );
-    const [isNearEnd, setIsNearEnd] = useState(true);
+    const { isNearEnd, listProps } = useEndOfList(list, !timeline.hasNewer);
     const isAtLatest = isNearEnd && !timeline.hasNewer;
 
-    function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-        setIsNearEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < NEAR_THE_END);
-    }
+    
 
     const toLatest = () => (timeline.hasNewer ? onJumpToLatest() : list.current.scrollToEnd({ animated: false }));
 
@@ -87,7 +86,7 @@ function Rows({ thread, timeline, rows, start, onJumpToLatest }) {
                 onStartReachedThreshold={1}
                 onEndReached={timeline.loadNewer}
                 onEndReachedThreshold={1}
-                onScroll={onScroll}
+                {...listProps}
                 viewabilityConfig={VIEWABILITY}
                 onViewableItemsChanged={onViewableItemsChanged}
                 keyboardShouldPersistTaps="handled"
