@@ -13,7 +13,6 @@ import { toMessageRows } from './messageRows';
 import { useEndOfList } from './useEndOfList';
 import { useMarkRead } from './useMarkRead';
 
-
 const HIGHLIGHT_MS = 2500;
 const VIEWABILITY = { itemVisiblePercentThreshold: 1, minimumViewTime: 100 };
 
@@ -53,8 +52,6 @@ function Rows({ thread, timeline, rows, start, onJumpToLatest }) {
     );
     const { isNearEnd, listProps } = useEndOfList(list, !timeline.hasNewer);
     const isAtLatest = isNearEnd && !timeline.hasNewer;
-
-    
 
     const toLatest = () => (timeline.hasNewer ? onJumpToLatest() : list.current.scrollToEnd({ animated: false }));
 

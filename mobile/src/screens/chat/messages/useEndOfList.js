@@ -21,7 +21,8 @@ export function useEndOfList(list, isWhole) {
     }
 
     const listProps = {
-        onLoad: () => Object.assign(measures.current, { isLoaded: true, offset: list.current.getAbsoluteLastScrollOffset() }),
+        onLoad: () =>
+            Object.assign(measures.current, { isLoaded: true, offset: list.current.getAbsoluteLastScrollOffset() }),
         onLayout: ({ nativeEvent }) => resize({ viewport: nativeEvent.layout.height }),
         onContentSizeChange: (width, content) => resize({ content }),
         onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
