@@ -131,10 +131,10 @@ export function isStuck(item, button, now) {
     return Boolean(limit) && item.statusAt < limit;
 }
 
-/** An author may swap a topic's buttons, but not to get out of rules that an admin wrote. */
+/** An author may swap or edit a topic's buttons, but not to get out of rules that someone else wrote. */
 export function mayChangeButtons(viewer, topic, set) {
     if (viewer.isGuest) return false;
-    const isBound = set && !set.topicId && set.buttons.some(hasRules);
+    const isBound = set?.buttons.some(hasRules) && !(set.topicId && set.writerId === viewer.id);
     return can(viewer, 'edit', 'topic') || (requesterOf(topic) === viewer.id && !isBound);
 }
 

@@ -26,8 +26,9 @@ export async function createStatus(db) {
             audience: required('text'),
             name: required('text'),
             startId: required('text'),
-            // Set when the buttons were made for one topic.
+            // Set when the buttons were made for one topic, with whoever last wrote them.
             topicId: optional('text'),
+            writerId: optional('text'),
             createdAt: required('text'),
             version,
         },

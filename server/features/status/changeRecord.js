@@ -5,6 +5,8 @@ const worded = (button, viewer) => button && { id: button.id, label: wordingFor(
 
 function sentenceFor({ kind, fromButton, toButton, overruledId }, viewer) {
     const [from, to] = [fromButton, toButton].map((button) => button && `“${wordingFor(viewer, button)}”`);
+    if (!to) return 'No longer has a status';
+    if (!from) return `Moved to ${to}`;
     if (overruledId === viewer.id) return `Your ${from} was replaced by a later ${to}`;
     return kind === 'undo' ? `Moved back to ${to}` : `Moved from ${from} to ${to}`;
 }

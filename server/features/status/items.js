@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { audiences } from '@tcb/domain/audiences';
 import { findButton, mayChangeButtons, wordingFor } from '@tcb/domain/status';
 import { rowsById } from '../../platform/database/rows.js';
 import { forbidden } from '../../platform/errors.js';
@@ -5,13 +7,14 @@ import { setAttachments } from '../files/attachments.js';
 import { refreshNotices, retract } from '../notifications/notify.js';
 import { addUse, endUses, moveUses } from './guestUses.js';
 import { addToTally, itemTypes, moveItems, statusOfType } from './moving.js';
-import { demandPress } from './pressing.js';
+import { demandPress, tellOfMove } from './pressing.js';
 import { reassignItems } from './reassigning.js';
 import { loadSet, loadSets } from './setRecord.js';
 import { eraseSet, findMasterSet, insertSet } from './setRows.js';
 
 // What topics, tasks and their containers call. A record type that has a status declares
-// `status: { table, findOpen(tx, id), followerIds?(tx, row), afterMove?(tx, items, { fromId, toId }) }`.
+// `status: { table, findOpen(tx, id), followerIds?(tx, row), afterMove?(tx, items, { fromId, toId }) }`,
+// and may add `standInIds(tx, row)`: who hears of a move in the place of a missing owner.
 
 export { pressStatus } from './pressing.js';
 
@@ -53,8 +56,10 @@ export async function switchSet(tx, { params, body }) {
     await endUses(tx, heldBy(topic.id));
     const set = await chosenSet(tx, topic, body);
     const [from, to] = [findButton(before, topic.statusId), findButton(set, set?.startId)];
-    await moveItems(tx, 'topic', [topic], { from, to, entry: { kind: 'switch' } });
+    const entry = { id: randomUUID(), kind: 'switch' };
+    await moveItems(tx, 'topic', [topic], { from, to, entry });
     if (before?.topicId) await eraseSet(tx, before);
+    await tellOfMove(tx, 'topic', topic, to, entry);
     return topic.id;
 }
 
@@ -69,6 +74,19 @@ async function eraseHistory(tx, column, value) {
         tx.changed('statusChange', id, audience);
 
         if (attachments.length > 0) await setAttachments(tx, { type: 'statusChange', id, audience }, []);
+    }
+}
+
+export const historyOf = ({ db }, itemId) =>
+    db.selectFrom('statusChanges').select(['byId', 'note', 'attachments']).where('itemId', '=', itemId).execute();
+
+/** For an item that is leaving its audience for a part of it. */
+export async function narrowHistory(tx, item, audience) {
+    const narrowing = tx.db.updateTable('statusChanges').set({ audience }).where('itemId', '=', item.id);
+    for (const { id, attachments } of await narrowing.returning(['id', 'attachments']).execute()) {
+        tx.changed('statusChange', id, item.audience);
+        const fileIds = attachments.map((file) => file.id);
+        if (fileIds.length > 0) await setAttachments(tx, { type: 'statusChange', id, audience }, fileIds);
     }
 }
 
@@ -89,7 +107,7 @@ export async function dropStatus(tx, type, item, { keepHistory = false } = {}) {
 }
 
 /** For a project or space that is about to be deleted with all that it holds. */
-export async function dropContainerStatus(tx, { audience }) {
+export async function dropContainerStatus(tx, { id, audience }) {
     await endUses(tx, (eb) => eb('audience', '=', audience));
     for (const { status } of itemTypes(tx)) {
         const itemIds = tx.db.selectFrom(status.table).select('id').where('audience', '=', audience);
@@ -99,7 +117,7 @@ export async function dropContainerStatus(tx, { audience }) {
     const ownSetIds = ownSets.map((set) => set.id);
     for (const set of await loadSets(tx.db, ownSetIds)) await eraseSet(tx, set);
     await tx.db.deleteFrom('statusTallies').where('audience', '=', audience).execute();
-    await eraseHistory(tx, 'audience', audience);
+    for (const each of [audience, audiences.spaceStaff(id)]) await eraseHistory(tx, 'audience', each);
 }
 
 /** Adds each row's `button`, in a record type's `load`. */

@@ -29,11 +29,14 @@ const lastEntryOf = (tx, item) =>
         .where('seq', '=', item.statusVersion)
         .executeTakeFirst();
 
-async function tell(tx, type, item, button, { id, overruledId }) {
+/** Notifies people of the history entry that brought an item to `button`. */
+export async function tellOfMove(tx, type, item, button, { id, overruledId }) {
     const notice = { about: { type: 'statusChange', id }, group: `status:${item.id}` };
-    const waitedOn = whoseTurn(item, button);
-    const followers = (await statusOfType(tx, type).followerIds?.(tx, item)) ?? [];
-    const others = [...new Set([...followers, overruledId])].filter((each) => each && !waitedOn.includes(each));
+    const { followerIds, standInIds } = statusOfType(tx, type);
+    const standIns = (await standInIds?.(tx, item)) ?? [];
+    const waitedOn = [...whoseTurn(item, button), ...(button?.turn === 'owner' ? standIns : [])];
+    const followers = (await followerIds?.(tx, item)) ?? [];
+    const others = [...followers, ...standIns, overruledId].filter((each) => each && !waitedOn.includes(each));
     await notify(tx, { ...notice, kind: 'turn', to: waitedOn });
     await notify(tx, { ...notice, kind: 'status', to: others });
 }
@@ -51,7 +54,7 @@ export async function pressStatus(tx, type, item, press) {
     const entry = { id, kind: 'press', note, attachments, overruledId };
     const [from, to] = [findButton(set, item.statusId), findButton(set, statusId)];
     await moveItems(tx, type, [item], { from, to, entry, pressedAt: pressedAt < tx.now ? pressedAt : tx.now });
-    await tell(tx, type, item, to, entry);
+    await tellOfMove(tx, type, item, to, entry);
 }
 
 function whyNoUndo(tx, last, pressId) {
@@ -72,5 +75,5 @@ export async function undoPress(tx, type, item, { pressId, undoId = randomUUID()
     const entry = { id: undoId, kind: 'undo' };
     await moveItems(tx, type, [item], { from, to, entry, statusAt: last.enteredAt });
     await retract(tx, { type: 'statusChange', id: last.id });
-    await tell(tx, type, item, to, entry);
+    await tellOfMove(tx, type, item, to, entry);
 }

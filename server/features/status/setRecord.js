@@ -38,7 +38,7 @@ export const setType = {
     reaches: (viewer, row) => row.spaceAudiences.some((audience) => viewer.audiences.has(audience)),
     canView: (viewer, row) => !row.topicId || viewer.isGuest || can(viewer, 'view', 'topic'),
     present: (row, viewer) => ({
-        ...pick(row, ['id', 'workspaceId', 'name', 'startId', 'topicId', 'createdAt', 'version']),
+        ...pick(row, ['id', 'workspaceId', 'name', 'startId', 'topicId', 'writerId', 'createdAt', 'version']),
         buttons: row.buttons.map((button) => presentButton(button, viewer)),
     }),
 };

@@ -30,6 +30,7 @@ export async function insertSet(tx, { id = randomUUID(), name = '', buttons, sta
         name,
         startId: startOf(rows, startId),
         topicId: topic?.id ?? null,
+        writerId: topic ? tx.viewer.id : null,
         createdAt,
     };
     await tx.db.insertInto('statusSets').values(set).execute();

@@ -44,7 +44,8 @@ export async function editSet(tx, { params, body: { name, baseVersion, reassign,
     const buttons = layout.buttons ? buttonRows(set.id, layout.buttons) : set.buttons;
     const startId = startOf(buttons, layout.startId ?? findButton({ buttons }, set.startId)?.id);
     if (layout.buttons) await replaceButtons(tx, set, buttons, reassign);
-    await updateSet(tx, set, { name: name ?? set.name, startId });
+    const writerId = set.topicId && layout.buttons ? tx.viewer.id : set.writerId;
+    await updateSet(tx, set, { name: name ?? set.name, startId, writerId });
     return set.id;
 }
 
@@ -102,7 +103,7 @@ export async function keepSet(tx, { params, body: { name } }) {
     if (!set.topicId) throw conflict('These buttons are already a set', tx.present('statusSet', set));
     const audience = audiences.staff(tx.workspaceId);
     await addUse(tx, { holderId: set.topicId, audience: set.audience, statusSetId: set.id });
-    await updateSet(tx, set, { name, audience, topicId: null, createdAt: tx.now });
+    await updateSet(tx, set, { name, audience, topicId: null, writerId: null, createdAt: tx.now });
     tx.changed('statusSet', set.id, audience);
     return set.id;
 }

@@ -156,3 +156,34 @@ test("an author may swap a topic's buttons, but not to get out of an admin's rul
         'switch Asked > undefined',
     ]);
 });
+
+test('rules that someone else wrote for one topic bind its author too', async () => {
+    const { admin, sam, project } = await smallTeam(server);
+    const strict = [OWN_BUTTONS[0], { ...OWN_BUTTONS[1], who: 'level', minLevel: 7 }];
+    const given = await postTopic(sam, project);
+    const { statusSetId } = await admin.put(`/topics/${given.id}/status-set`, { buttons: strict });
+    assert.equal(await sam.status('PUT', `/topics/${given.id}/status-set`, { buttons: OWN_BUTTONS }), 403);
+
+    const loosen = async (id) => {
+        const { buttons } = await sam.get(`/status-sets/${id}`);
+        const loose = buttons.map((button) => ({ ...button, who: 'involved' }));
+        return sam.status('PATCH', `/status-sets/${id}`, { buttons: loose });
+    };
+    assert.equal(await loosen(statusSetId), 403);
+    const own = await postTopic(sam, project, { buttons: strict });
+    assert.equal(await loosen(own.statusSetId), 200);
+    const { buttons } = await admin.get(`/status-sets/${own.statusSetId}`);
+    const tightened = buttons.map((button) => ({ ...button, needsNote: true }));
+    await admin.patch(`/status-sets/${own.statusSetId}`, { buttons: tightened });
+    assert.equal(await loosen(own.statusSetId), 403);
+});
+
+test('other buttons tell the followers, and whoever the new start waits on', async () => {
+    const { admin, sam, project } = await smallTeam(server);
+    const topic = await postTopic(admin, project, { ownerId: sam.id, statusSetId: null });
+    const latest = async () => (await sam.all('/notifications')).map(({ kind, text }) => `${kind}: ${text}`)[0];
+    await admin.put(`/topics/${topic.id}/status-set`, { statusSetId: (await setNamed(admin, 'Approval')).id });
+    assert.equal(await latest(), 'turn: Moved to “In review”');
+    await admin.put(`/topics/${topic.id}/status-set`, { statusSetId: null });
+    assert.equal(await latest(), 'status: No longer has a status');
+});

@@ -3,7 +3,7 @@ import { mayDeletePost } from '@tcb/domain/topics';
 import { forbidden } from '../../platform/errors.js';
 import { setAttachments } from '../files/attachments.js';
 import { retract } from '../notifications/notify.js';
-import { dropStatus } from '../status/items.js';
+import { dropStatus, historyOf, narrowHistory } from '../status/items.js';
 import { listOrderOf, tallyOwner } from './tallies.js';
 import { refreshHeadings } from './telling.js';
 import { findOpenTopic } from './topicRecord.js';
@@ -37,12 +37,19 @@ export async function eraseComments(tx, comments) {
     await tx.db.deleteFrom('comments').where('id', 'in', idsOf(comments)).execute();
 }
 
-async function leavePlaceholder(tx, topic, comments) {
+/** What others have said on a topic: their comments, and their presses that carry a note or a file. */
+const answersTo = ({ authorId }, comments, history) => [
+    ...comments.filter((comment) => comment.authorId !== authorId),
+    ...history.filter(({ byId, note, attachments }) => byId !== authorId && (note || attachments.length > 0)),
+];
+
+async function leavePlaceholder(tx, topic, comments, history) {
     // Where the only answers are internal notes, a placeholder would betray them, so guests lose the topic whole.
-    const isForStaff = comments.every(({ internal, authorId }) => internal || authorId === topic.authorId);
+    const isForStaff = answersTo(topic, comments, history).every(({ internal }) => internal);
     const audience = isForStaff ? audiences.spaceStaff(topic.containerId) : topic.audience;
     const erased = isForStaff ? comments.filter(({ internal }) => !internal) : [];
     await eraseComments(tx, erased);
+    if (isForStaff) await narrowHistory(tx, topic, audience);
     await tx.update('topics', 'topic', topic, {
         audience,
         title: '',
@@ -64,13 +71,14 @@ export async function deleteTopic(tx, { params }) {
     const topic = await findOpenTopic(tx, params.id);
     if (!mayDeletePost(tx.viewer, topic)) throw forbidden("Your level may not delete other people's topics");
     const comments = await commentsOn(tx, [topic.id]);
-    const isAnswered = comments.some(({ authorId }) => authorId !== topic.authorId);
+    const history = await historyOf(tx, topic.id);
+    const isAnswered = answersTo(topic, comments, history).length > 0;
 
     await dropStatus(tx, 'topic', topic, { keepHistory: isAnswered });
     await withdraw(tx, 'topic', [topic]);
     await tallyOwner(tx, topic, -1);
     if (isAnswered) {
-        await leavePlaceholder(tx, topic, comments);
+        await leavePlaceholder(tx, topic, comments, history);
     } else {
         await eraseComments(tx, comments);
         await tx.db.deleteFrom('topics').where('id', '=', topic.id).execute();

@@ -8,13 +8,19 @@ import { countTopics, countTopicsInSpaces, countUnread, listTopics } from './lis
 import { createTopic, editTopic } from './posting.js';
 import { listReceipts, recordReading, remindReaders } from './receipts.js';
 import { refreshOpenDueDates } from './tallies.js';
-import { refreshPlaceNames } from './telling.js';
+import { refreshPlaceNames, staffOnCall } from './telling.js';
 import { findOpenTopic, topicRecord } from './topicRecord.js';
 import { listWaiting, waitingTopicIds } from './waiting.js';
 
 const topicType = {
     ...topicRecord,
-    status: { table: 'topics', findOpen: findOpenTopic, followerIds: followerIdsOf, afterMove: refreshOpenDueDates },
+    status: {
+        table: 'topics',
+        findOpen: findOpenTopic,
+        followerIds: followerIdsOf,
+        standInIds: staffOnCall,
+        afterMove: refreshOpenDueDates,
+    },
     waitingIds: waitingTopicIds,
     countInSpaces: countTopicsInSpaces,
     containerChanged: refreshPlaceNames,

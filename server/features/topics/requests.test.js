@@ -139,3 +139,42 @@ test("case 11: a guest's receipts and mentions reach only the people of their sp
     for (const outsider of [jo, tom]) assert.deepEqual(await outsider.all('/notifications'), []);
     assert.equal(await tom.status('GET', `/topics/${request.id}/receipts`), 404);
 });
+
+test("the staff hear of a guest's press on a request that has no owner", async () => {
+    const { admin, sam, guest, space } = await teamWithSpace(server);
+    const request = await postTopic(guest, space);
+    await pressLabel(sam, request, 'In progress');
+    await pressLabel(sam, request, 'Ready to sign off');
+    const latestOf = async (person) => (await person.all('/notifications')).map(({ kind, text }) => [kind, text])[0];
+    await pressLabel(guest, request, 'Signed off');
+    assert.deepEqual(await latestOf(sam), ['status', 'Moved from “Ready to sign off” to “Signed off”']);
+    await pressLabel(guest, request, 'Back to the team', { note: 'Again' });
+    assert.deepEqual(await latestOf(admin), ['turn', 'Moved from “Signed off” to “Back with us”: Again']);
+});
+
+test("deleting a request keeps the notes of other people's presses", async () => {
+    const { sam, guest, space } = await teamWithSpace(server);
+    const request = await postTopic(guest, space);
+    await pressLabel(sam, request, 'Closed', { note: 'Not covered' });
+    await guest.delete(`/topics/${request.id}`);
+    for (const person of [sam, guest]) {
+        assert.equal((await person.all(`/topics/${request.id}/status/history`))[0].note, 'Not covered');
+    }
+});
+
+test("a request that stays for staff alone takes its history off the guests' devices", async () => {
+    const { sam, guest, space } = await teamWithSpace(server);
+    const request = await postTopic(guest, space);
+    await pressLabel(sam, request, 'In progress');
+    await pressLabel(sam, request, 'Ready to sign off');
+    const file = await upload(guest, { name: 'receipt.txt' });
+    const { statusChangeId } = await pressLabel(guest, request, 'Signed off', { attachmentIds: [file.id] });
+    await addComment(sam, request, 'Do not invoice', { internal: true });
+    const { cursor } = await guest.get('/changes');
+    await guest.delete(`/topics/${request.id}`);
+    const { items } = await guest.get(`/changes?cursor=${cursor}`);
+    assert.equal(items.find(({ id }) => id === statusChangeId)?.record, null);
+    assert.equal((await sam.all(`/topics/${request.id}/status/history`)).length, 3);
+    const path = `/files/${file.id}/content`;
+    assert.deepEqual([await guest.status('GET', path), await sam.status('GET', path)], [404, 200]);
+});
