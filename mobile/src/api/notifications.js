@@ -14,6 +14,7 @@ export const notificationsApi = {
         id,
         patch: { unread: false },
     }),
+    markGroupRead: (group) => readCall({ group }),
     markAllRead: (upTo) => readCall({ upTo }),
     settings: (memberId) => recordQuery('notificationSettings', memberId, '/notifications/settings'),
     /** `patch` is how the settings look meanwhile. */

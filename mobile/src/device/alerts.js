@@ -31,6 +31,9 @@ const alertOf = ({ request: { identifier, content } }) => ({
 });
 
 export const systemAlerts = {
+    /** A phone is mostly in a pocket, where a toast is no use, so Home offers to turn alerts on. */
+    areEssential: true,
+
     /** 'granted', 'unasked', 'denied' or 'unavailable'. */
     permission: async () => stateOf(await Notifications.getPermissionsAsync()),
 

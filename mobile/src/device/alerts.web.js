@@ -7,6 +7,8 @@ const tapListeners = new Set();
 const isAvailable = () => window.isSecureContext && 'Notification' in window && !/Android/.test(navigator.userAgent);
 
 export const systemAlerts = {
+    areEssential: false,
+
     permission: async () => (isAvailable() ? STATES[Notification.permission] : 'unavailable'),
 
     askPermission: async () => STATES[await Notification.requestPermission()],

@@ -1,14 +1,19 @@
 import { useEffect, useMemo } from 'react';
+import { instantsOf } from '@tcb/domain/calendar';
+import { addDays } from '@tcb/domain/dates';
 import { eventsApi } from '../api/events';
 import { deviceTimeZone } from '../device/timeZone';
 import { allDayFirst, entriesByDay, monthOf } from '../utils/calendar';
 import { useList } from './useQuery';
+import { useRecords } from './useRecords';
 import { useDeadlines } from './useTasks';
 import { useToday } from './useToday';
 import { useViewer } from './useViewer';
 
+const DAYS_AHEAD = 7;
+
 /** A calendar with a page missing would show a busy day as free, so this reads on to the end. */
-function useEveryPage(list) {
+export function useEveryPage(list) {
     const { hasMore, error, loadMore } = list;
     useEffect(() => {
         if (hasMore && !error) loadMore();
@@ -32,10 +37,21 @@ export function useMonth(day) {
     };
 }
 
-/** Today is the workspace's, as it is for tasks. */
+/**
+ * Today is the workspace's, as it is for tasks. The week ahead is fetched with it, so that on a morning
+ * without signal the cache already holds the day's events.
+ */
 export function useTodaysEvents() {
     const today = useToday();
     const timeZone = useViewer()?.timeZone;
-    const events = useEveryPage(useList(timeZone && eventsApi.between(today, today, timeZone)));
-    return { ...events, items: useMemo(() => [...events.items].sort(allDayFirst), [events.items]) };
+    const week = useEveryPage(useList(timeZone && eventsApi.between(today, addDays(today, DAYS_AHEAD), timeZone)));
+    const cached = useRecords('event');
+    const known = week.isLoaded ? week.items : cached;
+    const items = useMemo(() => {
+        const [first, last] = instantsOf(timeZone, today, today);
+        const isToday = ({ allDay, start, end }) =>
+            allDay ? start <= today && end >= today : start < last && (end > first || start === first);
+        return known.filter(isToday).sort(allDayFirst);
+    }, [known, timeZone, today]);
+    return { ...week, items, isLoaded: week.isLoaded || items.length > 0 };
 }

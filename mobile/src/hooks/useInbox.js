@@ -6,6 +6,7 @@ import { createLocalPushChannel } from '../store/alerts/pushChannel';
 import { useIsInFront } from './useIsInFront';
 import { useAnswer, useOne } from './useQuery';
 import { useQueue } from './useQueue';
+import { useQuietFor } from './useQuietFor';
 import { useWorkspace } from './useWorkspace';
 
 export const useInboxCount = () => useAnswer(notificationsApi.count()).answer?.unread ?? 0;
@@ -18,6 +19,17 @@ export function useOpenNotification() {
         if (notification.unread !== false) queue(notificationsApi.markRead(notification));
         linkTo(notification.link);
     };
+}
+
+/** For a screen that has no receipts of its own: while it is looked at, its group is quiet and counts as read. */
+export function useSeenGroup(group) {
+    const { perform } = useWorkspace();
+    const isInFront = useIsInFront();
+    const unreadCount = useInboxCount();
+    useQuietFor(group);
+    useEffect(() => {
+        if (isInFront && unreadCount > 0) perform(notificationsApi.markGroupRead(group)).catch(() => {});
+    }, [perform, group, isInFront, unreadCount]);
 }
 
 export function useNotificationSettings() {

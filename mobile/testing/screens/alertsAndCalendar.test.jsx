@@ -17,11 +17,10 @@ beforeEach(() => {
 
 async function launchWithAlerts(person) {
     await launchApp(person);
-    await tap('Notifications');
+    await see('Alerts on this device');
     expect(phoneSystem.timesAsked).toBe(0);
     await tap('Turn on');
     await settles(() => expect(screen.queryByText('Turn on')).toBeNull());
-    await tap('Back');
 }
 
 test('an alert rings once, follows an edit, opens its message when tapped, and goes at sign-out', async () => {

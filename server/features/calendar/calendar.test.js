@@ -128,3 +128,15 @@ test("a group's events are for its members alone, and go with the group", async 
     await admin.delete(`/groups/${group.id}`);
     assert.deepEqual(await server.services.db.selectFrom('events').select('id').where('id', '=', id).execute(), []);
 });
+
+test('an invitation counts as read for someone who is taken off, or who opens the event', async () => {
+    const { admin, sam, jo } = await smallTeam(server);
+    const { id } = await admin.post('/events', { ...MEETING, attendeeIds: [sam.id, jo.id] });
+    await admin.post('/events', { ...MEETING, attendeeIds: [sam.id] });
+    await admin.patch(`/events/${id}`, { attendeeIds: [sam.id] });
+    await sam.post('/notifications/read', { group: `event:${id}` });
+    assert.deepEqual(
+        [await sam.get('/notifications/count'), await jo.get('/notifications/count')],
+        [{ unread: 1 }, { unread: 0 }],
+    );
+});

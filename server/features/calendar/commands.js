@@ -2,7 +2,7 @@ import { audiences } from '@tcb/domain/audiences';
 import { mayChangeEvent } from '@tcb/domain/calendar';
 import { newEventSchema } from '@tcb/domain/schemas/calendar';
 import { forbidden, invalid, schemaRefusal } from '../../platform/errors.js';
-import { notify, refreshNotices, retract } from '../notifications/notify.js';
+import { markGroupRead, notify, refreshNotices, retract } from '../notifications/notify.js';
 import { findOpenContainer } from '../projects/containers.js';
 
 const aboutEvent = (id) => ({ about: { type: 'event', id }, kind: 'event', group: `event:${id}` });
@@ -57,6 +57,8 @@ export async function editEvent(tx, { params, body }) {
     await tx.update('events', 'event', before, after);
     tx.changed('event', after.id, after.audience);
     await refreshNotices(tx, { type: 'event', id: after.id });
+    const removed = before.attendeeIds.filter((id) => !after.attendeeIds.includes(id));
+    for (const memberId of removed) await markGroupRead(tx, memberId, aboutEvent(after.id).group);
     const isRescheduled = after.start !== before.start || after.end !== before.end;
     await notify(tx, { ...aboutEvent(after.id), to: isRescheduled ? after.attendeeIds : added });
     return after.id;

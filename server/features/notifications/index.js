@@ -36,7 +36,7 @@ export const notifications = {
         {
             method: 'POST',
             path: '/notifications/read',
-            summary: 'Mark one of my notifications, or all, as read',
+            summary: 'Mark one of my notifications, a group, or all, as read',
             access: 'member',
             body: schemas.markReadSchema,
             answers: 'notification',

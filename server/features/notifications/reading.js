@@ -4,11 +4,11 @@ const KEPT_MS = 90 * 86_400_000;
 const MOST_FORGOTTEN_AT_ONCE = 1000;
 
 /** One that has gone is no error, because this call may have waited in a phone's outbox. */
-export async function markRead(tx, { body: { id, upTo } }) {
+export async function markRead(tx, { body: { id, group, upTo } }) {
     const rows = await tx.db
         .updateTable('notifications')
         .set(READ)
-        .where((eb) => eb.and({ memberId: tx.viewer.id, unread: true, ...(id && { id }) }))
+        .where((eb) => eb.and({ memberId: tx.viewer.id, unread: true, ...(id && { id }), ...(group && { group }) }))
         .$if(Boolean(upTo), (query) => query.where('createdAt', '<=', upTo))
         .returning(['id', 'memberId'])
         .execute();

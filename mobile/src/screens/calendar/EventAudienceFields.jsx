@@ -5,6 +5,7 @@ import { groupsApi } from '../../api/groups';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { PeopleField } from '../../components/forms/PeopleField';
 import { PickField } from '../../components/forms/PickField';
+import { useEveryPage } from '../../hooks/useEvents';
 import { useActiveMembers } from '../../hooks/useMembers';
 import { useProjects } from '../../hooks/useProjects';
 import { useList } from '../../hooks/useQuery';
@@ -17,7 +18,7 @@ export function EventAudienceFields({ form: { watch, setValue } }) {
     const [visibility, scopeId, attendeeIds] = watch(['visibility', 'scopeId', 'attendeeIds']);
     const scopes = {
         group: useList(groupsApi.all()).items.filter(({ memberIds }) => memberIds.includes(memberId)),
-        project: useProjects().items,
+        project: useEveryPage(useProjects()).items,
     }[visibility];
     const insiderIds = scopes?.find(({ id }) => id === scopeId)?.memberIds;
 

@@ -18,6 +18,7 @@ import { Section } from '../../components/Section';
 import { space } from '../../constants/theme';
 import { openInBrowser } from '../../device/links';
 import { useAction } from '../../hooks/useAction';
+import { useSeenGroup } from '../../hooks/useInbox';
 import { useActiveMembers, useMemberName } from '../../hooks/useMembers';
 import { useList, useOne } from '../../hooks/useQuery';
 import { useViewer } from '../../hooks/useViewer';
@@ -59,6 +60,7 @@ function Attendees({ ids }) {
 function EventPage({ event, onDeleted }) {
     const { t } = useTranslation();
     const { perform } = useWorkspace();
+    useSeenGroup(`event:${event.id}`);
     const viewer = useViewer();
     const scope = useScope(event);
     const organiser = useMemberName(event.createdBy);

@@ -8,8 +8,8 @@ import { FormSheet } from '../../components/forms/FormSheet';
 import { TextField } from '../../components/forms/TextField';
 import { newId } from '../../device/ids';
 import { useAction } from '../../hooks/useAction';
-import { useActiveMembers } from '../../hooks/useMembers';
 import { useOne } from '../../hooks/useQuery';
+import { useRecords } from '../../hooks/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { hourOn } from '../../utils/calendar';
@@ -48,8 +48,8 @@ export function EventSheet({ event, day, onClose }) {
     const { perform } = useWorkspace();
     const [before] = useState(() => event ?? { ...BLANK, ...hourOn(day), id: newId() });
     // A deactivated attendee is not in the picker, so could not be taken off.
-    const activeIds = useActiveMembers(before.attendeeIds).map(({ id }) => id);
-    const attendeeIds = before.attendeeIds.filter((id) => activeIds.includes(id));
+    const deactivated = useRecords('member', before.attendeeIds).filter(({ active }) => !active);
+    const attendeeIds = before.attendeeIds.filter((id) => !deactivated.some((member) => member.id === id));
 
     const form = useSchemaForm(newEventSchema, { ...before, attendeeIds }, async (fields) => {
         await perform(event ? eventsApi.edit(event.id, changedFields(before, fields)) : eventsApi.create(fields));

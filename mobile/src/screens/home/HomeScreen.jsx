@@ -4,9 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { RefusedWork } from '../../components/RefusedWork';
 import { colors, sizes, space } from '../../constants/theme';
+import { systemAlerts } from '../../device/alerts';
 import { useFootRoom } from '../../hooks/useFootRoom';
 import { CheckInCard } from '../attendance/CheckInCard';
 import { TodaysEvents } from '../calendar/TodaysEvents';
+import { AlertPermissionCard } from '../notifications/AlertPermissionCard';
 import { MyTodos } from '../tasks/MyTodos';
 import { WaitingOnMe } from '../topics/WaitingOnMe';
 import { NewSiteRequests } from '../website/NewSiteRequests';
@@ -35,6 +37,7 @@ export function HomeScreen() {
                     <Shortcuts />
                     <FirstProject />
                     <CheckInCard />
+                    {systemAlerts.areEssential && <AlertPermissionCard onlyToAsk />}
                     <AddressReminder />
                     <WaitingOnMe />
                     <MyTodos />
