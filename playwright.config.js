@@ -4,6 +4,7 @@ import { launchOptions } from './scripts/lib/chromium.js';
 export default defineConfig({
     testDir: 'e2e',
     fullyParallel: true,
+    workers: '100%',
     forbidOnly: Boolean(process.env.CI),
     reporter: 'list',
     timeout: 90_000,

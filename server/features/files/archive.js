@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import archiver from 'archiver';
 import { mayViewFiles, splitFileName } from '@tcb/domain/files';
 import { pageOfIds } from '../../platform/database/paging.js';
 import { groupRows, inChunks, pick, rowsById } from '../../platform/database/rows.js';
@@ -109,6 +108,8 @@ export async function downloadArchive(scope, { query, request, reply }) {
     reply.type('application/zip').header('content-disposition', dispositionOf(`${name.replace(/[/\\]/g, '-')}.zip`));
     if (request.method === 'HEAD') return reply.send();
 
+    // Loaded when first needed, which shortens every start.
+    const { default: archiver } = await import('archiver');
     const zip = archiver('zip', { store: true });
     const reading = new AbortController();
     reply.raw.on('close', () => reading.abort());

@@ -1,5 +1,4 @@
 import { fileTypeFromFile } from 'file-type';
-import sharp from 'sharp';
 import { FILE_LIMITS } from '@tcb/domain/files';
 
 const UNKNOWN = 'application/octet-stream';
@@ -9,9 +8,10 @@ const THUMBNAIL_SIDE = 720;
 // Told from the bytes, so that the decoder never sees SVG. It reads no HEIC, which gets a download card.
 const DECODABLE = /^image\/(jpeg|png|apng|gif|webp|avif|tiff)$/;
 
-sharp.cache(false);
-
 async function makeThumbnail(path) {
+    // Loaded with the first picture, since it is the heaviest library that the server has.
+    const { default: sharp } = await import('sharp');
+    sharp.cache(false);
     const image = sharp(path, { limitInputPixels: FILE_LIMITS.thumbnailPixels, autoOrient: true, failOn: 'error' });
     const { autoOrient: upright } = await image.metadata();
     // sharp writes no metadata unless it is asked to.
