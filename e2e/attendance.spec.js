@@ -88,7 +88,15 @@ test('an open page shares every ten minutes, across a reload, until sign-out @ph
 
     await sam.page.goto('/profile');
     await sam.button('Sign out').click();
-    await expect.poll(() => sam.page.evaluate(() => Object.keys(localStorage))).toEqual(['session']);
+    await expect
+        .poll(() =>
+            sam.page.evaluate(() =>
+                Object.keys(localStorage)
+                    .map((key) => key.split('|')[0])
+                    .sort(),
+            ),
+        )
+        .toEqual(['clock', 'session']);
 });
 
 test('a manager follows the team, reviews a flagged day and moves a place on the map', async ({
