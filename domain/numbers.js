@@ -36,12 +36,14 @@ export function readNumber(typed) {
 /** A schema for a number that may arrive as typed text. Add a range with `.pipe(z.number().min(…))`. */
 export const typedNumber = (whenMissing = 'Enter a number') =>
     // A form would show the union's own message for a missing value, so that becomes empty text first.
-    z.preprocess((input) => input ?? '', z.union([z.number(), z.string()], whenMissing)).transform((input, context) => {
-        if (typeof input === 'number') return input;
-        const { value, error } = input.trim() ? readNumber(input) : { error: whenMissing };
-        if (error) context.issues.push({ code: 'custom', message: error, input });
-        return value;
-    });
+    z
+        .preprocess((input) => input ?? '', z.union([z.number(), z.string()], whenMissing))
+        .transform((input, context) => {
+            if (typeof input === 'number') return input;
+            const { value, error } = input.trim() ? readNumber(input) : { error: whenMissing };
+            if (error) context.issues.push({ code: 'custom', message: error, input });
+            return value;
+        });
 
 /** `1,234.5`, which `readNumber` reads back unchanged. */
 export function formatNumber(value) {

@@ -40,9 +40,9 @@ function TabBar({ state, navigation, bottom }) {
     return (
         <View role="tablist" style={[styles.tabBar, { bottom }]}>
             {tabs.map((section) => {
-                const Tab = section.isRaised ? RaisedTab : SectionButton;
+                const TabButton = section.isRaised ? RaisedTab : SectionButton;
                 return (
-                    <Tab
+                    <TabButton
                         key={section.name}
                         section={section}
                         isActive={section.name === state.routeNames[state.index]}

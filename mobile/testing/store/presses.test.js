@@ -38,7 +38,9 @@ async function samOffline() {
         async reconnect(failures = []) {
             await phone.workspace.restored;
             phone.setOnline(true);
-            await settles(() => expect(phone.state.writes.map(({ failure }) => failure?.code ?? 'pending')).toEqual(failures));
+            await settles(() =>
+                expect(phone.state.writes.map(({ failure }) => failure?.code ?? 'pending')).toEqual(failures),
+            );
             return historyOf(admin, topic);
         },
     };
