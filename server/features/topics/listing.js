@@ -105,15 +105,31 @@ export const countUnread = async (scope) => ({ count: sumOf(await unreadByContai
 export async function countTopicsInSpaces(scope, spaceIds) {
     const spaceOf = new Map(spaceIds.map((id) => [audiences.space(id), id]));
     const inSight = topicAudiences(scope).filter((audience) => spaceOf.has(audience));
-    const turns = await talliesOf(scope, inSight).select(['audience', 'turn']).where('turn', 'is not', null).execute();
+    const turns = await talliesOf(scope, inSight)
+        .select(['audience', 'turn', 'statusId'])
+        .where('turn', 'is not', null)
+        .execute();
+    // Staff can post in a space too, and then the requester's turn is theirs.
+    const requesters = await scope.db
+        .selectFrom('topics')
+        .innerJoin('members', 'members.id', 'topics.authorId')
+        .select((eb) => ['topics.audience', 'members.isGuest', eb.fn.countAll().as('count')])
+        .where('topics.audience', 'in', inSight)
+        .where(
+            'statusId',
+            'in',
+            turns.filter(({ turn }) => turn === 'requester').map(({ statusId }) => statusId),
+        )
+        .groupBy(['topics.audience', 'members.isGuest'])
+        .execute();
     return [
         ...(await unreadByContainer(scope, inSight)).map(({ containerId, count }) => ({
             spaceId: containerId,
             unread: count,
         })),
-        ...turns.map(({ audience, turn, count }) => ({
+        ...[...turns.filter(({ turn }) => turn === 'owner'), ...requesters].map(({ audience, isGuest, count }) => ({
             spaceId: spaceOf.get(audience),
-            [turn === 'owner' ? 'waitingOnStaff' : 'waitingOnGuests']: count,
+            [isGuest ? 'waitingOnGuests' : 'waitingOnStaff']: count,
         })),
     ];
 }

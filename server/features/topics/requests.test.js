@@ -9,6 +9,14 @@ const server = useServer();
 
 const waitingOn = async (person) => (await person.all('/waiting')).map(({ title, pill }) => `${title}: ${pill.label}`);
 
+test("a topic that staff wrote never counts as waiting on the space's guests", async () => {
+    const { sam, space } = await teamWithSpace(server);
+    const topic = await postTopic(sam, space);
+    for (const label of ['In progress', 'Ready to sign off']) await pressLabel(sam, topic, label);
+    const [{ waitingOnStaff, waitingOnGuests }] = await sam.all('/spaces/summaries');
+    assert.deepEqual([waitingOnStaff, waitingOnGuests], [1, 0]);
+});
+
 test('a request goes from the guest to the staff and back, each in their own wording', async () => {
     const { admin, sam, jo, guest, space } = await teamWithSpace(server);
     const photo = await upload(guest, { name: 'door.jpg', bytes: await picture() });
