@@ -11,6 +11,7 @@ import { ChatSkeleton } from './ChatSkeleton';
 import { MessageRow } from './MessageRow';
 import { toMessageRows } from './messageRows';
 import { useEndOfList } from './useEndOfList';
+import { useHeldPlace } from './useHeldPlace';
 import { useMarkRead } from './useMarkRead';
 
 const HIGHLIGHT_MS = 2500;
@@ -51,6 +52,7 @@ function Rows({ thread, timeline, rows, start, onJumpToLatest }) {
         start.isEnd ? -1 : rows.findIndex(({ message }) => message.seq === start.seq),
     );
     const { isNearEnd, listProps } = useEndOfList(list, !timeline.hasNewer);
+    const heldPlace = useHeldPlace(list, rows);
     const isAtLatest = isNearEnd && !timeline.hasNewer;
 
     const toLatest = () => (timeline.hasNewer ? onJumpToLatest() : list.current.scrollToEnd({ animated: false }));
@@ -84,6 +86,11 @@ function Rows({ thread, timeline, rows, start, onJumpToLatest }) {
                 onEndReached={timeline.loadNewer}
                 onEndReachedThreshold={1}
                 {...listProps}
+                onScroll={(event) => {
+                    listProps.onScroll(event);
+                    heldPlace.onScroll(event.nativeEvent.contentOffset.y);
+                }}
+                onCommitLayoutEffect={() => heldPlace.onLaidOut(isAtLatest)}
                 viewabilityConfig={VIEWABILITY}
                 onViewableItemsChanged={onViewableItemsChanged}
                 keyboardShouldPersistTaps="handled"

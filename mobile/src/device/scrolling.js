@@ -1,0 +1,2 @@
+/** A phone's scroll view holds its place by itself when rows are added above. */
+export const holdsScrollPlace = true;
