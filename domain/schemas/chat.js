@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { MUTE } from '../chat.js';
 import { LIMITS } from '../limits.js';
-import { MIN_QUERY_LENGTH } from '../search.js';
 import {
     attachmentIds,
     httpsUrl,
@@ -70,7 +69,3 @@ export const messagePageSchema = paging.extend({
 });
 
 export const readPositionSchema = z.object({ seq: position });
-
-export const threadSearchSchema = z.object({
-    q: text(LIMITS.nameLength).min(MIN_QUERY_LENGTH, `Type at least ${MIN_QUERY_LENGTH} characters`),
-});

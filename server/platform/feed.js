@@ -5,8 +5,6 @@ const PAGE_SIZE = 500;
 const MICROSECONDS_PER_DAY = 86_400_000_000;
 const OLDEST_CURSOR = 30 * MICROSECONDS_PER_DAY;
 
-const selectFeed = prepared((db, p) => db.selectFrom('feeds').selectAll().where('workspaceId', '=', p.workspaceId));
-
 const upsertFeed = prepared((db, p) =>
     db
         .insertInto('feeds')
@@ -23,8 +21,6 @@ const updateFeed = prepared((db, p) =>
         .set({ position: p.position, accessChangedAt: p.accessChangedAt })
         .where('workspaceId', '=', p.workspaceId),
 );
-
-export const readFeed = async (db, workspaceId) => (await selectFeed(db, { workspaceId }))[0];
 
 /** Takes the workspace's counter row for this transaction, so that positions follow commit order. */
 export const lockFeed = async (db, workspaceId) => (await upsertFeed(db, { workspaceId }))[0];

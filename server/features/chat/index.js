@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import * as schemas from '@tcb/domain/schemas/chat';
 import { id, paging } from '@tcb/domain/schemas/fields';
+import { searchSchema } from '@tcb/domain/schemas/search';
 import { deleteMessage, editMessage, pinMessage, react } from './editing.js';
 import { listMarked, listMessages, searchThread } from './history.js';
 import { messageType } from './messageRecord.js';
@@ -83,7 +84,7 @@ const threadRoutes = [
         method: 'GET',
         path: '/threads/:id/search',
         summary: 'Search one thread',
-        query: schemas.threadSearchSchema,
+        query: searchSchema,
         read: searchThread,
     },
 ];
