@@ -1,4 +1,4 @@
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 // A calendar date is `YYYY-MM-DD`, the same in every zone, so its arithmetic is done in UTC.
 

@@ -1,10 +1,10 @@
 import { ATTENDANCE } from '@tcb/domain/attendance';
+import { DAY_MS } from '@tcb/domain/dates';
 import { groupRows } from '../../platform/database/rows.js';
 import { Refusal } from '../../platform/errors.js';
 import { demandCheckedIn, readMyDay } from './days.js';
 import { myAttendanceChanged, PING_FIELDS, recordChanged } from './record.js';
 
-const DAY_MS = 86_400_000;
 const BATCH = 2000;
 
 /** A later ping takes the place of one in the same slot, so that no device can make a day's list long. */

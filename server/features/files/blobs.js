@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
+import { DAY_MS } from '@tcb/domain/dates';
 import { inChunks } from '../../platform/database/rows.js';
 import { inspect } from './inspecting.js';
 
@@ -9,7 +10,7 @@ import { inspect } from './inspecting.js';
 export const CONTENT_FIELDS = ['blobId', 'mime', 'sizeBytes', 'width', 'height', 'hasThumbnail'];
 
 // Longer than an upload takes, or a backup that began while the blob was still in use.
-const GRACE_MS = 24 * 60 * 60 * 1000;
+const GRACE_MS = DAY_MS;
 const SERVER_QUEUE = 'blobs';
 
 export const thumbnailKey = (blobId) => `${blobId}.thumbnail`;

@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
+import { DAY_MS } from '@tcb/domain/dates';
 import { picture, tryUpload, upload } from '../../testing/files.js';
 import { buildForm, submitForm } from '../../testing/forms.js';
 import { askToApprove, at, history, inbox, namesOf, shareInto } from '../../testing/library.js';
 import { useServer } from '../../testing/server.js';
 import { teamWithSpace } from '../../testing/spaces.js';
 import { sweepFiles } from './sweeping.js';
-
-const DAY_MS = 86_400_000;
 
 describe("a project's and a space's files", () => {
     const server = useServer();

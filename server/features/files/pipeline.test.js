@@ -6,6 +6,7 @@ import path from 'node:path';
 import { before, describe, test } from 'node:test';
 import contentDisposition from 'content-disposition';
 import sharp from 'sharp';
+import { DAY_MS } from '@tcb/domain/dates';
 import { MEGABYTE } from '@tcb/domain/limits';
 import { Client, eventually, smallTeam } from '../../testing/client.js';
 import { picture, tryUpload, upload, uploadForm } from '../../testing/files.js';
@@ -13,8 +14,6 @@ import { useServer } from '../../testing/server.js';
 import { copyAttachments, setAttachments } from './attachments.js';
 import { reserveBlob } from './blobs.js';
 import { sweepFiles } from './sweeping.js';
-
-const DAY_MS = 86_400_000;
 
 describe('the file pipeline', () => {
     const server = useServer();

@@ -1,9 +1,8 @@
 import { audiences } from '@tcb/domain/audiences';
+import { DAY_MS } from '@tcb/domain/dates';
 import { FILE_LIMITS, nameKeyOf } from '@tcb/domain/files';
 import { pick } from '../../platform/database/rows.js';
 import { CONTENT_FIELDS, releaseBlobs } from './blobs.js';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** When a binned file is erased. An upload waits as long to be attached, since a phone may be offline for weeks. */
 export const expiryFrom = (now) => new Date(Date.parse(now) + FILE_LIMITS.binDays * DAY_MS).toISOString();

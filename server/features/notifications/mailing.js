@@ -1,8 +1,9 @@
+import { DAY_MS } from '@tcb/domain/dates';
 import { findUser } from '../auth/users.js';
 import { digestOf } from './digest.js';
 
 const RETRY_DELAY_MS = 10 * 60_000;
-const RETRIED_FOR_MS = 86_400_000;
+const RETRIED_FOR_MS = DAY_MS;
 const MOST_MEMBERS_A_RUN = 500;
 
 const instantAt = (ms) => new Date(ms).toISOString();

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '@tcb/domain/dates';
 import { smallTeam } from '../../testing/client.js';
 import { useServer } from '../../testing/server.js';
 import { teamWithSpace, viewingAs } from '../../testing/spaces.js';
@@ -81,8 +82,8 @@ test('a guest has an inbox and mutes, which hold nothing internal and which a pr
 test('notifications are forgotten after 90 days', async () => {
     const { admin, sam, threadId } = await smallTeam(server);
     await say(admin, threadId, '@Sam Lee hello');
-    await forgetOld(server.services, Date.now() + 89 * 86_400_000);
+    await forgetOld(server.services, Date.now() + 89 * DAY_MS);
     assert.equal(await countOf(sam), 1);
-    await forgetOld(server.services, Date.now() + 91 * 86_400_000);
+    await forgetOld(server.services, Date.now() + 91 * DAY_MS);
     assert.equal(await countOf(sam), 0);
 });

@@ -1,6 +1,7 @@
+import { DAY_MS } from '@tcb/domain/dates';
 import { READ, tellOwners } from './notify.js';
 
-const KEPT_MS = 90 * 86_400_000;
+const KEPT_MS = 90 * DAY_MS;
 const MOST_FORGOTTEN_AT_ONCE = 1000;
 
 /** One that has gone is no error, because this call may have waited in a phone's outbox. */

@@ -1,10 +1,10 @@
 import { can } from '@tcb/domain/access';
+import { DAY_MS } from '@tcb/domain/dates';
 import { DAYS_KEPT_IN_TODOS } from '@tcb/domain/tasks';
 import { findContainer } from '../projects/containers.js';
 import { assignedTo } from './assignees.js';
 import { isInOpenContainer, tasksWithContainers } from './rows.js';
 
-const DAY_MS = 86_400_000;
 const MOST_WAITING = 50;
 
 const openButtons = (db) => db.selectFrom('statusButtons').select('statusButtons.id').where('isDone', '=', false);

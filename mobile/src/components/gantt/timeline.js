@@ -1,9 +1,8 @@
 import moment from 'moment';
+import { DAY_MS } from '@tcb/domain/dates';
 import { spanOf } from '@tcb/domain/tasks';
 
 // The chart counts in whole days since 1970 in UTC, so no time zone or clock change can move a bar.
-
-const DAY_MS = 86_400_000;
 
 /** Views cannot be millions of points wide, so the chart holds this many days each side of where it was sent. */
 const REACH = 5 * 366;
