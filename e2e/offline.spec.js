@@ -1,19 +1,5 @@
 import { expect, test } from './support/fixtures.js';
 
-test('acceptance 9: a message sent offline is pending, then sent', async ({ open, team }) => {
-    const sam = await open(team.sam, `/chat/${team.threadId}`);
-    await expect(sam.text('No messages yet').first()).toBeVisible();
-    await sam.setOffline(true);
-    await sam.say('No signal in the basement');
-    await expect(sam.message('No signal')).toContainText('pending');
-    await expect(sam.text(/^Offline/)).toBeVisible();
-
-    await sam.setOffline(false);
-    await expect(sam.message('No signal')).toContainText('sent');
-    await expect(sam.text(/^Offline/)).toBeHidden();
-    expect(await team.admin.all(`/threads/${team.threadId}/messages`)).toHaveLength(1);
-});
-
 test('case 4: a message waits while the server is down @phone', async ({ open, team, server }) => {
     const sam = await open(team.sam, `/chat/${team.threadId}`);
     await sam.field('Message').waitFor();

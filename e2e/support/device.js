@@ -61,6 +61,9 @@ export class Device {
     text = (text) => this.page.getByText(text, { exact: true }).filter({ visible: true });
     tab = (name) => this.role('tab', new RegExp(`^${name}`));
 
+    /** Everything that the app keeps in this browser, as one text. */
+    stored = () => this.page.evaluate(() => JSON.stringify(localStorage));
+
     async fill(fields) {
         for (const [name, value] of Object.entries(fields)) await this.field(name).fill(value);
     }
