@@ -92,6 +92,21 @@ test('a cancelled upload fails its message and holds up nothing, and a retry sen
     expect((await stored())[1].attachments).toHaveLength(1);
 });
 
+test('a slow upload holds up only what depends on it, and that keeps its order', async () => {
+    const { phone, threadId, sendFile, stored, shows } = await samOnHisPhone();
+    let release;
+    phone.link.httpHold = new Promise((resolve) => (release = resolve));
+    await sendFile('walkthrough.mp4');
+    const { id } = phone.state.writes.at(-1);
+    await phone.workspace.outbox.add(modules().messagesApi.edit(id, 'See this one', phone.workspace.connection.now()));
+    for (const text of ['First', 'Second']) await phone.say(threadId, text);
+    await shows('First: sent', 'Second: sent', 'See this one: pending');
+
+    release();
+    await shows('First: sent', 'Second: sent', 'See this one: sent');
+    expect((await stored())[2]).toMatchObject({ text: 'See this one', attachments: [{ name: 'walkthrough.mp4' }] });
+});
+
 test('a transfer may take any time while it moves, and fails after 15 s without progress', async () => {
     const { runTransfer } = modules();
     jest.useFakeTimers();

@@ -1,13 +1,15 @@
 import { newId } from '../../device/ids';
 import { storage } from '../../device/storage';
-import { backoffMs } from '../../utils/backoff';
 import { prefixOf } from '../storageKeys';
+import { createLane } from './lane';
+import { dependsOn, isUpload, nextInLane } from './sendingOrder';
 import { kindOf } from './writeKinds';
 
-const dependsOn = (write, earlier) => earlier.creates && (write.id === earlier.id || write.needs?.includes(earlier.id));
+/** For this long a remark waits behind one with files in the same conversation, so a quick photo keeps its place. */
+const PATIENCE_MS = 2000;
 
 /**
- * Writes that wait for the server, stored one to a key and sent in order. A write is a call from `api/`
+ * Writes that wait for the server, stored one to a key and sent in `sendingOrder`. A write is a call from `api/`
  * with the `type` and `id` of its record, and optionally `creates`, `patch`, `kind` (see writeKinds/)
  * and `needs`, the ids of queued records that it refers to.
  */
@@ -15,11 +17,10 @@ export function createOutbox(workspace) {
     const { store, signal } = workspace;
     const prefix = prefixOf('outbox', workspace);
     const beingStored = new Set();
-    let isSending = false;
-    let failures = 0;
-    let retryTimer;
     let lastOrder = 0;
-    workspace.onClose(() => clearTimeout(retryTimer));
+    let patience = null;
+    let areUploadsSlow = false;
+    workspace.onClose(() => clearTimeout(patience));
 
     const writes = () => store.getState().writes;
     const without = (gone) => ({ writes: writes().filter(({ key }) => !gone.some((each) => each.key === key)) });
@@ -36,7 +37,7 @@ export function createOutbox(workspace) {
     function withUploads(family) {
         const isNeeded = (write) => family.some(({ needs }) => needs?.includes(write.id));
         return [
-            ...writes().filter((write) => write.kind === 'upload' && !family.includes(write) && isNeeded(write)),
+            ...writes().filter((write) => isUpload(write) && !family.includes(write) && isNeeded(write)),
             ...family,
         ];
     }
@@ -78,26 +79,39 @@ export function createOutbox(workspace) {
         }
     }
 
-    function nextToSend() {
+    function nextToSend(isInLane) {
         if (signal.aborted || store.getState().connection !== 'online') return null;
-        const write = writes().find((each) => !each.failure);
+        const write = nextInLane(writes(), isInLane, !areUploadsSlow);
         return write && !beingStored.has(write.key) ? write : null;
     }
 
-    async function flush() {
-        if (isSending) return;
-        clearTimeout(retryTimer);
-        isSending = true;
-        try {
-            for (let write = nextToSend(); write; write = nextToSend()) {
-                await deliver(write);
-                failures = 0;
-            }
-        } catch (error) {
-            if (!signal.aborted) retryTimer = setTimeout(flush, error.retryAfter * 1000 || backoffMs(failures++));
-        } finally {
-            isSending = false;
+    function nextUpload() {
+        const upload = nextToSend(isUpload);
+        if (upload) {
+            patience ??= setTimeout(stopWaitingForUploads, PATIENCE_MS);
+        } else {
+            clearTimeout(patience);
+            patience = null;
+            areUploadsSlow = false;
         }
+        return upload;
+    }
+
+    function stopWaitingForUploads() {
+        areUploadsSlow = true;
+        wakeLanes();
+    }
+
+    const lanes = [nextUpload, () => nextToSend((write) => !isUpload(write))].map((next) =>
+        createLane(workspace, { next, deliver: (write) => deliver(write).then(wakeLanes) }),
+    );
+
+    function wakeLanes() {
+        for (const lane of lanes) lane.runUnlessResting();
+    }
+
+    function flush() {
+        for (const lane of lanes) lane.run();
     }
 
     const discard = (key) => remove(withUploads(withDependents(key))).then(flush);
@@ -105,7 +119,7 @@ export function createOutbox(workspace) {
     return {
         flush,
         /** Also how a waiting upload is cancelled, so that its message keeps its text. */
-        fail,
+        fail: (key, failure) => fail(key, failure).then(flush),
 
         async restore() {
             const stored = [...(await storage.readUnder(prefix)).values()].sort((a, b) => a.order - b.order);
