@@ -95,5 +95,9 @@ export async function listDevices({ db }, { caller, request, reply }) {
 }
 
 export async function revokeDevice({ write }, { caller, params }) {
-    await write(ACCOUNTS, (tx) => endDevices(tx, caller.userId, { only: params.id }));
+    await write(ACCOUNTS, async (tx) => {
+        await endDevices(tx, caller.userId, { only: params.id });
+        // Whoever holds a lost phone could have taken a sign-in code from it.
+        await dropCodes(tx, caller.userId, ['device']);
+    });
 }

@@ -71,6 +71,15 @@ describe('accounts', () => {
         assert.equal((await refresh(tablet.refreshToken)).status, 401);
     });
 
+    test('signing out a lost phone also ends the sign-in code that it gave', async () => {
+        const mina = await signUp(server);
+        const { email } = mina;
+        const phone = new Client(server.url, (await post('/auth/login', { email, password: PASSWORD })).body);
+        const { code } = await phone.post('/me/sign-in-code');
+        await mina.delete(`/me/devices/${(await mina.all('/me/devices')).find((device) => !device.isThisOne).id}`);
+        assert.equal((await post('/auth/code', { email, code })).status, 401);
+    });
+
     test('changing the password needs the old one and signs out the other devices', async () => {
         const mina = await signUp(server);
         const other = (await post('/auth/login', { email: mina.email, password: PASSWORD })).body;

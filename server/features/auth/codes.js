@@ -38,11 +38,12 @@ export async function spendCode(tx, userId, sources, code) {
     const digest = tx.services.tokens.digest(code);
     const match = tried.find((each) => isSameSecret(each.digest, digest));
     if (!match) return null;
-    await tx.db.deleteFrom('codes').where('userId', '=', userId).where('source', '=', match.source).execute();
+    await dropCodes(tx, userId, [match.source]);
     return match.source;
 }
 
-export const dropCodes = (tx, userId) => tx.db.deleteFrom('codes').where('userId', '=', userId).execute();
+export const dropCodes = (tx, userId, sources = [...SIGN_IN_SOURCES, ADDRESS_PROOF]) =>
+    tx.db.deleteFrom('codes').where('userId', '=', userId).where('source', 'in', sources).execute();
 
 export const codeMail = (to, purpose, code) => ({
     to,
