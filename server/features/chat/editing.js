@@ -3,6 +3,7 @@ import { conflict, forbidden, invalid } from '../../platform/errors.js';
 import { setAttachments } from '../files/attachments.js';
 import { refreshNotices, retract } from '../notifications/notify.js';
 import { updateMentions } from './alerts.js';
+import { passAlertsBack } from './earlierAlerts.js';
 import { aboutMessage, asParent } from './messageRow.js';
 import { demandSender, findLiveMessage, updateMessage } from './updating.js';
 
@@ -41,6 +42,7 @@ export async function deleteMessage(tx, { params }) {
     if (message.deletedAt) return message.id;
     await setAttachments(tx, asParent(message), []);
     await rewrite(tx, message, { ...ERASED, replyToId: null, isAwaited: null, deletedAt: tx.now });
+    await passAlertsBack(tx, message);
     await retract(tx, aboutMessage(message));
     return message.id;
 }

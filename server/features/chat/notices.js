@@ -1,7 +1,9 @@
 import { withConfirmation } from '@tcb/domain/chat';
 import { membersOfAudience } from '../../platform/audiences.js';
 import { invalid } from '../../platform/errors.js';
+import { markSeen } from '../notifications/notify.js';
 import { alert } from './alerts.js';
+import { aboutMessage } from './messageRow.js';
 import { demandSender, findLiveMessage, updateMessage } from './updating.js';
 
 const columnsFor = (notice) => ({ notice, isAwaited: notice.waitingIds.length > 0 || null });
@@ -23,6 +25,7 @@ export async function confirmNotice(tx, { params }) {
     const message = await findNotice(tx, params.id);
     const notice = withConfirmation(message.notice, tx.viewer.id, tx.now);
     if (notice !== message.notice) await updateMessage(tx, message, columnsFor(notice));
+    await markSeen(tx, tx.viewer.id, aboutMessage(message));
     return message.id;
 }
 

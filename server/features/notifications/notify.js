@@ -92,6 +92,36 @@ export async function refreshNotices(tx, about) {
     tellOwners(tx, await selecting.select(['id', 'memberId']).execute());
 }
 
+/** The unread notifications about a record. */
+export const unreadAbout = (tx, about) =>
+    tx.db
+        .selectFrom('notifications')
+        .select(['id', 'memberId', 'kind'])
+        .where(isAbout(about))
+        .where('unread', '=', true)
+        .execute();
+
+/** Points notifications at an earlier record that they also stood for, except where its member has had that one. */
+export async function pointBack(tx, ids, { about, createdAt }) {
+    const toldAlready = tx.db.selectFrom('notifications').select('memberId').where(isAbout(about));
+    const moving = tx.db
+        .updateTable('notifications')
+        .set((eb) => ({ aboutId: about.id, createdAt, version: eb('version', '+', 1) }))
+        .where('id', 'in', ids)
+        .where('memberId', 'not in', toldAlready);
+    tellOwners(tx, await moving.returning(['id', 'memberId']).execute());
+}
+
+/** For when the member has acted on the record itself. */
+export async function markSeen(tx, memberId, about) {
+    const reading = tx.db
+        .updateTable('notifications')
+        .set(READ)
+        .where(isAbout(about))
+        .where((eb) => eb.and({ memberId, unread: true }));
+    tellOwners(tx, await reading.returning(['id', 'memberId']).execute());
+}
+
 const readGroup = prepared((db, p) =>
     db
         .updateTable('notifications')
