@@ -33,7 +33,6 @@ import { createRecords } from './platform/records.js';
 import { createSearchIndex } from './platform/search/index.js';
 import { loadSecret } from './platform/secret.js';
 import { createHub } from './platform/sockets/hub.js';
-
 import { createTokens } from './platform/tokens.js';
 import { createViewers } from './platform/viewers.js';
 import { createWriter } from './platform/writing/writer.js';
@@ -96,6 +95,7 @@ export async function openServices(config, { logStream, migrations = allMigratio
     services.cluster = await joinCluster(services);
     const writer = createWriter(database.writer, services);
     services.write = writer.write;
+    services.writeWithOthers = writer.writeWithOthers;
     services.finishWrites = writer.drain;
     services.close = async () => {
         await writer.drain();

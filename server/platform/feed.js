@@ -1,5 +1,5 @@
-import { prepared } from './database/prepared.js';
-import { groupRows, inChunks } from './database/rows.js';
+import { insertRows, prepared } from './database/prepared.js';
+import { groupRows } from './database/rows.js';
 
 const PAGE_SIZE = 500;
 const MICROSECONDS_PER_DAY = 86_400_000_000;
@@ -22,6 +22,16 @@ const updateFeed = prepared((db, p) =>
         .where('workspaceId', '=', p.workspaceId),
 );
 
+const CHANGE_COLUMNS = { workspaceId: 'text', type: 'text', recordId: 'text', audience: 'text', position: 'bigint' };
+
+const upsertChanges = prepared((db, p) =>
+    insertRows(db, 'changes', p.rows, CHANGE_COLUMNS).onConflict((conflict) =>
+        conflict
+            .columns(['recordId', 'type', 'audience'])
+            .doUpdateSet({ position: (eb) => eb.ref('excluded.position') }),
+    ),
+);
+
 /** Takes the workspace's counter row for this transaction, so that positions follow commit order. */
 export const lockFeed = async (db, workspaceId) => (await upsertFeed(db, { workspaceId }))[0];
 
@@ -40,17 +50,7 @@ export async function appendToFeed(db, feed, { changes, accessChangedIds, access
         audience,
         position: position - changes.length + index + 1,
     }));
-    for (const chunk of inChunks(rows)) {
-        await db
-            .insertInto('changes')
-            .values(chunk)
-            .onConflict((conflict) =>
-                conflict
-                    .columns(['recordId', 'type', 'audience'])
-                    .doUpdateSet({ position: (eb) => eb.ref('excluded.position') }),
-            )
-            .execute();
-    }
+    if (rows.length > 0) await upsertChanges(db, { rows });
     for (const [column, ids] of Object.entries({ accessChangedAt: accessChangedIds, accessLostAt: accessLostIds })) {
         if (ids.length > 0) await db.updateTable('members').set(column, position).where('id', 'in', ids).execute();
     }

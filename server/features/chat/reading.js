@@ -1,22 +1,40 @@
 import { sql } from 'kysely';
 import { audiences } from '@tcb/domain/audiences';
-import { prepared } from '../../platform/database/prepared.js';
+import { givenRows, prepared } from '../../platform/database/prepared.js';
 import { writeAs } from '../../platform/writing/writeAs.js';
 import { markGroupRead } from '../notifications/notify.js';
 import { alertGroupOf } from './messageRow.js';
 import { findThread } from './threadRecord.js';
 
-/** Sending is not reading: a message from the outbox may land after others that its sender never saw. */
-export const countOwnMessage = prepared((db, p) =>
+const OWN_COLUMNS = { threadId: 'text', senderId: 'text', first: 'integer', unbroken: 'integer', total: 'integer' };
+
+const addOwnMessages = prepared((db, p) =>
     db
         .updateTable('threadStates')
+        .from(givenRows(db, p.own, OWN_COLUMNS))
         .set({
-            readSeq: sql`case when "readSeq" + 1 = ${p.seq} then "readSeq" + 1 else "readSeq" end`,
-            ownAhead: sql`case when "readSeq" + 1 = ${p.seq} then 0 else "ownAhead" + 1 end`,
+            readSeq: sql`case when "readSeq" + 1 = given.first then "readSeq" + unbroken else "readSeq" end`,
+            ownAhead: sql`case when "readSeq" + 1 = given.first then total - unbroken else "ownAhead" + total end`,
         })
-        .where('threadId', '=', p.threadId)
-        .where('memberId', '=', p.senderId),
+        .whereRef('threadStates.threadId', '=', 'given.threadId')
+        .whereRef('threadStates.memberId', '=', 'given.senderId'),
 );
+
+/**
+ * Sending is not reading: a message from the outbox may land after others that its sender never saw.
+ * So a read position moves only over the unbroken run of own messages that directly follows it.
+ */
+export function countOwnMessages(db, messages) {
+    const bySender = new Map();
+    for (const { threadId, senderId, seq } of messages) {
+        const key = `${threadId} ${senderId}`;
+        if (!bySender.has(key)) bySender.set(key, { threadId, senderId, first: seq, unbroken: 0, total: 0 });
+        const own = bySender.get(key);
+        if (seq === own.first + own.unbroken) own.unbroken++;
+        own.total++;
+    }
+    return addOwnMessages(db, { own: [...bySender.values()] });
+}
 
 /** Returns a row only if the position moved. It never moves back. */
 const advanceReadPosition = prepared((db, p) =>

@@ -2,18 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { mayHoldLink, quoteOf } from '@tcb/domain/chat';
 import { prepared } from '../../platform/database/prepared.js';
 import { invalid, keyTaken } from '../../platform/errors.js';
-import { writeAs } from '../../platform/writing/writeAs.js';
+import { actAsCaller, writeWithOthers } from '../../platform/writing/writeAs.js';
 import { copyAttachments, setAttachments } from '../files/attachments.js';
 import { alertToNewMessage } from './alerts.js';
-import { appendMessage } from './appending.js';
+import { appendMessages } from './appending.js';
 import { asParent, presentMessage } from './messageRow.js';
 import { openNotice } from './notices.js';
-import { findOpenThread } from './threadRecord.js';
+import { loadThreads, openThread } from './threadRecord.js';
 
 /** A message that took longer than this to arrive says when it was written. */
 const NOTABLE_WAIT_MS = 3 * 60_000;
 
-const selectSender = prepared((db, p) => db.selectFrom('messages').select('senderId').where('id', '=', p.id));
+const selectStored = prepared((db, p) => db.selectFrom('messages').select(['id', 'senderId']).where('id', 'in', p.ids));
 
 async function forwardedContent(tx, parent, sourceId) {
     const [source] = await tx.rows('message', [sourceId]);
@@ -49,36 +49,57 @@ async function replyTo(tx, thread, replyToId) {
     return { replyToId, quote: quoteOf(original) };
 }
 
-/** A message's row outlives its deletion, so it is also the key that makes a repeat do nothing. */
-async function sendMessage(tx, input) {
-    const { id = randomUUID(), threadId, forwardOfId, replyToId, writtenAt, isNotice } = input;
-    const [earlier] = await selectSender(tx.db, { id });
-    if (earlier && earlier.senderId !== tx.viewer.id) throw keyTaken();
-    if (earlier) return (await tx.records('message', [id]))[0] ?? null;
-
-    const thread = await findOpenThread(tx, threadId);
+async function draftMessage(tx, thread, input) {
+    const { id, forwardOfId, replyToId, writtenAt, isNotice } = input;
     const parent = asParent({ id, audience: thread.audience });
-    const { text, ...extras } = await (forwardOfId
-        ? forwardedContent(tx, parent, forwardOfId)
-        : ownContent(tx, parent, input));
-    if (replyToId) Object.assign(extras, await replyTo(tx, thread, replyToId));
-    if (isNotice) Object.assign(extras, await openNotice(tx, thread));
-    if (mayHoldLink(text)) extras.hasLink = true;
-    if (writtenAt && Date.parse(tx.now) - Date.parse(writtenAt) > NOTABLE_WAIT_MS) extras.writtenAt = writtenAt;
+    const content = await (forwardOfId ? forwardedContent(tx, parent, forwardOfId) : ownContent(tx, parent, input));
+    const draft = { thread, id, senderId: tx.viewer.id, ...content };
+    if (replyToId) Object.assign(draft, await replyTo(tx, thread, replyToId));
+    if (isNotice) Object.assign(draft, await openNotice(tx, thread));
+    if (mayHoldLink(draft.text)) draft.hasLink = true;
+    if (writtenAt && Date.parse(tx.now) - Date.parse(writtenAt) > NOTABLE_WAIT_MS) draft.writtenAt = writtenAt;
+    return draft;
+}
 
-    const row = await appendMessage(tx, thread, { id, text, extras });
-    await alertToNewMessage(tx, thread, row);
-    return presentMessage(row);
+/** A message's row outlives its deletion, so it is also the key that makes a repeat do nothing. */
+async function answerRepeat(tx, earlier) {
+    if (earlier.senderId !== tx.viewer.id) throw keyTaken();
+    return (await tx.records('message', [earlier.id]))[0] ?? null;
+}
+
+/** Stores all the messages that are waiting for one commit, and answers each call with its own. */
+async function sendMessages(tx, calls) {
+    const stored = await selectStored(tx.db, { ids: calls.map(({ body }) => body.id) });
+    const threads = await loadThreads(tx.db, [...new Set(calls.map(({ body }) => body.threadId))]);
+    const answers = new Map();
+    const fresh = [];
+    for (const call of calls) {
+        await actAsCaller(tx, call);
+        const earlier = stored.find(({ id }) => id === call.body.id);
+        if (earlier) answers.set(call, await answerRepeat(tx, earlier));
+        else {
+            const thread = openThread(tx.viewer, threads.get(call.body.threadId));
+            fresh.push({ call, sender: tx.viewer, draft: await draftMessage(tx, thread, call.body) });
+        }
+    }
+    const rows = await appendMessages(
+        tx,
+        fresh.map(({ draft }) => draft),
+    );
+    for (const [index, { call, sender, draft }] of fresh.entries()) {
+        tx.viewer = sender;
+        await alertToNewMessage(tx, draft.thread, rows[index]);
+        answers.set(call, presentMessage(rows[index]));
+    }
+    return calls.map((call) => answers.get(call));
 }
 
 export async function sendByRequest(services, call) {
-    const { result } = await writeAs(services, call, (tx) =>
-        sendMessage(tx, { ...call.body, threadId: call.params.id }),
-    );
-    return result;
+    const body = { ...call.body, id: call.body.id ?? randomUUID(), threadId: call.params.id };
+    return (await writeWithOthers(services, { ...call, body }, sendMessages)).result;
 }
 
 export async function sendByFrame(services, call) {
-    const { result, feed } = await writeAs(services, call, (tx) => sendMessage(tx, call.body));
+    const { result, feed } = await writeWithOthers(services, call, sendMessages);
     return { type: 'ack', id: call.body.id, message: result, at: feed.position };
 }

@@ -20,25 +20,29 @@ const FIELDS = [
     'version',
 ];
 
-const selectThread = prepared((db, p) =>
+const selectThreads = prepared((db, p) =>
     db
         .selectFrom('threads')
         .select(['id', 'audience', 'pair', 'archived', 'lastSeq', 'lastSentAt'])
-        .where('id', '=', p.id),
+        .where('id', 'in', p.ids),
 );
 
-/** The bare row of a thread that the viewer is in: one query, for the paths that run on every message. */
-export async function findThread({ db, viewer }, id) {
-    const [thread] = await selectThread(db, { id });
+/** Bare rows by id, whoever may see them: one query, for the paths that run on every message. */
+export const loadThreads = async (db, ids) => new Map((await selectThreads(db, { ids })).map((row) => [row.id, row]));
+
+function visibleThread(viewer, thread) {
     if (!viewer.audiences.has(thread?.audience)) throw notFound();
     return thread;
 }
 
-export async function findOpenThread(tx, id) {
-    const thread = await findThread(tx, id);
-    if (thread.archived) throw forbidden('This project is archived, so its chat is read-only');
+export function openThread(viewer, thread) {
+    if (visibleThread(viewer, thread).archived) throw forbidden('This project is archived, so its chat is read-only');
     return thread;
 }
+
+export const findThread = async ({ db, viewer }, id) => visibleThread(viewer, (await loadThreads(db, [id])).get(id));
+
+export const findOpenThread = async (tx, id) => openThread(tx.viewer, await findThread(tx, id));
 
 const lastMessagesOf = (db, threadIds) =>
     db

@@ -1,5 +1,6 @@
-import { Kysely, PostgresDialect, PostgresQueryCompiler } from 'kysely';
+import { Kysely, PostgresAdapter, PostgresDialect, PostgresQueryCompiler, sql } from 'kysely';
 import pg from 'pg';
+import { statementNames } from './prepared.js';
 import { isJsonValue, ValueList, withValueLists } from './values.js';
 
 const Compiler = withValueLists(PostgresQueryCompiler, {
@@ -7,7 +8,15 @@ const Compiler = withValueLists(PostgresQueryCompiler, {
     'not in': { before: ' <> all(', after: ')' },
 });
 
+class Adapter extends PostgresAdapter {
+    tableFromJson(list, columns) {
+        const fields = Object.entries(columns).map(([name, type]) => sql`${sql.id(name)} ${sql.raw(type)}`);
+        return sql`(select * from json_to_recordset(${list}) as each(${sql.join(fields)}))`;
+    }
+}
+
 class Dialect extends PostgresDialect {
+    createAdapter = () => new Adapter();
     createQueryCompiler = () => new Compiler();
 }
 
@@ -25,7 +34,7 @@ class Client extends pg.Client {
     }
 
     query(text, values) {
-        return super.query(text, values?.map(bindable));
+        return super.query({ text, name: statementNames.get(text), values: values?.map(bindable) });
     }
 }
 

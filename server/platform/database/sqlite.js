@@ -1,6 +1,6 @@
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
+import { Kysely, sql, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { isJsonValue, ValueList, withValueLists } from './values.js';
 
@@ -13,6 +13,11 @@ class Adapter extends SqliteAdapter {
     // SQLite can roll back a schema change, so a failed migration leaves nothing behind.
     get supportsTransactionalDdl() {
         return true;
+    }
+
+    tableFromJson(list, columns) {
+        const fields = Object.keys(columns).map((name) => sql`value ->> ${sql.lit(`$.${name}`)} as ${sql.id(name)}`);
+        return sql`(select ${sql.join(fields)} from jsonb_each(${list}))`;
     }
 }
 
@@ -49,9 +54,9 @@ function convertingStatement(statement) {
 function open(file, options, pragmas) {
     const connection = new Sqlite(file, options);
     for (const pragma of pragmas) connection.pragma(pragma);
-    const statements = new LRUCache({ max: 400, memoMethod: (sql) => convertingStatement(connection.prepare(sql)) });
+    const statements = new LRUCache({ max: 400, memoMethod: (text) => convertingStatement(connection.prepare(text)) });
     const database = {
-        prepare: (sql) => statements.memo(sql),
+        prepare: (text) => statements.memo(text),
         close: () => connection.close(),
         get inTransaction() {
             return connection.inTransaction;

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
+import { groupRows } from '../database/rows.js';
 import { appendToFeed, lockFeed } from '../feed.js';
 import { Transaction } from './transaction.js';
 
@@ -11,7 +12,6 @@ const LARGEST_BATCH = 32;
 
 const SAVEPOINT = CompiledQuery.raw('savepoint command');
 const ROLL_BACK = CompiledQuery.raw('rollback to savepoint command');
-const RELEASE = CompiledQuery.raw('release savepoint command');
 
 function mergeEffects(transactions) {
     const all = (kind) => transactions.flatMap((tx) => tx.effects[kind]);
@@ -39,22 +39,40 @@ function mergeEffects(transactions) {
 export function createWriter(writerDb, services) {
     const queues = new Map();
 
+    /** Runs one command for some jobs, and returns the transactions whose work stands. */
+    async function attempt(db, batch, command, jobs) {
+        const tx = new Transaction(services, db, batch);
+        // The commit releases every savepoint.
+        await db.getExecutor().executeQuery(SAVEPOINT);
+        try {
+            const results = await command(
+                tx,
+                jobs.map((job) => job.input),
+            );
+            jobs.forEach((job, index) => (job.result = results[index]));
+            return [tx];
+        } catch (error) {
+            // A full disk or a lost connection has ended the whole transaction, and that is the cause to report.
+            await db
+                .getExecutor()
+                .executeQuery(ROLL_BACK)
+                .catch(() => Promise.reject(error));
+            if (jobs.length === 1) {
+                jobs[0].error = error;
+                return [];
+            }
+        }
+        const succeeded = [];
+        for (const job of jobs) succeeded.push(...(await attempt(db, batch, command, [job])));
+        return succeeded;
+    }
+
     async function runCommands(db, workspaceId, jobs) {
         const batch = { feed: await lockFeed(db, workspaceId), accessTouched: false };
-        const executor = db.getExecutor();
+        const jobsOf = groupRows(jobs, 'command');
         const succeeded = [];
-        for (const job of jobs) {
-            const tx = new Transaction(services, db, batch);
-            await executor.executeQuery(SAVEPOINT);
-            try {
-                job.result = await job.command(tx);
-                succeeded.push(tx);
-            } catch (error) {
-                job.error = error;
-                // A full disk or a lost connection has ended the whole transaction, and that is the cause to report.
-                await executor.executeQuery(ROLL_BACK).catch(() => Promise.reject(error));
-            }
-            await executor.executeQuery(RELEASE);
+        for (const command of new Set(jobs.map((job) => job.command))) {
+            succeeded.push(...(await attempt(db, batch, command, jobsOf(command))));
         }
         const effects = mergeEffects(succeeded);
         await services.searchIndex.store(db, effects.searchEntries);
@@ -101,16 +119,24 @@ export function createWriter(writerDb, services) {
         queues.delete(workspaceId);
     }
 
+    const writeWithOthers = (workspaceId, command, input) =>
+        new Promise((resolve, reject) => {
+            if (!queues.has(workspaceId)) {
+                const jobs = [];
+                queues.set(workspaceId, { jobs, done: work(workspaceId, jobs) });
+            }
+            queues.get(workspaceId).jobs.push({ command, input, resolve, reject });
+        });
+
     return {
-        /** Resolves with the command's `result` and the `feed` row once both are on disk. */
-        write: (workspaceId, command) =>
-            new Promise((resolve, reject) => {
-                if (!queues.has(workspaceId)) {
-                    const jobs = [];
-                    queues.set(workspaceId, { jobs, done: work(workspaceId, jobs) });
-                }
-                queues.get(workspaceId).jobs.push({ command, resolve, reject });
-            }),
+        /** Resolves with the `result` of `command(tx)` and the `feed` row once both are on disk. */
+        write: (workspaceId, command) => writeWithOthers(workspaceId, async (tx) => [await command(tx)]),
+
+        /**
+         * The same for `command(tx, inputs)`, which runs once for all of a batch's inputs and returns a result
+         * for each. If it throws, it is undone and run again for one input at a time.
+         */
+        writeWithOthers,
 
         async drain() {
             while (queues.size > 0) await Promise.all([...queues.values()].map((queue) => queue.done));
