@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { FORM_LIMITS } from './forms.js';
+import { name } from './schemas/fields.js';
 
 const LARGEST_SIDE = 10_000;
 
 const coordinate = z.int().min(0).max(LARGEST_SIDE);
 
-/** A signature is its strokes, each a list of `[x, y]`. So it is sharp at any size and holds nothing but numbers. */
-export const signatureSchema = (whenMissing) =>
+/** A drawn signature is its strokes, each a list of `[x, y]`. So it is sharp at any size and holds only numbers. */
+const strokesSchema = (whenMissing) =>
     z
         .array(z.array(z.tuple([coordinate, coordinate], whenMissing), whenMissing).min(1, whenMissing), whenMissing)
         .min(1, whenMissing)
@@ -14,6 +15,12 @@ export const signatureSchema = (whenMissing) =>
             (strokes) => strokes.flat().length <= FORM_LIMITS.signaturePoints,
             'This signature has too many lines. Sign again.',
         );
+
+/** For whoever cannot draw, such as someone who works by keyboard or with a screen reader. */
+export const typedSignatureSchema = z.object({ typedName: name('Type your name') });
+
+export const signatureSchema = (whenMissing) =>
+    z.union([strokesSchema(whenMissing), typedSignatureSchema], whenMissing);
 
 function boundsOf(strokes) {
     const points = strokes.flat();

@@ -22,6 +22,15 @@ test('what a pad recorded becomes a valid signature, even where the pen left the
     assert.equal(signatureOf([[]]), null);
 });
 
+test('a typed name signs too, and an empty one does not', () => {
+    const schema = signatureSchema('Sign');
+    assert.deepEqual(schema.parse({ typedName: ' 박민아 ', extra: 1 }), { typedName: '박민아' });
+    const complaints = [{ typedName: ' ' }, {}, 'Mina', undefined].map(
+        (given) => schema.safeParse(given).error.issues[0].message,
+    );
+    assert.deepEqual(complaints, ['Type your name', 'Sign', 'Sign', 'Sign']);
+});
+
 test('an endless scribble is refused', () => {
     const { error } = signatureSchema('Sign').safeParse([Array(5001).fill([1, 1])]);
     assert.match(error.issues[0].message, /too many lines/);

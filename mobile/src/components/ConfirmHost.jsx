@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { colors, radii, sizes, space } from '../constants/theme';
 import { holdFocus, onDismissKey } from '../device/keys';
@@ -8,7 +8,12 @@ import { useQuestion } from '../store/confirm';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
-const focusWithin = (dialog) => (dialog ? holdFocus(dialog) : undefined);
+/** The portal mounts this a moment after its host, so the focus is taken here. */
+function HoldsFocus(props) {
+    const dialog = useRef(null);
+    useEffect(() => holdFocus(dialog.current), []);
+    return <View ref={dialog} {...props} />;
+}
 
 export function ConfirmHost() {
     const { t } = useTranslation();
@@ -20,9 +25,11 @@ export function ConfirmHost() {
     return (
         <Portal>
             <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
-                <View ref={focusWithin} role="alertdialog" aria-label={title} style={styles.content}>
-                    <AppText variant="heading">{title}</AppText>
-                    {Boolean(message) && <AppText color={colors.muted}>{message}</AppText>}
+                <HoldsFocus role="alertdialog" aria-modal aria-label={title} style={styles.content}>
+                    <ScrollView contentContainerStyle={styles.words}>
+                        <AppText variant="heading">{title}</AppText>
+                        {Boolean(message) && <AppText color={colors.muted}>{message}</AppText>}
+                    </ScrollView>
                     <View style={styles.buttons}>
                         <Button
                             look="outline"
@@ -37,7 +44,7 @@ export function ConfirmHost() {
                             style={styles.button}
                         />
                     </View>
-                </View>
+                </HoldsFocus>{' '}
             </Dialog>
         </Portal>
     );
@@ -47,11 +54,14 @@ const styles = StyleSheet.create({
     dialog: {
         width: '88%',
         maxWidth: sizes.form,
+        maxHeight: '90%',
         alignSelf: 'center',
         borderRadius: radii.header,
         backgroundColor: colors.card,
     },
-    content: { paddingHorizontal: space.xl, paddingBottom: space.xl, gap: space.sm },
-    buttons: { flexDirection: 'row', gap: space.sm, marginTop: space.md },
-    button: { flex: 1 },
+    content: { flexShrink: 1, paddingHorizontal: space.xl, paddingBottom: space.xl, gap: space.sm },
+    words: { gap: space.sm },
+    // Buttons whose words do not fit side by side stand one above the other.
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.md },
+    button: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
 });

@@ -16,7 +16,7 @@ export function FilterMenus({ menus, filter, onChange }) {
             <Chip
                 key={menu.field}
                 title={chosen?.label ?? menu.name}
-                label={`${menu.name}: ${chosen?.label ?? t('forms.any')}`}
+                label={`${menu.name}: ${chosen?.label ?? t('common.any')}`}
                 endIcon="chevron-down"
                 isOn={Boolean(chosen)}
                 onPress={() => setOpen(menu)}
@@ -38,7 +38,7 @@ export function FilterMenus({ menus, filter, onChange }) {
             {open && (
                 <MenuSheet
                     title={open.name}
-                    items={[{ label: t('forms.any') }, ...open.options].map(itemOf)}
+                    items={[{ label: t('common.any') }, ...open.options].map(itemOf)}
                     onClose={() => setOpen(null)}
                 />
             )}

@@ -7,6 +7,11 @@ import { Row } from './Row';
 export function LinkRow({ screen, ...props }) {
     const openScreen = useOpenScreen();
     return (
-        <Row end={<Glyph name="chevron-right" color={colors.muted} />} onPress={() => openScreen(screen)} {...props} />
+        <Row
+            lines={2}
+            end={<Glyph name="chevron-right" color={colors.muted} />}
+            onPress={() => openScreen(screen)}
+            {...props}
+        />
     );
 }

@@ -12,6 +12,8 @@ export function MenuSheet({ title, items, onClose, children }) {
                 {items.filter(Boolean).map(({ onPress, key, ...item }) => (
                     <Row
                         key={key ?? item.title}
+                        lines={2}
+                        aria-current={item.isSelected || undefined}
                         {...item}
                         onPress={() => {
                             onClose();

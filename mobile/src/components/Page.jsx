@@ -1,10 +1,12 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../constants/theme';
+import { returnFocus } from '../device/keys';
 import { useFootRoom } from '../hooks/useFootRoom';
 import { useIsWide, useOpenBeside } from '../hooks/useLayout';
+import { linesFor, TIGHT_TEXT_SCALE } from '../utils/largeText';
 import { AppText } from './AppText';
 import { HeaderBackdrop } from './HeaderBackdrop';
 import { OfflineBanner } from './OfflineBanner';
@@ -19,6 +21,7 @@ export function Page({ title, subtitle, actions, below, children }) {
     const { top } = useSafeAreaInsets();
     const goBack = useContext(GoBackContext);
     const isListPane = Boolean(useOpenBeside());
+    useEffect(() => returnFocus, []);
     return (
         <View style={styles.page}>
             <View style={[styles.header, { paddingTop: top + (useIsWide() ? space.xl : space.lg) }]}>
@@ -30,7 +33,8 @@ export function Page({ title, subtitle, actions, below, children }) {
                             variant={goBack || subtitle ? 'heading' : 'title'}
                             color={colors.onDark}
                             role="heading"
-                            numberOfLines={1}
+                            numberOfLines={linesFor(1)}
+                            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
                         >
                             {title}
                         </AppText>

@@ -4,6 +4,7 @@ import { sizes, space } from '../constants/theme';
 import { useAction } from '../hooks/useAction';
 import { useFootRoom } from '../hooks/useFootRoom';
 import { Awaiting } from './Awaiting';
+import { StaleBanner } from './OfflineBanner';
 
 const keyOf = (item) => item.id;
 
@@ -15,6 +16,7 @@ export function QueryList({ list, renderRow, empty, header, footer, isCards, has
     const paddingBottom = useFootRoom(hasAddButton);
     return (
         <View style={styles.column}>
+            {list.isLoaded && list.error && <StaleBanner query={list} />}
             <FlashList
                 data={list.items}
                 keyExtractor={keyOf}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { sizes, space } from '../constants/theme';
+import { radii, sizes, space } from '../constants/theme';
 import { AppText } from './AppText';
 import { Pill } from './Pill';
 import { Tappable } from './Tappable';
@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     section: { gap: space.xs },
     heading: { minHeight: space.xxl, flexDirection: 'row', alignItems: 'center', gap: space.sm },
     title: { flex: 1 },
-    action: { minHeight: sizes.touch, justifyContent: 'center', marginVertical: -space.xs },
+    action: { minHeight: sizes.touch, justifyContent: 'center', marginVertical: -space.xs, borderRadius: radii.round },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '../constants/theme';
+import { TIGHT_TEXT_SCALE } from '../utils/largeText';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
@@ -18,7 +19,13 @@ export function Segments({ options, value, onChange }) {
                         style={styles.target}
                     >
                         <View style={[styles.segment, isActive && styles.active]}>
-                            <AppText variant="item" color={isActive ? colors.primary : colors.onDark} numberOfLines={1}>
+                            <AppText
+                                variant="item"
+                                color={isActive ? colors.primary : colors.onDark}
+                                numberOfLines={1}
+                                adjustsFontSizeToFit
+                                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+                            >
                                 {option.label}
                             </AppText>
                         </View>
@@ -37,7 +44,7 @@ const styles = StyleSheet.create({
         backgroundColor: colors.shade,
         boxShadow: `inset 0 0 0 2px ${colors.onDark}`,
     },
-    target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touch, padding: 1 },
+    target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touch, padding: 1, borderRadius: radii.round },
     segment: {
         flex: 1,
         alignItems: 'center',

@@ -99,7 +99,7 @@ function Content({ title, onClose, presence, children }) {
                 style={[styles.content, { paddingBottom: bottom + space.xl }, !isOpen && styles.leaving]}
             >
                 <View style={styles.heading}>
-                    <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
+                    <AppText variant="heading" role="heading" aria-level={2} numberOfLines={3} style={styles.title}>
                         {title}
                     </AppText>
                     <RoundButton look="quiet" icon="x" label={t('common.close')} onPress={onClose} />

@@ -7,6 +7,7 @@ export function SwitchRow({ isOn, onChange, ...props }) {
     return (
         <Row
             role="switch"
+            lines={2}
             aria-checked={isOn}
             label={props.title}
             onPress={() => onChange(!isOn)}

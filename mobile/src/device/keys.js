@@ -11,3 +11,6 @@ export function onDismissKey(listener) {
 
 /** Keeps the keyboard's focus inside a dialog until the returned function is called. A phone needs no help. */
 export function holdFocus() {}
+
+/** Call it as a screen closes: the keyboard's focus, if it was lost, goes back to where it last was. */
+export function returnFocus() {}

@@ -4,11 +4,13 @@ import { AppText } from '../components/AppText';
 import { CountBadge } from '../components/CountBadge';
 import { Glyph } from '../components/Glyph';
 import { Tappable } from '../components/Tappable';
-import { colors, sizes, space } from '../constants/theme';
+import { colors, radii, sizes, space } from '../constants/theme';
+import { weights } from '../constants/typography';
+import { TIGHT_TEXT_SCALE } from '../utils/largeText';
 
 const useNoCount = () => 0;
 
-export function SectionButton({ section: { title, icon, useCount = useNoCount }, isActive, onPress, style }) {
+export function SectionButton({ section: { title, icon, useCount = useNoCount }, isActive, isNarrow, onPress, style }) {
     const { t } = useTranslation();
     const count = useCount();
     const ink = isActive ? colors.primary : colors.muted;
@@ -19,7 +21,14 @@ export function SectionButton({ section: { title, icon, useCount = useNoCount },
                 <Glyph name={icon} size={22} color={ink} />
                 <CountBadge count={count} isOnCorner />
             </View>
-            <AppText variant={isActive ? 'label' : 'caption'} color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <AppText
+                variant={isNarrow ? 'tiny' : 'caption'}
+                color={ink}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+                style={isActive && weights.semibold}
+            >
                 {t(title)}
             </AppText>
         </Tappable>
@@ -27,6 +36,12 @@ export function SectionButton({ section: { title, icon, useCount = useNoCount },
 }
 
 const styles = StyleSheet.create({
-    button: { minHeight: sizes.tabBar, alignItems: 'center', justifyContent: 'center', gap: space.xxs },
+    button: {
+        minHeight: sizes.tabBar,
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: space.xxs,
+        borderRadius: radii.card,
+    },
     icon: { paddingHorizontal: space.sm },
 });

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { GoBackContext } from '../components/Page';
@@ -12,6 +13,18 @@ import { RaisedTab } from './RaisedTab';
 import { SectionButton } from './SectionButton';
 
 const { Navigator, Screen } = createBottomTabNavigator();
+
+/** The narrowest phone on which five labels of the usual size stand apart. */
+const ROOMY_FROM = 385;
+
+/** In a browser, a tab that was visited stays in the page under the open one, where the Tab key would find it. */
+function InertWhileCovered({ children }) {
+    return (
+        <View inert={!useIsFocused()} style={styles.pane}>
+            {children}
+        </View>
+    );
+}
 
 function NothingOpen({ section }) {
     const { t } = useTranslation();
@@ -37,6 +50,7 @@ function SectionContent({ section, route, navigation }) {
 
 function TabBar({ state, navigation, bottom }) {
     const tabs = useOfferedSections().filter(({ isRailOnly }) => !isRailOnly);
+    const isNarrow = useWindowDimensions().width < ROOMY_FROM;
     return (
         <View role="tablist" style={[styles.tabBar, { bottom }]}>
             {tabs.map((section) => {
@@ -46,6 +60,7 @@ function TabBar({ state, navigation, bottom }) {
                         key={section.name}
                         section={section}
                         isActive={section.name === state.routeNames[state.index]}
+                        isNarrow={isNarrow}
                         onPress={() => navigation.navigate(section.name)}
                         style={styles.tab}
                     />
@@ -64,6 +79,7 @@ export function SectionTabs() {
             <Navigator
                 screenOptions={{ headerShown: false }}
                 backBehavior="history"
+                screenLayout={({ children }) => <InertWhileCovered>{children}</InertWhileCovered>}
                 tabBar={(props) => !isWide && <TabBar {...props} bottom={bottom} />}
             >
                 {sections.map((section) => (
@@ -89,6 +105,5 @@ const styles = StyleSheet.create({
         backgroundColor: colors.card,
         boxShadow: shadows.floating,
     },
-    // On a narrow phone a long label takes room from a short one.
-    tab: { flexGrow: 1, flexShrink: 1, minWidth: sizes.touch },
+    tab: { flex: 1 },
 });

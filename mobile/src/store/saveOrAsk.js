@@ -13,7 +13,7 @@ export async function saveOrAsk(seen, fields, save) {
         const { current, message } = error;
         if (!current) throw error;
         const clashes = fields.some((field) => !isEqual(current[field], seen[field]));
-        const question = { title: message, message: t('forms.replaceQuestion'), action: t('forms.replace') };
+        const question = { title: message, message: t('common.replaceQuestion'), action: t('common.replace') };
         if (clashes && !(await confirm(question))) throw error;
         return saveOrAsk(current, fields, save);
     }

@@ -1,9 +1,8 @@
 import moment from 'moment';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes } from '../../constants/theme';
 import { DatePicker } from '../../device/DatePicker';
 import { RoundButton } from '../RoundButton';
+import { FieldFrame } from './FieldFrame';
 import { useField } from './Form';
 import { Labelled } from './Labelled';
 
@@ -25,10 +24,10 @@ export function DateField({ name, label, hint, hasTime, isOptional, suggestion }
     const { value, onChange, error } = useField(name);
     return (
         <Labelled label={label} hint={hint} error={error}>
-            <View style={[styles.box, error && styles.invalid]}>
+            <FieldFrame isInvalid={Boolean(error)}>
                 <DatePicker
                     label={label}
-                    placeholder={t('tasks.chooseDate')}
+                    placeholder={t('common.chooseDate')}
                     value={hasTime ? toWallClock(value) : (value ?? null)}
                     suggestion={suggestion ?? undefined}
                     hasTime={hasTime}
@@ -39,24 +38,11 @@ export function DateField({ name, label, hint, hasTime, isOptional, suggestion }
                     <RoundButton
                         look="quiet"
                         icon="x"
-                        label={t('tasks.clearDate', { name: label })}
+                        label={t('common.clearNamed', { name: label })}
                         onPress={() => onChange(null)}
                     />
                 )}
-            </View>
+            </FieldFrame>
         </Labelled>
     );
 }
-
-const styles = StyleSheet.create({
-    box: {
-        minHeight: sizes.field,
-        flexDirection: 'row',
-        alignItems: 'center',
-        borderWidth: 1,
-        borderColor: colors.outline,
-        borderRadius: radii.control,
-        backgroundColor: colors.page,
-    },
-    invalid: { borderColor: colors.error },
-});

@@ -1,18 +1,35 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../constants/theme';
+import { useTranslation } from 'react-i18next';
+import { Dimensions, StyleSheet, View } from 'react-native';
+import { colors, space } from '../../constants/theme';
+import { Caption } from '../AppText';
 import { Button } from '../Button';
 import { FieldError } from './Labelled';
 
 const FormContext = createContext(null);
 
+/** Beyond this share of the window, a form's first fields may be out of sight from its button. */
+const TALL_SHARE = 0.6;
+
+const countWrong = (errors) =>
+    typeof errors?.message === 'string'
+        ? 1
+        : Object.values(errors ?? {}).reduce((sum, each) => sum + countWrong(each), 0);
+
 /** Lays out the fields of a `useSchemaForm`, then its failure and its submit button. */
 export function Form({ form, action, children }) {
+    const { t } = useTranslation();
+    const [isTall, setIsTall] = useState(false);
+    const measure = ({ nativeEvent }) =>
+        setIsTall(nativeEvent.layout.height > TALL_SHARE * Dimensions.get('window').height);
+    const { root, ...fieldErrors } = form.formState.errors;
+    const count = isTall ? countWrong(fieldErrors) : 0;
     return (
         <FormContext value={form}>
-            <View style={styles.form}>
+            <View style={styles.form} onLayout={measure}>
                 {children}
+                {count > 0 && <Caption color={colors.errorText}>{t('common.checkFields', { count })}</Caption>}
                 <FieldError message={form.failure} />
                 <Button title={action} isBusy={form.isSubmitting} onPress={form.submit} />
             </View>

@@ -46,7 +46,9 @@ export function PeopleField({ name, label, hint, people, emptyHint }) {
                     )}
                 </View>
             )}
-            {isLong && <SearchBox label={t('common.findPeople')} value={query} onChangeText={setQuery} />}
+            {(isLong || query !== '') && (
+                <SearchBox label={t('common.findPeople')} value={query} onChangeText={setQuery} />
+            )}
             <View style={styles.rows}>
                 {matches.slice(0, MOST_ROWS).map(({ id, displayName, email }) => {
                     const isChosen = chosenIds.includes(id);
@@ -73,7 +75,7 @@ export function PeopleField({ name, label, hint, people, emptyHint }) {
             {matches.length > MOST_ROWS && (
                 <Caption>{t('common.typeForMore', { count: matches.length - MOST_ROWS })}</Caption>
             )}
-            {isLong && matches.length === 0 && <Caption>{t('common.nobodyMatches')}</Caption>}
+            {query !== '' && matches.length === 0 && <Caption>{t('common.nobodyMatches')}</Caption>}
         </Labelled>
     );
 }

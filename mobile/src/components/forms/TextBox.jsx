@@ -1,17 +1,21 @@
 import { useContext, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, radii, sizes, space } from '../../constants/theme';
+import { StyleSheet, TextInput } from 'react-native';
+import { colors, sizes, space } from '../../constants/theme';
 import { textStyles } from '../../constants/typography';
-import { noFocusRing, SheetTextInput } from '../../device/inputs';
+import { canHover, noFocusRing, SheetTextInput } from '../../device/inputs';
 import { Glyph } from '../Glyph';
 import { InSheetContext } from '../Sheet';
+import { FieldFrame } from './FieldFrame';
+
+// On a touch screen the return key puts the keyboard away. At a desk that would only lose one's place.
+const ON_RETURN = canHover ? { blurOnSubmit: false } : null;
 
 /** The rounded box that text is typed in. `label` is what a screen reader calls it. */
 export function TextBox({ label, icon, end, isInvalid, multiline, style, ...props }) {
     const Input = useContext(InSheetContext) ? SheetTextInput : TextInput;
     const [isFocused, setIsFocused] = useState(false);
     return (
-        <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid, style]}>
+        <FieldFrame isFocused={isFocused} isInvalid={isInvalid} style={style}>
             {icon && <Glyph name={icon} size={18} color={colors.muted} style={styles.icon} />}
             <Input
                 aria-label={label}
@@ -21,10 +25,11 @@ export function TextBox({ label, icon, end, isInvalid, multiline, style, ...prop
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
                 style={[styles.input, multiline && styles.tall, noFocusRing]}
+                {...ON_RETURN}
                 {...props}
             />
             {end}
-        </View>
+        </FieldFrame>
     );
 }
 
@@ -43,17 +48,6 @@ export function SearchBox({ label, ...props }) {
 }
 
 const styles = StyleSheet.create({
-    box: {
-        minHeight: sizes.field,
-        flexDirection: 'row',
-        alignItems: 'center',
-        borderWidth: 1,
-        borderColor: colors.outline,
-        borderRadius: radii.control,
-        backgroundColor: colors.page,
-    },
-    focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-    invalid: { borderColor: colors.error },
     icon: { marginLeft: space.md },
     input: { ...textStyles.input, flex: 1, minWidth: 0, padding: space.md, color: colors.text },
     tall: { minHeight: 2 * sizes.field, textAlignVertical: 'top' },

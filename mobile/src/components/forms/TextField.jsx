@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { canHover } from '../../device/inputs';
 import { RoundButton } from '../RoundButton';
 import { useField } from './Form';
 import { Labelled } from './Labelled';
@@ -21,7 +22,10 @@ const KINDS = {
     newPassword: { ...VERBATIM, autoComplete: 'new-password', isSecret: true },
 };
 
-/** `isLast` makes the return key submit the form. An emptied `isOptional` field has no value. */
+/**
+ * At a desk, Enter submits the form from any field of one line. On a touch screen it does so only from the one that
+ * `isLast`. An emptied `isOptional` field has no value.
+ */
 export function TextField({ name, label, hint, kind = 'text', isLast, isOptional, ...props }) {
     const { t } = useTranslation();
     const { value, onChange, focusRef, error, submit } = useField(name);
@@ -42,7 +46,8 @@ export function TextField({ name, label, hint, kind = 'text', isLast, isOptional
                 label={label}
                 value={value ?? ''}
                 onChangeText={(text) => onChange(isOptional && !text.trim() ? null : text)}
-                onSubmitEditing={isLast ? submit : undefined}
+                onSubmitEditing={isLast || canHover ? submit : undefined}
+                enterKeyHint={isLast ? 'go' : undefined}
                 isInvalid={Boolean(error)}
                 secureTextEntry={isSecret && !isRevealed}
                 end={reveal}

@@ -23,7 +23,7 @@ export function UnitMenu({ type, unit, onEdit, onClose }) {
         const isSure = await confirm({
             title: t('admin.deleteUnit', { name: unit.name }),
             message: parent ? t('admin.department.passesTo', { name: parent.name }) : t(`admin.${type}.leavesNone`),
-            action: t('admin.delete'),
+            action: t('common.delete'),
             isDestructive: true,
         });
         if (isSure) await perform(unitsApi[type].remove(unit.id)).catch(showError);
@@ -38,7 +38,7 @@ export function UnitMenu({ type, unit, onEdit, onClose }) {
         },
         siblings[0]?.id !== unit.id && move('up'),
         siblings.at(-1)?.id !== unit.id && move('down'),
-        { icon: 'trash-2', title: t('admin.delete'), isDanger: true, onPress: remove },
+        { icon: 'trash-2', title: t('common.delete'), isDanger: true, onPress: remove },
     ];
     return <MenuSheet title={unit.name} items={items} onClose={onClose} />;
 }

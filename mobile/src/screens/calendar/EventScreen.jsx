@@ -69,7 +69,7 @@ function EventPage({ event, onDeleted }) {
 
     const join = useAction(() => openInBrowser(event.meetingUrl));
     const remove = useAction(async () => {
-        const question = { title: t('calendar.deleteTitle', event), action: t('admin.delete'), isDestructive: true };
+        const question = { title: t('calendar.deleteTitle', event), action: t('common.delete'), isDestructive: true };
         if (!(await confirm(question))) return;
         await perform(eventsApi.remove(event.id));
         onDeleted();

@@ -7,6 +7,7 @@ import { AppText, Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Tappable } from '../../components/Tappable';
 import { colors, radii, sizes, space, tones } from '../../constants/theme';
+import { TIGHT_TEXT_SCALE } from '../../utils/largeText';
 
 const MONDAY = 1;
 const MOST_MARKS = 3;
@@ -18,7 +19,7 @@ const GridContext = createContext(null);
 const WeekdayNames = () => (
     <View aria-hidden style={styles.weekdays}>
         {[0, 1, 2, 3, 4, 5, 6].map((offset) => (
-            <Caption key={offset} isCentered maxFontSizeMultiplier={1.3} style={styles.weekday}>
+            <Caption key={offset} isCentered maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.weekday}>
                 {moment.weekdaysShort((MONDAY + offset) % 7)}
             </Caption>
         ))}
@@ -82,7 +83,7 @@ function Day({ date: { dateString: day, day: number } }) {
                 <AppText
                     variant={isChosen || day === today ? 'strong' : 'body'}
                     color={isChosen ? colors.onDark : colors.text}
-                    maxFontSizeMultiplier={1.3}
+                    maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
                 >
                     {number}
                 </AppText>

@@ -65,7 +65,7 @@ function LoadedForm({ template, onDeleted }) {
 
     const remove = useAction(async () => {
         const question = { title: t('forms.deleteTitle', template), message: t('forms.deleteMessage') };
-        if (!(await confirm({ ...question, action: t('forms.delete'), isDestructive: true }))) return;
+        if (!(await confirm({ ...question, action: t('common.delete'), isDestructive: true }))) return;
         await perform(formsApi.remove(template.id));
         onDeleted();
     });

@@ -44,7 +44,7 @@ function Published({ templates, onFill, onChoose }) {
                         onPress={onFill && (() => onFill(template))}
                     />
                 ))}
-                {templates.hasMore && <Button look="plain" title={t('forms.showMore')} onPress={templates.loadMore} />}
+                {templates.hasMore && <Button look="plain" title={t('common.showMore')} onPress={templates.loadMore} />}
             </View>
         </Section>
     );

@@ -60,7 +60,12 @@ function Submissions() {
         { field: 'mine', name: t('forms.from'), options: [{ value: true, label: t('forms.fromMe') }] },
     ];
     const empty = Object.values(filter).some(Boolean) ? (
-        <Prompt icon="filter" title={t('forms.noMatches')} action={t('forms.showAll')} onAction={() => setFilter({})} />
+        <Prompt
+            icon="filter"
+            title={t('forms.noMatches')}
+            action={t('common.showAll')}
+            onAction={() => setFilter({})}
+        />
     ) : (
         <Prompt icon="inbox" title={t('forms.noSubmissionsTitle')} message={t('forms.noSubmissions')} />
     );

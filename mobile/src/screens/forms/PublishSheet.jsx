@@ -40,7 +40,7 @@ function Publications({ title, list, none, renderRow, onClose }) {
                 <Awaiting query={list} />
             )}
             <View style={styles.rows}>{list.items.map(renderRow)}</View>
-            {list.hasMore && <Button look="plain" title={t('forms.showMore')} onPress={list.loadMore} />}
+            {list.hasMore && <Button look="plain" title={t('common.showMore')} onPress={list.loadMore} />}
         </Sheet>
     );
 }

@@ -62,7 +62,7 @@ export function DeskScreen() {
         <Prompt
             icon="filter"
             title={t('website.noMatches')}
-            action={t('forms.showAll')}
+            action={t('common.showAll')}
             onAction={() => setFilter({})}
         />
     ) : (

@@ -68,7 +68,7 @@ export function RequestScreen({ route, navigation }) {
 
     const remove = useAction(async () => {
         const question = { title: t('website.deleteTitle'), message: t('website.deleteMessage') };
-        if (!(await confirm({ ...question, action: t('forms.delete'), isDestructive: true }))) return;
+        if (!(await confirm({ ...question, action: t('common.delete'), isDestructive: true }))) return;
         await perform(websiteApi.remove(request.id));
         navigation.goBack();
     });

@@ -1,42 +1,36 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { FORM_CATEGORIES } from '@tcb/domain/forms';
-import { Chip, chipRow } from '../../../components/Chip';
+import { ChoiceChips } from '../../../components/ChoiceChips';
 import { useField } from '../../../components/forms/Form';
 import { Labelled } from '../../../components/forms/Labelled';
 import { TextField } from '../../../components/forms/TextField';
+
+const OWN = null;
 
 export function CategoryField() {
     const { t } = useTranslation();
     const { value, onChange, error } = useField('category');
     const [isOwn, setIsOwn] = useState(Boolean(value) && !FORM_CATEGORIES.includes(value));
+    const options = [
+        ...FORM_CATEGORIES.map((category) => ({ value: category, label: category })),
+        { value: OWN, label: t('forms.otherCategory') },
+    ];
 
     function choose(category) {
-        setIsOwn(!category);
-        onChange(category);
+        if (category === OWN && isOwn) return;
+        setIsOwn(category === OWN);
+        onChange(category ?? '');
     }
-
     return (
         <>
             <Labelled label={t('forms.category')} error={isOwn ? undefined : error}>
-                <View role="radiogroup" aria-label={t('forms.category')} style={chipRow}>
-                    {FORM_CATEGORIES.map((category) => (
-                        <Chip
-                            key={category}
-                            role="radio"
-                            title={category}
-                            isOn={!isOwn && category === value}
-                            onPress={() => choose(category)}
-                        />
-                    ))}
-                    <Chip
-                        role="radio"
-                        title={t('forms.otherCategory')}
-                        isOn={isOwn}
-                        onPress={() => isOwn || choose('')}
-                    />
-                </View>
+                <ChoiceChips
+                    label={t('forms.category')}
+                    options={options}
+                    value={isOwn ? OWN : value}
+                    onChange={choose}
+                />
             </Labelled>
             {isOwn && <TextField name="category" label={t('forms.ownCategory')} />}
         </>

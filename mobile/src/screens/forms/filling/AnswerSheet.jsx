@@ -4,7 +4,6 @@ import { oversizeMessage } from '@tcb/domain/forms';
 import { answersSchemaOf, fileFieldsOf } from '@tcb/domain/schemas/forms';
 import { DateField } from '../../../components/forms/DateField';
 import { FormSheet } from '../../../components/forms/FormSheet';
-import { FieldError } from '../../../components/forms/Labelled';
 import { TextField } from '../../../components/forms/TextField';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { FileField } from './FileField';
@@ -31,7 +30,6 @@ function Answer({ field, files }) {
 
 /** A form's `fields` to fill in. `onSubmit(values, uploadFiles)` is called once they are all in order. */
 export function AnswerSheet({ title, fields, action, onSubmit, onClose, children }) {
-    const { t } = useTranslation();
     const [trays] = useState(() => new Map());
     const blanks = Object.fromEntries(fields.map(({ key, type }) => [key, BLANKS[type] ?? null]));
 
@@ -48,17 +46,13 @@ export function AnswerSheet({ title, fields, action, onSubmit, onClose, children
     });
 
     const files = { trays, takesDrops: fileFieldsOf(fields).length === 1 };
-    const wrong = Object.keys(form.formState.errors.values ?? {}).filter((key) => key in blanks);
+
     return (
         <FormSheet title={title} form={form} action={action} onClose={onClose}>
             {children}
             {fields.map((field) => (
                 <Answer key={`${field.key} ${field.type}`} field={field} files={files} />
             ))}
-            {/* In a long form, the answer at fault may be out of sight. */}
-            {fields.length > 3 && wrong.length > 0 && (
-                <FieldError message={t('forms.checkAnswers', { count: wrong.length })} />
-            )}
         </FormSheet>
     );
 }

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { useField } from '../../../components/forms/Form';
 import { Labelled } from '../../../components/forms/Labelled';
 import { Glyph } from '../../../components/Glyph';
@@ -20,7 +21,7 @@ export function OptionField({ name, label, options, isMultiple }) {
     }
     return (
         <Labelled label={label} error={error}>
-            <View role={group} aria-label={label} style={[styles.options, error && styles.invalid]}>
+            <FieldFrame role={group} aria-label={label} isInvalid={Boolean(error)} style={styles.options}>
                 {options.map((option) => (
                     <Tappable
                         key={option}
@@ -38,20 +39,13 @@ export function OptionField({ name, label, options, isMultiple }) {
                         <AppText style={styles.words}>{option}</AppText>
                     </Tappable>
                 ))}
-            </View>
+            </FieldFrame>
         </Labelled>
     );
 }
 
 const styles = StyleSheet.create({
-    options: {
-        overflow: 'hidden',
-        borderWidth: 1,
-        borderColor: colors.outline,
-        borderRadius: radii.control,
-        backgroundColor: colors.page,
-    },
-    invalid: { borderColor: colors.error },
+    options: { flexDirection: 'column', alignItems: 'stretch', padding: space.xxs, gap: space.xxs },
     option: {
         minHeight: sizes.touch,
         flexDirection: 'row',
@@ -59,6 +53,7 @@ const styles = StyleSheet.create({
         gap: space.md,
         paddingHorizontal: space.md,
         paddingVertical: space.sm,
+        borderRadius: radii.control - space.xxs,
     },
     chosen: { backgroundColor: tones.blue.ground },
     words: { flex: 1 },
