@@ -21,6 +21,26 @@ const importDirections = [
     { target: './domain', from: ['./server', './mobile'] },
 ];
 
+/** What browsers have and React Native has too. */
+const ON_PHONES = `AbortController AbortSignal URL URLSearchParams WebSocket TextEncoder TextDecoder console performance
+    setTimeout clearTimeout setInterval clearInterval requestAnimationFrame cancelAnimationFrame
+    requestIdleCallback cancelIdleCallback queueMicrotask structuredClone`.split(/\s+/);
+
+const NOT_ON_PHONES = [
+    ...Object.keys(globals.browser).filter((name) => !ON_PHONES.includes(name)),
+    ...['globalThis', 'global', 'Buffer', 'FinalizationRegistry', 'Iterator'],
+];
+
+/** What Chromium has and React Native's Hermes lacks. mobile/testing/support/hermes.js holds libraries to the same. */
+const NOT_IN_HERMES = [
+    'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|throwIfAborted|try)$/]',
+    'MemberExpression[object.name=Intl][property.name!=/^(DateTimeFormat|NumberFormat|Collator)$/]',
+    // The helpers of iterators, as in `map.values().filter(…)`.
+    'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!=next]',
+    'MemberExpression[object.callee.property.name=matchAll][property.name!=next]',
+    'Literal[regex.flags=/v/]',
+].map((selector) => ({ selector, message: 'Hermes, which runs the app on phones, lacks this.' }));
+
 export default defineConfig([
     globalIgnores(['mobile/dist', 'mobile/.expo', 'mobile/android', 'mobile/ios', 'data', 'test-results', '.cache']),
     js.configs.recommended,
@@ -47,9 +67,17 @@ export default defineConfig([
         rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-env-var-destructuring': 'off' },
     },
     {
-        files: ['mobile/src/**'],
-        ignores: ['**/*.web.{js,jsx}'],
-        rules: { 'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage'] },
+        files: ['mobile/src/**', 'mobile/App.js', 'mobile/index.js', 'domain/**'],
+        ignores: ['**/*.web.{js,jsx}', '**/*.test.js'],
+        rules: {
+            'no-restricted-globals': ['error', ...NOT_ON_PHONES],
+            'no-restricted-imports': ['error', { patterns: ['node:*', 'react-dom', 'react-native-web', '*.web'] }],
+            'no-restricted-syntax': [
+                'error',
+                ...NOT_IN_HERMES,
+                { selector: 'JSXOpeningElement[name.name=/^[a-z]/]', message: 'A phone has no HTML elements.' },
+            ],
+        },
     },
     {
         files: ['mobile/testing/**', 'mobile/**/*.test.{js,jsx}'],

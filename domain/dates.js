@@ -5,13 +5,19 @@ export const DAY_MS = 86_400_000;
 // Making a format costs far more than using one.
 const formats = new Map();
 
+function formatIn(timeZone) {
+    const parts = { year: 'numeric', month: '2-digit', day: '2-digit' };
+    try {
+        return new Intl.DateTimeFormat('en-US', { ...parts, timeZone });
+    } catch {
+        // An older phone knows no zone that was named since, such as Europe/Kyiv. Its own is the best guess.
+        return new Intl.DateTimeFormat('en-US', parts);
+    }
+}
+
 /** The calendar date that an instant falls on in a time zone. */
 export function dateIn(timeZone, instant = Date.now()) {
-    if (!formats.has(timeZone))
-        formats.set(
-            timeZone,
-            new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' }),
-        );
+    if (!formats.has(timeZone)) formats.set(timeZone, formatIn(timeZone));
     const [month, day, year] = formats.get(timeZone).format(new Date(instant)).match(/\d+/g);
     return `${year}-${month}-${day}`;
 }

@@ -7,9 +7,10 @@ const whyLocation = 'Check in at your place of work and, if you choose, share yo
 const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_KEY;
 
 const crashlyticsPlugins = [
-    '@react-native-firebase/app',
+    // Firebase refuses to install with static frameworks unless it comes through CocoaPods.
+    ['@react-native-firebase/app', { ios: { disableSPM: true } }],
     '@react-native-firebase/crashlytics',
-    ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+    ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
 ];
 
 module.exports = {
@@ -23,7 +24,10 @@ module.exports = {
         bundleIdentifier: appId,
         supportsTablet: true,
         googleServicesFile: firebaseFiles.ios,
-        infoPlist: { NSPhotoLibraryAddUsageDescription: 'Save pictures from your team to your photos.' },
+        infoPlist: {
+            NSPhotoLibraryAddUsageDescription: 'Save pictures from your team to your photos.',
+            NSLocalNetworkUsageDescription: "Reach your team's server when it is on this network.",
+        },
     },
     android: {
         package: appId,
@@ -36,7 +40,10 @@ module.exports = {
     web: { output: 'single', favicon: './assets/icon.png', themeColor: primary },
     extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
     plugins: [
+        // Listed first, so that it has the last word on the entitlements.
         './withoutRemotePush',
+        // Android draws only an icon's outline in the status bar, which for the app's own is a blank disc.
+        ['expo-notifications', { icon: './assets/alertIcon.png', color: primary }],
         ['expo-secure-store', { faceIDPermission: false }],
         [
             'expo-image-picker',

@@ -23,6 +23,7 @@ export async function checkPhoneBuilds() {
         const manifest = await readFile(path.join(app, 'android/app/src/main/AndroidManifest.xml'), 'utf8');
         const unwanted = manifest.match(/(RECORD_AUDIO|SYSTEM_ALERT_WINDOW)"(?! tools:node="remove")/);
         if (unwanted) throw new Error(`The Android app asks for ${unwanted[1]}, which it does not use`);
+        if (!manifest.includes('@drawable/notification_icon')) throw new Error("Android's alerts have no icon");
         for (const file of filesUnder(path.join(app, 'ios')).filter((name) => name.endsWith('.entitlements'))) {
             if ((await readFile(file, 'utf8')).includes('aps-environment'))
                 throw new Error('The iOS app asks for remote push');

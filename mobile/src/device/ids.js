@@ -1,5 +1,5 @@
 import { getRandomValues } from 'expo-crypto';
-import { v4 } from 'uuid';
+import { v7 } from 'uuid';
 
-// Not `randomUUID`, which browsers withhold from pages on plain http.
-export const newId = () => v4({ random: getRandomValues(new Uint8Array(16)) });
+// Ids that start with the time keep the server's indexes growing at one end. Hermes has no `crypto` to draw on.
+export const newId = () => v7({ random: getRandomValues(new Uint8Array(16)) });

@@ -8,9 +8,11 @@ export const canChangeServer = true;
 
 export const deviceName = Device.modelName ?? undefined;
 
-export const linkPrefixes = [Linking.createURL('/')];
+/** In a build the first is `tcb:///`, and the second is how such a link is usually written. */
+export const linkPrefixes = [Linking.createURL('/'), 'tcb://'];
 
 export async function launchPath() {
     const url = await Linking.getInitialURL();
-    return url?.startsWith(linkPrefixes[0]) ? `/${url.slice(linkPrefixes[0].length)}` : null;
+    const prefix = linkPrefixes.find((each) => url?.startsWith(each));
+    return prefix ? `/${url.slice(prefix.length)}` : null;
 }

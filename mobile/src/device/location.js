@@ -12,6 +12,10 @@ const OLDEST_FIX_MS = 10 * 60_000;
 
 const permissionOf = ({ granted, canAskAgain }) => (granted && 'granted') || (canAskAgain ? 'unasked' : 'denied');
 
+/** Both systems let people allow only a rough position, which is kilometres out. */
+const isPrecise = ({ granted, ios, android }) =>
+    granted && ios?.accuracy !== 'reduced' && android?.accuracy !== 'coarse';
+
 const positionOf = ({ coords }) => ({ lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy });
 
 export const deviceLocation = {
@@ -25,10 +29,12 @@ export const deviceLocation = {
 
     openSettings: () => Linking.openSettings(),
 
-    /** Asks for permission if need be. Resolves with `{ position }`, or a `problem`: 'denied', 'off' or 'noFix'. */
+    /** Asks for permission if need be. Resolves with `{ position }`, or a `problem`: 'denied', 'rough', 'off' or 'noFix'. */
     async read() {
-        const isGranted = (await deviceLocation.permission()) === 'granted';
-        if (!isGranted && !(await Location.requestForegroundPermissionsAsync()).granted) return { problem: 'denied' };
+        let allowed = await Location.getForegroundPermissionsAsync();
+        // Asked again, Android offers to change a rough permission to a precise one.
+        if (!isPrecise(allowed)) allowed = await Location.requestForegroundPermissionsAsync();
+        if (!isPrecise(allowed)) return { problem: allowed.granted ? 'rough' : 'denied' };
         let timer;
         const fix = await Promise.race([
             Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).catch(() => null),

@@ -14,6 +14,8 @@ async function asPlainJpeg({ uri, fileName }) {
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
     // A photo takes tens of megabytes, which the collector does not see.
     for (const held of new Set([context, original, image])) held.release();
+    // The picker's copy still has the GPS data, and on iOS it may lie outside the folders of `forgetPicked`.
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
     const { width, height } = saved;
     return picked(saved.uri, { name: jpegName(fileName ?? 'photo'), mime: 'image/jpeg', width, height });
 }

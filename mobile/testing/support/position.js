@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { phoneSystem } from './system';
 
 /** What the phone's system knows of where it is, and what it lets the app do with that. */
@@ -5,7 +6,7 @@ export const phonePosition = {
     reset() {
         // `answer` is what the person says when asked.
         Object.assign(this, { permission: 'undetermined', answer: 'granted', timesAsked: 0, isOn: true });
-        Object.assign(this, { position: null, tracking: new Map() });
+        Object.assign(this, { isPrecise: true, position: null, tracking: new Map() });
     },
 
     /** The system hands a position to every task that is tracking. */
@@ -22,6 +23,10 @@ const fixAt = ({ lat, lng, accuracyM }) => ({ coords: { latitude: lat, longitude
 const permissionState = () => ({
     granted: phonePosition.permission === 'granted',
     canAskAgain: phonePosition.permission !== 'denied',
+    ...Platform.select({
+        ios: { ios: { accuracy: phonePosition.isPrecise ? 'full' : 'reduced' } },
+        android: { android: { accuracy: phonePosition.isPrecise ? 'fine' : 'coarse' } },
+    }),
 });
 
 function demandLocation() {

@@ -1,3 +1,4 @@
+import './hermes';
 import 'react-native-gesture-handler/jestSetup';
 
 global.WebSocket = require('ws');

@@ -6,7 +6,7 @@ jest.mock(
 jest.mock('expo-secure-store', () => require('../hardware').phoneHardware.modules().secureStore);
 jest.mock('@react-native-community/netinfo', () => require('../hardware').phoneHardware.modules().netInfo);
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes) }));
-jest.mock('expo-linking', () => ({ createURL: (path) => `tcb:/${path}`, getInitialURL: jest.fn(async () => null) }));
+jest.mock('expo-linking', () => ({ createURL: (path) => `tcb://${path}`, getInitialURL: jest.fn(async () => null) }));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Asia/Seoul' }] }));
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));

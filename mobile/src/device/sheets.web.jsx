@@ -1,0 +1,7 @@
+// A browser moves the focus into a sheet, and keeps a focused field in view, without these.
+
+export function putKeyboardAway() {}
+
+export function revealFocusedField() {}
+
+export const SheetLayer = ({ children }) => children;
