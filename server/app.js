@@ -89,7 +89,7 @@ export async function openServices(config, { logStream, migrations = allMigratio
         rateLimits: createRateLimits(config),
         records: createRecords(allOf('recordTypes'), config),
         viewers: createViewers(),
-        searchIndex: createSearchIndex(database.dialect),
+        searchIndex: createSearchIndex(database),
     };
     services.hub = createHub(services);
     services.cluster = await joinCluster(services);

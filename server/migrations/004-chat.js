@@ -59,7 +59,7 @@ export async function createChat(db) {
             isAwaited: optional('boolean'),
             version,
         },
-        { unique: [['threadId', 'seq']], indexes: [['threadId', 'sentAt', 'seq']] },
+        { unique: [['threadId', 'seq']] },
     );
     for (const [mark, columns] of Object.entries(MARKS)) {
         await db.schema

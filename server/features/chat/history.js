@@ -15,24 +15,27 @@ const selectRange = prepared((db, p) =>
         .orderBy('seq'),
 );
 
-const selectFirstSince = prepared((db, p) =>
-    db
-        .selectFrom('messages')
-        .select('seq')
-        .where('threadId', '=', p.threadId)
-        .where('sentAt', '>=', p.since)
-        .orderBy('sentAt')
-        .orderBy('seq')
-        .limit(1),
+const selectSentAt = prepared((db, p) =>
+    db.selectFrom('messages').select('sentAt').where('threadId', '=', p.threadId).where('seq', '=', p.seq),
 );
+
+/** `sentAt` never goes back, so halving finds the place, and no send pays for an index of it. */
+async function lastSeqBefore(db, thread, instant) {
+    let [low, high] = [0, thread.lastSeq];
+    while (low < high) {
+        const seq = Math.ceil((low + high) / 2);
+        const [message] = await selectSentAt(db, { threadId: thread.id, seq });
+        if (message?.sentAt < instant) low = seq;
+        else high = seq - 1;
+    }
+    return low;
+}
 
 const cursorSchema = z.union([z.object({ after: position }), z.object({ before: position })]);
 
 async function startOfPage(db, thread, { cursor, since, after, before }) {
     if (cursor) return decodeCursor(cursor, cursorSchema);
-    if (!since) return { after, before };
-    const [first] = await selectFirstSince(db, { threadId: thread.id, since });
-    return { after: first ? first.seq - 1 : thread.lastSeq };
+    return since ? { after: await lastSeqBefore(db, thread, since) } : { after, before };
 }
 
 /** `seq` has no gaps, so a page is a range, and costs the same in a thread of any length. */

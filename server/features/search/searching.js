@@ -19,14 +19,17 @@ function describeHit(scope, type, row, query) {
     return { title, excerpt: excerptAround(rest, query), link };
 }
 
+async function findHits(scope, type, query) {
+    const rows = await findRows(scope, type, query);
+    return rows.map((row) => ({ ...scope.present(type.name, row), hit: describeHit(scope, type, row, query) }));
+}
+
 export async function searchEverything(scope, { query: { q } }) {
     const answer = Object.fromEntries(SEARCH_GROUPS.map((group) => [group, []]));
-    for (const type of scope.services.records.types.filter(({ searchGroup }) => searchGroup)) {
-        const hits = (await findRows(scope, type, q)).map((row) => ({
-            ...scope.present(type.name, row),
-            hit: describeHit(scope, type, row, q),
-        }));
-        answer[type.searchGroup] = [...answer[type.searchGroup], ...hits].slice(0, HITS_PER_TYPE);
-    }
+    const types = scope.services.records.types.filter(({ searchGroup }) => searchGroup);
+    const found = await Promise.all(types.map((type) => findHits(scope, type, q)));
+    types.forEach(({ searchGroup }, index) => {
+        answer[searchGroup] = [...answer[searchGroup], ...found[index]].slice(0, HITS_PER_TYPE);
+    });
     return answer;
 }

@@ -3,7 +3,8 @@ import { Migrator, sql } from 'kysely';
 /**
  * Opens the database, and migrates it if given `migrations`.
  * `reader` sees committed data only; `writer` is for the write path.
- * Both take and return booleans and JSON values. Instants and dates are ISO text.
+ * `slowReader` is a reader that never holds up the main thread, for queries whose time grows with the data.
+ * All take and return booleans and JSON values. Instants and dates are ISO text.
  */
 export async function openDatabase(config, migrations, log) {
     // Loaded on demand, so that a server carries only the driver that it uses.

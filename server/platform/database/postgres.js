@@ -51,5 +51,6 @@ export function connect({ databaseUrl }, log) {
     };
     // Separate pools, so that a burst of reads never holds up a commit.
     const [writer, reader] = [open({ max: 4, ...RELEASE_ABANDONED_LOCKS }), open({ max: 6 })];
-    return { dialect: 'postgres', writer, reader, close: () => Promise.all([writer.destroy(), reader.destroy()]) };
+    const close = () => Promise.all([writer.destroy(), reader.destroy()]);
+    return { dialect: 'postgres', writer, reader, slowReader: reader, close };
 }

@@ -1,7 +1,6 @@
 import path from 'node:path';
-import Sqlite from 'better-sqlite3';
-import { Kysely, sql, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { DummyDriver, Kysely, sql, SqliteAdapter, SqliteDialect, SqliteQueryCompiler } from 'kysely';
+import { openConnection } from './sqliteConnection.js';
 import { isJsonValue, ValueList, withValueLists } from './values.js';
 
 const Compiler = withValueLists(SqliteQueryCompiler, {
@@ -26,62 +25,69 @@ class Dialect extends SqliteDialect {
     createAdapter = () => new Adapter();
 }
 
-const READERS = { boolean: Boolean, json: JSON.parse };
-
 function bindable(value) {
     if (typeof value === 'boolean') return Number(value);
     if (value instanceof ValueList) return JSON.stringify(value.values);
     return isJsonValue(value) ? JSON.stringify(value) : value;
 }
 
-function convertingStatement(statement) {
-    const converted = (statement.reader ? statement.columns() : [])
-        .map(({ name, type }) => ({ name, read: READERS[type?.toLowerCase()] }))
-        .filter(({ read }) => read);
-    return {
-        reader: statement.reader,
-        run: (parameters) => statement.run(parameters.map(bindable)),
-        all(parameters) {
-            const rows = statement.all(parameters.map(bindable));
-            for (const { name, read } of converted) {
-                for (const row of rows) if (row[name] !== null) row[name] = read(row[name]);
-            }
-            return rows;
-        },
-    };
+const bind = (parameters) => parameters.map(bindable);
+
+/** Runs queries on worker threads, which start when they are first needed and end when they have been idle. */
+class ThreadDriver extends DummyDriver {
+    #file;
+    #pool;
+
+    constructor(file) {
+        super();
+        this.#file = file;
+    }
+
+    async init() {
+        const { Piscina } = await import('piscina');
+        const filename = new URL('sqliteThread.js', import.meta.url).href;
+        this.#pool = new Piscina({
+            filename,
+            workerData: this.#file,
+            minThreads: 0,
+            maxThreads: 2,
+            idleTimeout: 300_000,
+        });
+    }
+
+    acquireConnection = async () => ({
+        executeQuery: async (query) => ({
+            rows: await this.#pool.run({ sql: query.sql, parameters: bind(query.parameters) }),
+        }),
+    });
+
+    destroy = () => this.#pool.destroy();
 }
 
-function open(file, options, pragmas) {
-    const connection = new Sqlite(file, options);
-    for (const pragma of pragmas) connection.pragma(pragma);
-    const statements = new LRUCache({ max: 400, memoMethod: (text) => convertingStatement(connection.prepare(text)) });
-    const database = {
-        prepare: (text) => statements.memo(text),
-        close: () => connection.close(),
-        get inTransaction() {
-            return connection.inTransaction;
-        },
-    };
-    return { connection, db: new Kysely({ dialect: new Dialect({ database }) }) };
-}
+const WRITER_PRAGMAS = [
+    'journal_mode = WAL',
+    'synchronous = FULL',
+    'wal_autocheckpoint = 10000',
+    'foreign_keys = ON',
+    'temp_store = MEMORY',
+];
 
 export function connect({ dataDir }) {
     const file = path.join(dataDir, 'tcb.sqlite');
-    const writing = open(file, {}, [
-        'journal_mode = WAL',
-        'synchronous = FULL',
-        'wal_autocheckpoint = 10000',
-        'foreign_keys = ON',
-        'temp_store = MEMORY',
-    ]);
-    const reading = open(file, { readonly: true }, []);
+    const writing = openConnection(file, { pragmas: WRITER_PRAGMAS, bind });
+    const reading = openConnection(file, { readonly: true, bind });
+    const slowReader = new Kysely({
+        dialect: Object.assign(new Dialect({}), { createDriver: () => new ThreadDriver(file) }),
+    });
     return {
         dialect: 'sqlite',
-        writer: writing.db,
-        reader: reading.db,
+        writer: new Kysely({ dialect: new Dialect({ database: writing }) }),
+        reader: new Kysely({ dialect: new Dialect({ database: reading }) }),
+        slowReader,
         async close() {
-            reading.connection.close();
-            writing.connection.close();
+            await slowReader.destroy();
+            reading.close();
+            writing.close();
         },
     };
 }
