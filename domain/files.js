@@ -57,8 +57,12 @@ export const mayDeleteFile = (viewer, file) => owns(viewer, file) || can(viewer,
 /** To add a version, share it or ask for its approval: its uploader, and whoever may edit files. */
 export const mayManageFile = (viewer, file) => mayEditFile(viewer, file) || (owns(viewer, file) && mayUpload(viewer));
 
-/** Where a version stands, given its approvals in the order they were asked. Each person's latest counts. */
+/**
+ * Where a version stands, given its approvals in the order they were asked. Each person's latest counts,
+ * unless it lapsed because they left.
+ */
 export function approvalStateOf(approvals) {
-    const states = [...new Map(approvals.map(({ approverId, state }) => [approverId, state])).values()];
+    const counted = approvals.filter(({ state }) => state !== 'lapsed');
+    const states = [...new Map(counted.map(({ approverId, state }) => [approverId, state])).values()];
     return ['changesRequested', 'pending', 'superseded', 'approved'].find((state) => states.includes(state)) ?? null;
 }

@@ -1,3 +1,12 @@
+import { teamWithSpace } from './spaces.js';
+import { placeOf } from './topics.js';
+
+/** `teamWithSpace`, with the fields that put a file `inProject` or `inSpace`. */
+export async function teamWithLibraries(server) {
+    const team = await teamWithSpace(server);
+    return { ...team, inProject: placeOf(team.project), inSpace: placeOf(team.space) };
+}
+
 export const at = (path, params) => `${path}?${new URLSearchParams(params)}`;
 
 export const namesOf = async (person, params, path = '/files') =>
@@ -13,6 +22,10 @@ export const shareInto = (person, file, space) =>
 
 export const askToApprove = (asker, file, approver, versionNumber = 1) =>
     asker.post(`/files/${file.id}/approvals`, { versionNumber, approverIds: [approver.id] });
+
+/** The verbs of a space's activity log, newest first. */
+export const verbsIn = async (person, space) =>
+    (await person.all(`/spaces/${space.id}/activity`)).map(({ verb }) => verb);
 
 export const inbox = async (person) =>
     (await person.all('/notifications?unread=true')).map(({ kind, title }) => `${kind}: ${title}`);

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { mayManageFile, mayViewFiles } from '@tcb/domain/files';
 import { STATUS_COLORS } from '@tcb/domain/status';
-import { pick } from '../../platform/database/rows.js';
+import { pick, rowsById } from '../../platform/database/rows.js';
 import { conflict, forbidden, invalid } from '../../platform/errors.js';
 import { markGroupRead, notify, refreshNotices, retract } from '../notifications/notify.js';
-import { findChangeable, isNotArchived, isStillIn } from './finding.js';
+import { findChangeable, isNotArchived } from './finding.js';
 import { ifViewable } from './listing.js';
 import { insertReceipts } from './receipts.js';
 import { loadWithFile } from './record.js';
@@ -32,6 +32,7 @@ const WORDS = {
     approved: 'Approved',
     changesRequested: 'Changes requested to',
     superseded: 'A newer one has replaced',
+    lapsed: 'The person asked has left without deciding on',
 };
 
 const pendingInSight = (scope) =>
@@ -41,8 +42,7 @@ const pendingInSight = (scope) =>
         .where('files.deletedAt', 'is', null)
         .where('files.state', '!=', 'withdrawn')
         .where('files.audience', 'in', scope.audiences)
-        .where(isNotArchived('files.containerId'))
-        .where(isStillIn('approverId', 'files.audience'));
+        .where(isNotArchived('files.containerId'));
 
 export const approvalType = {
     name: 'fileApproval',
@@ -50,7 +50,7 @@ export const approvalType = {
     canView: mayViewFiles,
     present: (row) => pick(row, FIELDS),
     describe(row) {
-        const remark = row.decidedAt ? row.comment : row.message;
+        const remark = row.state === 'pending' ? row.message : row.comment;
         return {
             title: row.fileName,
             text: `${WORDS[row.state]} version ${row.versionNumber}${remark && `: ${remark}`}`,
@@ -59,6 +59,7 @@ export const approvalType = {
             spaceId: spaceIdOf(row),
         };
     },
+    peopleLeft: lapseApprovals,
     waitingIds: (scope) =>
         pendingInSight(scope)
             .select(['fileApprovals.id', 'askedAt as since'])
@@ -128,11 +129,11 @@ export async function askApproval(tx, { params, body: { versionNumber, approverI
 /** A decision is never applied unseen: once the request has moved on, the answer is a 409. */
 function demandPending(tx, approval) {
     if (approval.state === 'pending') return;
-    const reason =
-        approval.state === 'superseded'
-            ? `A newer version has replaced version ${approval.versionNumber}`
-            : 'This has already been decided';
-    throw conflict(reason, tx.present('fileApproval', approval));
+    const reasons = {
+        superseded: `A newer version has replaced version ${approval.versionNumber}`,
+        lapsed: 'This request ended when the person asked left',
+    };
+    throw conflict(reasons[approval.state] ?? 'This has already been decided', tx.present('fileApproval', approval));
 }
 
 export async function decideApproval(tx, { params, body: { decision, comment } }) {
@@ -162,6 +163,28 @@ export async function cancelApproval(tx, { params }) {
     tx.changed('fileApproval', approval.id, approval.audience);
     await touchFile(tx, file);
     await retract(tx, noticeOf(approval).about);
+}
+
+/** Closes what was asked of people who have left, and tells those who asked. The version keeps the record of it. */
+async function lapseApprovals(tx, memberIds, container) {
+    const unanswered = await tx.db
+        .selectFrom('fileApprovals')
+        .innerJoin('files', 'files.id', 'fileApprovals.fileId')
+        .select(['fileApprovals.id', 'askedBy', 'fileId', 'files.sourceId', 'files.audience'])
+        .where('approverId', 'in', memberIds)
+        .where('fileApprovals.state', '=', 'pending')
+        .$if(Boolean(container), (all) => all.where('files.containerId', '=', container.id))
+        .execute();
+    for (const approval of unanswered) {
+        await tx.update('fileApprovals', 'fileApproval', approval, { state: 'lapsed', decidedAt: tx.now });
+        const notice = noticeOf(approval);
+        await retract(tx, notice.about);
+        await notify(tx, { kind: 'approval', to: [approval.askedBy], ...notice });
+    }
+    const fileIds = unanswered.flatMap(({ fileId, sourceId }) => [fileId, sourceId]).filter(Boolean);
+    for (const file of await rowsById(tx.db, 'files', fileIds)) {
+        if (file.state !== 'withdrawn') await tx.update('files', 'file', file, {});
+    }
 }
 
 /** Closes what was asked about earlier versions and never answered. Decisions stay as they are. */

@@ -22,6 +22,7 @@ const DECISIONS = {
     approved: 'Approved',
     changesRequested: 'Changes requested',
     superseded: 'Not decided',
+    lapsed: 'Left without deciding',
 };
 
 /** With the mark that makes a spreadsheet read it as UTF-8. */

@@ -2,7 +2,7 @@ import { mayViewFiles } from '@tcb/domain/files';
 import { pick } from '../../platform/database/rows.js';
 import { forbidden } from '../../platform/errors.js';
 import { mentionedIn } from '../members/mentions.js';
-import { markGroupRead, notify, refreshNotices, retract } from '../notifications/notify.js';
+import { notify, refreshNotices, retract } from '../notifications/notify.js';
 import { findChangeable, findListed } from './finding.js';
 import { loadWithFile } from './record.js';
 
@@ -24,12 +24,6 @@ export async function listComments(scope, { params, query }) {
     return scope.page('fileComment', comments, query, { by: 'createdAt', direction: 'desc' });
 }
 
-const groupOf = (file) => `fileComments:${file.id}`;
-
-export async function markCommentsRead(tx, { params }) {
-    await markGroupRead(tx, tx.viewer.id, groupOf(await findListed(tx, params.id)));
-}
-
 /** Whoever put the file or a version there, asked for its approval or commented on it. */
 async function followersOf(tx, file) {
     const from = (table, column) => tx.db.selectFrom(table).select(`${column} as id`).where('fileId', '=', file.id);
@@ -48,7 +42,7 @@ export async function addComment(tx, { params, body: { id, body } }) {
     tx.changed('fileComment', id, audience);
     tx.index('fileComment', { ...comment, audience });
 
-    const notice = { about: { type: 'fileComment', id }, group: groupOf(file) };
+    const notice = { about: { type: 'fileComment', id }, group: `fileComments:${file.id}` };
     await notify(tx, { ...notice, kind: 'comment', to: await followersOf(tx, file) });
     await notify(tx, { ...notice, kind: 'mention', to: await mentionedIn(tx, body, audience) });
     return id;

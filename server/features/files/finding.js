@@ -42,16 +42,6 @@ export const placeIfStillThere = async (scope, containerId, folderId) =>
 
 export const folderIdOf = ({ placeId, containerId }) => (placeId === containerId ? null : placeId);
 
-/** For `where(isStillIn(...))`: nothing waits on someone who has left. */
-export const isStillIn = (memberColumn, audienceColumn) => (eb) =>
-    eb.exists(
-        eb
-            .selectFrom('audienceMembers')
-            .select('memberId')
-            .whereRef('audienceMembers.memberId', '=', memberColumn)
-            .whereRef('audienceMembers.audience', '=', audienceColumn),
-    );
-
 /** For `where(isNotArchived(column))`, where the column holds a container's id. */
 export const isNotArchived = (column) => (eb) =>
     eb.and(

@@ -1,28 +1,27 @@
 import assert from 'node:assert/strict';
-import { beforeEach, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
 import { DAY_MS } from '@tcb/domain/dates';
 import { picture, tryUpload, upload } from '../../testing/files.js';
 import { buildForm, submitForm } from '../../testing/forms.js';
-import { askToApprove, at, history, inbox, namesOf, shareInto } from '../../testing/library.js';
+import {
+    askToApprove,
+    at,
+    history,
+    inbox,
+    namesOf,
+    shareInto,
+    teamWithLibraries,
+    verbsIn,
+} from '../../testing/library.js';
 import { useServer } from '../../testing/server.js';
-import { teamWithSpace } from '../../testing/spaces.js';
 import { sweepFiles } from './sweeping.js';
 
 describe("a project's and a space's files", () => {
     const server = useServer();
-    let admin, sam, jo, guest, project, space, inProject, inSpace;
-    beforeEach(async () => {
-        ({ admin, sam, jo, guest, project, space } = await teamWithSpace(server));
-        inProject = { containerType: 'project', containerId: project.id };
-        inSpace = { containerType: 'extranet', containerId: space.id };
-    });
-
-    const share = (file, into = space) => shareInto(admin, file, into);
-    const ask = (...what) => askToApprove(admin, ...what);
-    const verbs = async () => (await admin.all(`/spaces/${space.id}/activity`)).map(({ verb }) => verb);
 
     test('files are listed by folder, sorted three ways, renamed and moved', async () => {
+        const { admin, sam, jo, guest, inProject, inSpace } = await teamWithLibraries(server);
         const folder = await sam.post('/folders', { ...inProject, name: 'Drawings' });
         const plan = await upload(sam, { ...inProject, name: 'Plan 10.pdf', bytes: 'xx' });
         await upload(sam, { ...inProject, name: 'plan 2.pdf', bytes: 'xxx' });
@@ -44,6 +43,7 @@ describe("a project's and a space's files", () => {
     });
 
     test('folders have no loops, no twins and ten levels, and go only when empty', async () => {
+        const { admin, guest, inSpace } = await teamWithLibraries(server);
         const line = [];
         for (let depth = 1; depth <= 10; depth++) {
             line.push(await admin.post('/folders', { ...inSpace, name: `Level ${depth}`, parentId: line.at(-1)?.id }));
@@ -68,6 +68,7 @@ describe("a project's and a space's files", () => {
     });
 
     test('the bin keeps a file for 30 days, out of sight of guests and search', async () => {
+        const { sam, guest, inSpace } = await teamWithLibraries(server);
         const [ours, theirs] = [await upload(sam, { ...inSpace, name: 'Costs.txt' }), await upload(guest, inSpace)];
         const { cursor } = await guest.get('/changes');
         assert.equal(await guest.status('DELETE', `/files/${ours.id}`), 403);
@@ -94,13 +95,14 @@ describe("a project's and a space's files", () => {
     });
 
     test('a ZIP holds what its caller may see, with an index of versions and approvals', async () => {
+        const { admin, guest, space, inProject, inSpace } = await teamWithLibraries(server);
         const folder = await admin.post('/folders', { ...inSpace, name: '도면: A' });
         await admin.post('/folders', { ...inSpace, name: 'Empty', parentId: folder.id });
         const file = await upload(admin, { ...inProject, name: 'Plan.txt', bytes: 'old', note: 'Secret draft' });
         await upload(admin, { versionOf: file.id, bytes: 'new', note: '=SUM(A1)' });
-        const shared = await share(file);
+        const shared = await shareInto(admin, file, space);
         await admin.patch(`/files/${shared.id}`, { folderId: folder.id });
-        await ask(shared, guest, 2);
+        await askToApprove(admin, shared, guest, 2);
         await guest.post(`/file-approvals/${(await history(guest, shared)).approvals[0].id}/decision`, {
             decision: 'approved',
         });
@@ -128,10 +130,11 @@ describe("a project's and a space's files", () => {
             'index.csv',
         ]);
         assert.equal((await admin.all(`/files/${shared.id}/holders`))[0].action, 'downloaded');
-        assert.equal((await verbs())[0], 'archiveDownloaded');
+        assert.equal((await verbsIn(admin, space))[0], 'archiveDownloaded');
     });
 
     test('staff whose level may not view files get none', async () => {
+        const { admin, sam, inProject } = await teamWithLibraries(server);
         const file = await upload(admin, inProject);
         await admin.patch('/workspace/permissions', { file: { view: 5 } });
         assert.deepEqual([await namesOf(sam, inProject), await namesOf(sam, {})], [[], []]);
@@ -140,6 +143,7 @@ describe("a project's and a space's files", () => {
     });
 
     test("other people's answers to a form take up no room on a page", async () => {
+        const { admin, sam, jo } = await teamWithLibraries(server);
         const form = await buildForm(admin, { fields: [{ key: 'scan', label: 'Scan', type: 'file' }] });
         for (const [person, name] of [
             [sam, 'Mine.txt'],
@@ -153,6 +157,7 @@ describe("a project's and a space's files", () => {
     });
 
     test('attachments are gathered by thread and project, and lead back to their message', async () => {
+        const { admin, sam, jo, guest, project, space, inProject } = await teamWithLibraries(server);
         const sent = [
             await upload(sam, { name: 'Wall.jpg', bytes: await picture() }),
             await upload(sam, { name: 'Quote.txt' }),
@@ -160,7 +165,7 @@ describe("a project's and a space's files", () => {
         await upload(sam, { name: 'Unsent.txt' });
         const { threadId } = project;
         await sam.post(`/threads/${threadId}/messages`, { text: 'Look', attachmentIds: sent.map(({ id }) => id) });
-        await share(await upload(sam, { ...inProject, name: 'Plan.txt' }));
+        await shareInto(admin, await upload(sam, { ...inProject, name: 'Plan.txt' }), space);
         assert.deepEqual(await namesOf(admin, { threadId, kind: 'image' }), ['Wall.jpg']);
         assert.deepEqual(await namesOf(admin, { threadId, kind: 'document' }), ['Quote.txt']);
         assert.deepEqual(await namesOf(sam, { projectId: project.id, kind: 'document' }), ['Plan.txt', 'Quote.txt']);

@@ -34,10 +34,10 @@ const hasReceipt = ({ db, viewer }, file, action) =>
         .where((eb) => eb.and({ fileId: file.id, memberId: viewer.id, number: file.versionNumber, action }))
         .executeTakeFirst();
 
-/** Only the first time is a write. Viewing as a guest leaves nothing. */
+/** Only the first time is a write. */
 export async function noteReceipt(scope, file, action) {
     const { services, viewer } = scope;
-    if (file.state !== 'listed' || viewer.isPreview || (await hasReceipt(scope, file, action))) return;
+    if (file.state !== 'listed' || (await hasReceipt(scope, file, action))) return;
     await services.write(viewer.workspaceId, async (tx) => {
         await tx.actAs(viewer.id);
         const { versionNumber: current } = await tx.row('file', file.id);

@@ -5,7 +5,7 @@ import { forbidden, invalid } from '../../platform/errors.js';
 import { markGroupRead, notify, refreshNotices, retract } from '../notifications/notify.js';
 import { findOpenContainer } from '../projects/containers.js';
 import { logActivity } from '../spaces/activity.js';
-import { findPlace, isNotArchived, isStillIn } from './finding.js';
+import { findPlace, isNotArchived } from './finding.js';
 import { ifViewable } from './listing.js';
 
 const MOST_WAITING = 50;
@@ -31,10 +31,7 @@ const openInSight = (scope) =>
         .where('fulfilledAt', 'is', null)
         .where('audience', 'in', scope.audiences);
 
-const stillAsked = (scope) =>
-    openInSight(scope)
-        .where(isNotArchived('fileRequests.spaceId'))
-        .where(isStillIn('guestId', 'fileRequests.audience'));
+const stillAsked = (scope) => openInSight(scope).where(isNotArchived('fileRequests.spaceId'));
 
 export const requestType = {
     name: 'fileRequest',
@@ -61,6 +58,16 @@ export const requestType = {
             .where('spaceId', 'in', spaceIds)
             .groupBy('spaceId')
             .execute(),
+    async peopleLeft(tx, memberIds, container) {
+        const unanswered = await tx.db
+            .selectFrom('fileRequests')
+            .selectAll()
+            .where('guestId', 'in', memberIds)
+            .where('fulfilledAt', 'is', null)
+            .$if(Boolean(container), (all) => all.where('spaceId', '=', container.id))
+            .execute();
+        for (const request of unanswered) await eraseRequest(tx, request, { verb: 'fileRequestLapsed', actorId: null });
+    },
     async containerDeleted(tx, space) {
         const gone = await tx.db.deleteFrom('fileRequests').where('spaceId', '=', space.id).returning('id').execute();
         await retract(tx, { type: 'fileRequest', ids: gone.map(({ id }) => id) });
@@ -90,13 +97,18 @@ export async function askForFile(tx, { params, body }) {
     return body.id;
 }
 
+async function eraseRequest(tx, request, activity) {
+    await tx.db.deleteFrom('fileRequests').where('id', '=', request.id).execute();
+    tx.changed('fileRequest', request.id, request.audience);
+    await retract(tx, noticeOf(request).about);
+    await logActivity(tx, request.spaceId, { ...activity, subject: request.title });
+}
+
 export async function cancelRequest(tx, { params }) {
     const request = await tx.row('fileRequest', params.id);
     await findOpenContainer(tx, 'extranet', request.spaceId);
     if (request.askedBy !== tx.viewer.id) tx.demand('delete', 'file');
-    await tx.db.deleteFrom('fileRequests').where('id', '=', request.id).execute();
-    tx.changed('fileRequest', request.id, request.audience);
-    await retract(tx, noticeOf(request).about);
+    await eraseRequest(tx, request, { verb: 'fileRequestCancelled' });
 }
 
 export async function findRequestToAnswer(tx, id) {

@@ -1,7 +1,7 @@
 import { paging } from '@tcb/domain/schemas/fields';
 import * as schemas from '@tcb/domain/schemas/files';
 import { askApproval, cancelApproval, decideApproval } from './approvals.js';
-import { addComment, deleteComment, editComment, listComments, markCommentsRead } from './comments.js';
+import { addComment, deleteComment, editComment, listComments } from './comments.js';
 import { listHolders, remindHolders } from './receipts.js';
 import { askForFile, cancelRequest, listRequests } from './requests.js';
 
@@ -22,13 +22,6 @@ export const reviewRoutes = [
         body: schemas.fileCommentSchema,
         creates: 'fileComment',
         write: addComment,
-    },
-    {
-        method: 'POST',
-        path: '/files/:id/comments/read',
-        summary: "Mark my notifications of a file's comments as read",
-        access: 'member',
-        write: markCommentsRead,
     },
     {
         method: 'PATCH',

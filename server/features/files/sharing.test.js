@@ -1,30 +1,32 @@
 import assert from 'node:assert/strict';
-import { beforeEach, describe, test } from 'node:test';
+import { describe, test } from 'node:test';
 import { addColleague } from '../../testing/client.js';
 import { picture, tryUpload, upload } from '../../testing/files.js';
-import { askToApprove, at, history, inbox, namesOf, shareInto, textOf, waiting } from '../../testing/library.js';
+import {
+    askToApprove,
+    at,
+    history,
+    inbox,
+    namesOf,
+    shareInto,
+    teamWithLibraries,
+    textOf,
+    verbsIn,
+    waiting,
+} from '../../testing/library.js';
 import { useServer } from '../../testing/server.js';
-import { addGuest, teamWithSpace, viewingAs } from '../../testing/spaces.js';
+import { addGuest, viewingAs } from '../../testing/spaces.js';
 
 describe('files shared with guests', () => {
     const server = useServer();
-    let admin, sam, jo, guest, project, space, inProject, inSpace;
-    beforeEach(async () => {
-        ({ admin, sam, jo, guest, project, space } = await teamWithSpace(server));
-        inProject = { containerType: 'project', containerId: project.id };
-        inSpace = { containerType: 'extranet', containerId: space.id };
-    });
 
-    const share = (file, into = space) => shareInto(admin, file, into);
-    const ask = (...what) => askToApprove(admin, ...what);
-    const verbs = async () => (await admin.all(`/spaces/${space.id}/activity`)).map(({ verb }) => verb);
-
-    async function otherSpace() {
+    async function otherSpace(admin) {
         const other = await admin.post('/spaces', { name: 'Oak & Co' });
         return { other, partner: await addGuest(admin, other.id, 'Tom Oakley') };
     }
 
     test('a share has the versions from its time on, follows the file, and can be withdrawn', async () => {
+        const { admin, sam, guest, space, inProject } = await teamWithLibraries(server);
         const file = await upload(sam, {
             ...inProject,
             name: 'Plan.txt',
@@ -33,8 +35,8 @@ describe('files shared with guests', () => {
         });
         await upload(sam, { versionOf: file.id, bytes: 'second' });
         assert.equal(await guest.status('GET', `/files/${file.id}/content`), 404);
-        const shared = await share(file);
-        assert.equal((await share(file)).id, shared.id);
+        const shared = await shareInto(admin, file, space);
+        assert.equal((await shareInto(admin, file, space)).id, shared.id);
         await upload(sam, { versionOf: file.id, name: 'export.csv', bytes: 'third', note: 'Pendants moved' });
         await admin.patch(`/files/${file.id}`, { name: 'Lighting.csv' });
 
@@ -70,7 +72,7 @@ describe('files shared with guests', () => {
         );
 
         for (const bytes of ['fourth', 'fifth']) await upload(sam, { versionOf: file.id, bytes });
-        await share(file);
+        await shareInto(admin, file, space);
         assert.deepEqual(
             (await history(guest, shared)).versions.map((each) => each.versionNumber),
             [5, 3, 2],
@@ -79,26 +81,28 @@ describe('files shared with guests', () => {
     });
 
     test("binning a project's file withdraws its shares, and so does deleting the project", async () => {
+        const { admin, sam, guest, project, space, inProject, inSpace } = await teamWithLibraries(server);
         const file = await upload(sam, inProject);
-        await share(file);
+        await shareInto(admin, file, space);
         await sam.delete(`/files/${file.id}`);
         await sam.post(`/files/${file.id}/restore`);
         assert.deepEqual(await namesOf(guest, inSpace), []);
-        await share(file);
+        await shareInto(admin, file, space);
         await admin.delete(`/projects/${project.id}`);
         assert.deepEqual([await namesOf(guest, inSpace), await namesOf(admin, {})], [[], []]);
     });
 
     test("case 13: a guest of one space gets a 404 for another's file, and nothing tells of it", async () => {
-        const { other, partner } = await otherSpace();
+        const { admin, sam, guest, project, space, inProject, inSpace } = await teamWithLibraries(server);
+        const { other, partner } = await otherSpace(admin);
         const own = await upload(admin, { ...inSpace, name: 'Site.jpg', bytes: await picture() });
         const outsider = await addColleague(admin, 'Kim Outside');
         await admin.patch(`/projects/${project.id}`, { addMemberIds: [outsider.id] });
         const file = await upload(outsider, { ...inProject, bytes: await picture() });
-        const [here, there] = [await share(file), await share(file, other)];
+        const [here, there] = [await shareInto(admin, file, space), await shareInto(admin, file, other)];
         await guest.post(`/files/${here.id}/comments`, { body: 'Too dear' });
         await sam.post(`/files/${file.id}/comments`, { body: 'Our margin is thin' });
-        await ask(here, guest);
+        await askToApprove(admin, here, guest);
 
         for (const part of ['', '/content', '/thumbnail', '/history', '/comments', '/holders']) {
             for (const { id } of [own, here]) assert.equal(await partner.status('GET', `/files/${id}${part}`), 404);
@@ -123,15 +127,16 @@ describe('files shared with guests', () => {
     });
 
     test('an approval is of one exact version, and its record stays', async () => {
+        const { admin, sam, jo, guest, space, inProject } = await teamWithLibraries(server);
         const file = await upload(admin, { ...inProject, name: 'Plan.txt' });
-        const shared = await share(file);
+        const shared = await shareInto(admin, file, space);
         const latest = async () => (await history(guest, shared)).approvals[0];
         const decide = async (person, body, approval) =>
             person.request('POST', `/file-approvals/${(approval ?? (await latest())).id}/decision`, body);
-        await assert.rejects(ask(shared, jo), /who can see/);
-        await assert.rejects(ask(file, guest), /who can see/);
-        await ask(shared, guest);
-        await ask(shared, guest);
+        await assert.rejects(askToApprove(admin, shared, jo), /who can see/);
+        await assert.rejects(askToApprove(admin, file, guest), /who can see/);
+        await askToApprove(admin, shared, guest);
+        await askToApprove(admin, shared, guest);
         assert.deepEqual([await waiting(guest), await waiting(admin)], [['Plan.txt'], []]);
         assert.equal((await admin.get('/spaces/summaries')).items[0].waitingOnGuests, 1);
         assert.equal((await decide(admin, { decision: 'approved' })).status, 403);
@@ -142,14 +147,14 @@ describe('files shared with guests', () => {
 
         await upload(admin, { versionOf: file.id });
         assert.equal((await guest.get(`/files/${shared.id}`)).approval, null);
-        await assert.rejects(ask(shared, guest, 1), /409/);
-        await ask(shared, guest, 2);
+        await assert.rejects(askToApprove(admin, shared, guest, 1), /409/);
+        await askToApprove(admin, shared, guest, 2);
         const unseen = await latest();
         await upload(admin, { versionOf: file.id });
         const stale = await decide(guest, { decision: 'approved' }, unseen);
         assert.deepEqual([stale.status, stale.body.current.state, await waiting(guest)], [409, 'superseded', []]);
 
-        await ask(shared, guest, 3);
+        await askToApprove(admin, shared, guest, 3);
         await decide(guest, { decision: 'approved' });
         assert.equal(await admin.status('DELETE', `/file-approvals/${(await latest()).id}`), 409);
         assert.deepEqual(
@@ -157,24 +162,16 @@ describe('files shared with guests', () => {
             ['approved', 'superseded', 'changesRequested'],
         );
         assert.equal((await sam.get(`/files/${file.id}`)).approval, 'approved');
-        assert.equal((await verbs())[0], 'fileApproved');
+        assert.equal((await verbsIn(admin, space))[0], 'fileApproved');
         const holders = await admin.all(`/files/${shared.id}/holders`);
         assert.equal(holders.find(({ memberId }) => memberId === guest.id).versionNumber, 3);
-
-        await ask(shared, guest, 3);
-        await admin.post(`/spaces/${space.id}/file-requests`, {
-            title: 'Logo',
-            dueDate: '2027-06-03',
-            guestId: guest.id,
-        });
-        await admin.delete(`/spaces/${space.id}/members/${guest.id}`);
-        assert.equal((await admin.get('/spaces/summaries')).items[0].waitingOnGuests, 0);
     });
 
     test('staff see who has which version, and remind those on an old one', async () => {
-        const { other, partner } = await otherSpace();
+        const { admin, sam, guest, space, inProject } = await teamWithLibraries(server);
+        const { other, partner } = await otherSpace(admin);
         const file = await upload(admin, { ...inProject, name: 'Plan.jpg', bytes: await picture() });
-        const [here, there] = [await share(file), await share(file, other)];
+        const [here, there] = [await shareInto(admin, file, space), await shareInto(admin, file, other)];
         await textOf(partner, there, '?download=true');
         await upload(admin, { versionOf: file.id, name: 'Plan.jpg', bytes: await picture() });
         await guest.request('GET', `/files/${here.id}/thumbnail`);
@@ -194,10 +191,11 @@ describe('files shared with guests', () => {
         await admin.post(`/files/${file.id}/reminders`);
         assert.ok((await inbox(partner)).includes('reminder: Plan.jpg'));
         assert.ok(!(await inbox(guest)).includes('reminder: Plan.jpg'));
-        assert.equal((await verbs()).filter((verb) => verb === 'fileOpened').length, 2);
+        assert.equal((await verbsIn(admin, space)).filter((verb) => verb === 'fileOpened').length, 2);
     });
 
     test('a file that was asked for waits on its guest until they upload it', async () => {
+        const { admin, sam, guest, space, inSpace } = await teamWithLibraries(server);
         const folder = await admin.post('/folders', { ...inSpace, name: 'From you' });
         const asked = { title: 'Your logo', dueDate: '2027-06-03', guestId: guest.id, folderId: folder.id };
         const path = `/spaces/${space.id}/file-requests`;
@@ -213,10 +211,11 @@ describe('files shared with guests', () => {
     });
 
     test('comments reach those involved, and are changed only by their authors', async () => {
+        const { admin, sam, guest, inSpace } = await teamWithLibraries(server);
         const file = await upload(sam, { ...inSpace, name: 'Plan.txt' });
         const { id } = await guest.post(`/files/${file.id}/comments`, { body: '@Mina Park is this brass?' });
         assert.deepEqual([await inbox(sam), await inbox(admin)], [['comment: Plan.txt'], ['mention: Plan.txt']]);
-        await admin.post(`/files/${file.id}/comments/read`);
+        await admin.post('/notifications/read', { group: `fileComments:${file.id}` });
         assert.deepEqual(await inbox(admin), []);
         assert.equal(await admin.status('PATCH', `/file-comments/${id}`, { body: 'No' }), 403);
         assert.equal(await sam.status('DELETE', `/file-comments/${id}`), 403);
@@ -227,9 +226,10 @@ describe('files shared with guests', () => {
     });
 
     test('an archived space can be read, but is neither changed nor given new versions', async () => {
+        const { admin, guest, space, inProject, inSpace } = await teamWithLibraries(server);
         const file = await upload(admin, { ...inProject, bytes: 'handed over' });
-        const shared = await share(file);
-        await ask(shared, guest);
+        const shared = await shareInto(admin, file, space);
+        await askToApprove(admin, shared, guest);
         await admin.patch(`/spaces/${space.id}`, { archived: true });
         await upload(admin, { versionOf: file.id, bytes: 'later' });
         assert.equal((await tryUpload(guest, inSpace)).status, 403);

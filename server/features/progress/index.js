@@ -13,6 +13,7 @@ import { listReports, listSharedTasks, listUpdates, readProgress } from './lists
 import { taskReportType } from './reportRecord.js';
 import { acceptReport, sendReport, sendReportBack } from './reports.js';
 import { findOpenShare, sharedTaskType } from './sharedTaskRecord.js';
+import { unassignGuestsWhoLeft } from './unassigning.js';
 import { postUpdate, progressUpdateType, removeUpdate } from './updates.js';
 
 /** A share gives a guest who is assigned the way to the task's status. Staff need to be in the task's project. */
@@ -25,7 +26,7 @@ async function findTaskToPress(tx, id) {
 }
 
 export const progress = {
-    recordTypes: [sharedTaskType, taskReportType, progressUpdateType],
+    recordTypes: [{ ...sharedTaskType, peopleLeft: unassignGuestsWhoLeft }, taskReportType, progressUpdateType],
     routes: [
         {
             method: 'GET',

@@ -100,6 +100,7 @@ test('a report is sent back, sent again and published, and neither outsider lear
         [['Report on Joinery'], ['report: Tom Oakes: 90%, blocked: No power']],
     );
     await sam.post(`/reports/${first.id}/send-back`, { reply: 'Add a photo' });
+    assert.deepEqual(await sam.all('/notifications?unread=true'), []);
     assert.equal(await admin.status('POST', `/reports/${first.id}/accept`), 409);
     assert.deepEqual([await waiting(sam), await waiting(partner)], [[], ['Joinery', 'Report on Joinery']]);
     assert.ok((await inbox(partner)).includes('report: Sent back: Add a photo'));

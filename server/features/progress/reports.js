@@ -2,15 +2,17 @@ import { audiences } from '@tcb/domain/audiences';
 import { membersOfAudience } from '../../platform/audiences.js';
 import { conflict, forbidden } from '../../platform/errors.js';
 import { setAttachments } from '../files/attachments.js';
-import { notify, refreshNotices } from '../notifications/notify.js';
+import { markGroupRead, notify, refreshNotices } from '../notifications/notify.js';
 import { findOpenContainer } from '../projects/containers.js';
 import { logActivity } from '../spaces/activity.js';
 import { findOpenShare } from './sharedTaskRecord.js';
 
 // A report's `waitsOn` is 'staff' until it is reviewed, then its author's id if it was sent back.
 
-const tell = (tx, { id, sharedTaskId }, to) =>
-    notify(tx, { kind: 'report', to, about: { type: 'taskReport', id }, group: `reports:${sharedTaskId}` });
+const groupOf = (report) => `reports:${report.sharedTaskId}`;
+
+const tell = (tx, report, to) =>
+    notify(tx, { kind: 'report', to, about: { type: 'taskReport', id: report.id }, group: groupOf(report) });
 
 export async function sendReport(tx, { params, body: { attachmentIds, ...fields } }) {
     const { id: sharedTaskId, taskId, spaceId, audience, title, assigneeIds } = await findOpenShare(tx, params.id);
@@ -43,6 +45,7 @@ async function review(tx, report, verb, outcome) {
         throw conflict('This report has been reviewed already', tx.present('taskReport', report));
     }
     await tx.update('taskReports', 'taskReport', report, { ...outcome, reviewedBy: tx.viewer.id, reviewedAt: tx.now });
+    await markGroupRead(tx, tx.viewer.id, groupOf(report));
     await refreshNotices(tx, { type: 'taskReport', id: report.id });
     await tell(tx, report, [report.authorId]);
     await logActivity(tx, report.spaceId, { verb, subject: report.title });

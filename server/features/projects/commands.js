@@ -4,7 +4,7 @@ import { notFound } from '../../platform/errors.js';
 import { archiveThread, changeThreadMembers, deleteThread, insertThread, renameThread } from '../chat/threads.js';
 import { demandStaff } from '../members/commands.js';
 import { changeContainerSet, chooseContainerSet } from '../status/items.js';
-import { containerChanged, containerDeleted, findOpenContainer } from './containers.js';
+import { containerChanged, containerDeleted, findOpenContainer, peopleLeft } from './containers.js';
 
 // A project and its thread share one audience, so their members can never differ.
 const threadOf = (project) => ({ id: project.threadId, audience: project.audience });
@@ -47,6 +47,8 @@ export async function editProject(tx, { params, body: { addMemberIds, removeMemb
     if (archived !== project.archived || edited.name !== project.name) await containerChanged(tx, edited);
     if (fields.name) await renameThread(tx, threadOf(project), fields.name);
     await changeThreadMembers(tx, threadOf(project), { add: addMemberIds, remove: removeMemberIds });
+    const leaverIds = removeMemberIds.filter((id) => project.memberIds.includes(id));
+    if (leaverIds.length > 0) await peopleLeft(tx, leaverIds, project);
     return project.id;
 }
 

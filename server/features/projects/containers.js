@@ -13,12 +13,20 @@ export async function findOpenContainer(tx, containerType, containerId) {
     return container;
 }
 
-const tellRecordTypes = (hook) => async (tx, container) => {
-    for (const type of tx.services.records.types) await type[hook]?.(tx, container);
-};
+const tellRecordTypes =
+    (hook) =>
+    async (tx, ...about) => {
+        for (const type of tx.services.records.types) await type[hook]?.(tx, ...about);
+    };
 
 /** For record types that show their container's name, or whether it is archived. */
 export const containerChanged = tellRecordTypes('containerChanged');
 
 /** Each record type removes what it kept in the container. */
 export const containerDeleted = tellRecordTypes('containerDeleted');
+
+/**
+ * `peopleLeft(tx, memberIds, container)`: each record type stops waiting on those who have just left the
+ * container or, without one, the workspace.
+ */
+export const peopleLeft = tellRecordTypes('peopleLeft');

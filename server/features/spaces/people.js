@@ -1,5 +1,6 @@
 import { audiences } from '@tcb/domain/audiences';
 import { addToAudience, removeFromAudience } from '../../platform/audiences.js';
+import { peopleLeft } from '../projects/containers.js';
 
 /** Guests know only the people in their spaces, so whoever comes or goes is a change to them. */
 async function announcePeople(tx, space, memberIds) {
@@ -21,5 +22,6 @@ export async function removeFromSpace(tx, space, memberIds) {
     const removed = await removeFromAudience(tx, space.audience, memberIds);
     await removeFromAudience(tx, audiences.spaceStaff(space.id), memberIds);
     await announcePeople(tx, space, removed);
+    if (removed.length > 0) await peopleLeft(tx, removed, space);
     return removed;
 }
