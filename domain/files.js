@@ -57,6 +57,9 @@ export const mayDeleteFile = (viewer, file) => owns(viewer, file) || can(viewer,
 /** To add a version, share it or ask for its approval: its uploader, and whoever may edit files. */
 export const mayManageFile = (viewer, file) => mayEditFile(viewer, file) || (owns(viewer, file) && mayUpload(viewer));
 
+export const mayWithdrawFile = (viewer, file) =>
+    !viewer.isGuest && (mayManageFile(viewer, file) || mayDeleteFile(viewer, file));
+
 /**
  * Where a version stands, given its approvals in the order they were asked. Each person's latest counts,
  * unless it lapsed because they left.

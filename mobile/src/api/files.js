@@ -11,6 +11,7 @@ export const filesApi = {
     /** `kind` is 'image' or 'document'. */
     inThread: (threadId, kind) => listQuery('file', '/files', { threadId, kind }),
     gathered: (kind, projectId) => listQuery('file', '/files', { kind, projectId }),
+    inProject: (containerId) => listQuery('file', '/files', { containerType: 'project', containerId, limit: 200 }),
     inFolder: (container, folderId, sort) =>
         listQuery('file', '/files', { ...container, folderId: folderId ?? 'top', sort }),
     named: (container, folderId, name) =>
@@ -51,7 +52,6 @@ export const foldersApi = {
 
 export const fileCommentsApi = {
     list: (fileId) => listQuery('fileComment', `${pathOf(fileId)}/comments`),
-    markRead: (fileId) => ({ method: 'POST', path: `${pathOf(fileId)}/comments/read` }),
     create: (id, fileId, body) => ({
         ...write('fileComment', 'POST', `${pathOf(fileId)}/comments`, { id, body }, id),
         kind: 'fileComment',

@@ -2,6 +2,8 @@ import { allQuery, answerQuery, listQuery, recordQuery } from './queries';
 
 const COUNTED_TYPES = ['space', 'statusSet', 'topic', 'sharedTask', 'taskReport', 'fileApproval', 'fileRequest'];
 
+const SHARE_TYPES = { task: 'sharedTask', file: 'file' };
+
 const at = (id, rest = '') => `/spaces/${encodeURIComponent(id)}${rest}`;
 
 export const spacesApi = {
@@ -29,12 +31,11 @@ export const spacesApi = {
     inviteGuests: (id, body) => ({ method: 'POST', path: at(id, '/invites/batch'), body }),
     resendInvite: (inviteId) => ({ method: 'POST', path: `/invites/${inviteId}/resend`, type: 'invite' }),
 
-    /** `type` is the record type of the share that comes back. */
-    share: (id, itemType, itemId, type) => ({
+    share: (id, itemType, itemId) => ({
         method: 'POST',
         path: at(id, '/shares'),
         body: { itemType, itemId },
-        type,
+        type: SHARE_TYPES[itemType],
     }),
     withdraw: (id, itemType, itemId) => ({ method: 'DELETE', path: at(id, `/shares/${itemType}/${itemId}`) }),
 };

@@ -60,9 +60,7 @@ export async function openFile(download) {
     startActivityAsync('android.intent.action.VIEW', view).catch(() => shareFile(download).catch(() => {}));
 }
 
-/** Resolves with true if it has saved the file itself. On iOS the share sheet offers Files and Photos. */
-export async function saveFile(download) {
-    if (Platform.OS !== 'android') return shareFile(download);
+async function saveToFolder(download) {
     const file = await localFile(download);
     const folder = await Directory.pickDirectoryAsync().catch(() => null);
     if (!folder) return false;
@@ -73,8 +71,17 @@ export async function saveFile(download) {
         await file.copy(renamed);
         await renamed.move(folder);
     });
-    if (download.isFresh) file.delete();
     return true;
+}
+
+/** Resolves with true if it has saved the file itself. On iOS the share sheet offers Files and Photos. */
+export async function saveFile(download) {
+    try {
+        return await (Platform.OS === 'android' ? saveToFolder : shareFile)(download);
+    } finally {
+        // A ZIP can take gigabytes, and is never used twice.
+        if (download.isFresh && cache(download.key).exists) cache(download.key).delete();
+    }
 }
 
 export async function forgetDownloads() {

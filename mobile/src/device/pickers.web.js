@@ -1,5 +1,6 @@
 import { isShowableImage } from '@tcb/domain/files';
 import { jpegName, PHOTO_QUALITY, photoSize } from '../utils/files';
+import { holdsLocation } from '../utils/photoLocation';
 
 const hasCamera = matchMedia('(pointer: coarse)').matches;
 
@@ -39,6 +40,13 @@ async function asPlainJpeg(file) {
     return picked(jpeg, { name: jpegName(file.name), ...size });
 }
 
+/** Nobody said whether a pasted or dropped picture is a photo or a drawing. One that says where it was taken is a photo. */
+async function asDropped(file) {
+    const mayBePhoto = file.type.startsWith('image/') || /\.hei[cf]$/i.test(file.name);
+    const isPhoto = mayBePhoto && holdsLocation(new Uint8Array(await file.arrayBuffer()));
+    return isPhoto ? asPlainJpeg(file) : asDocument(file);
+}
+
 async function oneByOne(files, prepare) {
     const results = [];
     for (const file of files) results.push(await prepare(file));
@@ -69,7 +77,7 @@ async function handOver(event, files) {
     const listener = listeners.at(-1);
     if (!listener || files.length === 0) return;
     event.preventDefault();
-    listener(await oneByOne(files, asDocument));
+    listener(await oneByOne(files, asDropped));
 }
 
 const holdsFiles = (event) => event.dataTransfer.types.includes('Files');

@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { useMemo } from 'react';
 import { spacesApi } from '../api/spaces';
 import { useActiveMembers } from './useMembers';
@@ -16,6 +17,11 @@ export function useSpaces() {
 export const useSpace = (id) => useOne(id && spacesApi.one(id));
 
 export const useGuestsOf = (space) => useActiveMembers(space?.guestIds ?? NOBODY);
+
+export function useGuestNames(space) {
+    const names = useGuestsOf(space).map((guest) => guest.displayName);
+    return names.join(', ') || t('spaces.guestCount', { count: 0 });
+}
 
 export const useStaffOf = (space) => useActiveMembers(space?.staffIds ?? NOBODY);
 

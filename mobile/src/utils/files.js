@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 import { splitFileName } from '@tcb/domain/files';
+import { briefTime } from './dates';
 
 const UNITS = ['B', 'KB', 'MB', 'GB'];
 const PHOTO_PIXELS = 6_000_000;
@@ -15,6 +16,12 @@ export function sizeLabel(bytes) {
 /** "PDF · 2.4 MB" */
 export const kindAndSize = ({ name, sizeBytes }) =>
     `${splitFileName(name)[1].slice(1).toUpperCase() || t('files.one')} · ${sizeLabel(sizeBytes)}`;
+
+/** "v3 · 2.4 MB · Tue" */
+export const fileFacts = ({ versionNumber: number, sizeBytes, updatedAt }) =>
+    [number > 1 && t('files.short', { number }), sizeLabel(sizeBytes), briefTime(updatedAt)]
+        .filter(Boolean)
+        .join(' · ');
 
 const ICONS = [
     [/^image\//, 'image'],

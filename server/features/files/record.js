@@ -97,6 +97,10 @@ export const fileType = {
         url: `/api/files/${row.id}/content`,
         approval: approvalOf(row, viewer, row.versionNumber),
         shareCount: row.shares.length,
+        sharedSpaceIds: row.shares
+            .filter(({ audience }) => viewer.audiences.has(audience))
+            .map(({ containerId }) => containerId)
+            .sort(),
         sourceProjectId: viewer.audiences.has(row.source?.audience) ? row.source.containerId : null,
         origin: originOf(row, viewer, records),
     }),

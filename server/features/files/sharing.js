@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mayDeleteFile, mayManageFile } from '@tcb/domain/files';
+import { mayManageFile, mayWithdrawFile } from '@tcb/domain/files';
 import { membersOfAudience } from '../../platform/audiences.js';
 import { pick } from '../../platform/database/rows.js';
 import { forbidden, invalid, notFound } from '../../platform/errors.js';
@@ -108,8 +108,7 @@ export async function withdrawShare(tx, share) {
 export async function unshareFile(tx, space, fileId) {
     const share = await tx.row('file', (await findShare(tx, fileId, space))?.id ?? fileId);
     if (!share.source || share.containerId !== space.id) throw notFound();
-    const mayWithdraw = (file) => mayManageFile(tx.viewer, file) || mayDeleteFile(tx.viewer, file);
-    if (tx.viewer.isGuest || ![share, share.source].some(mayWithdraw)) throw forbidden();
+    if (![share, share.source].some((file) => mayWithdrawFile(tx.viewer, file))) throw forbidden();
     await withdrawShare(tx, share);
     await tx.update('files', 'file', share.source, {});
 }

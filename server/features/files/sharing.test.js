@@ -122,7 +122,8 @@ describe('files shared with guests', () => {
             ['Too dear'],
         );
         // Staff who are not in a space learn only that it exists.
-        const { approval, shareCount } = await outsider.get(`/files/${file.id}`);
+        const { approval, shareCount, sharedSpaceIds } = await outsider.get(`/files/${file.id}`);
+        assert.deepEqual([sharedSpaceIds, (await sam.get(`/files/${file.id}`)).sharedSpaceIds], [[], [space.id]]);
         assert.deepEqual([approval, shareCount, (await history(outsider, file)).shares], [null, 2, []]);
     });
 

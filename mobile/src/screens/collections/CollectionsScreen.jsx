@@ -1,14 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { projectsApi } from '../../api/projects';
-import { Chip } from '../../components/Chip';
-import { Glyph } from '../../components/Glyph';
-import { MenuSheet } from '../../components/MenuSheet';
+import { FilterMenus } from '../../components/FilterMenus';
 import { Page } from '../../components/Page';
 import { SegmentPager } from '../../components/SegmentPager';
 import { Segments } from '../../components/Segments';
-import { sizes, space } from '../../constants/theme';
 import { useProjects } from '../../hooks/useProjects';
 import { useOne } from '../../hooks/useQuery';
 import { GatheredFiles, GatheredImages } from './GatheredFiles';
@@ -21,11 +17,8 @@ export function CollectionsScreen({ route }) {
         if (hasMore && !error) loadMore();
     });
     const [segment, setSegment] = useState(route.params?.segment ?? 'files');
-    const [projectId, setProjectId] = useState(route.params?.projectId);
-    const [isFiltering, setIsFiltering] = useState(false);
-    const everything = { name: t('files.collections.allProjects') };
+    const [{ projectId }, setFilter] = useState({ projectId: route.params?.projectId });
     const project = useOne(projectId && projectsApi.one(projectId)).record;
-    const chosen = project ?? everything;
 
     const segments = [
         { value: 'files', content: <GatheredFiles project={project} /> },
@@ -33,47 +26,19 @@ export function CollectionsScreen({ route }) {
         { value: 'members', content: <GatheredMembers project={project} /> },
     ].map((each) => ({ ...each, label: t(`files.collections.${each.value}`) }));
 
-    const choices = [everything, ...projects].map((choice) => ({
-        key: choice.id ?? 'all',
-        title: choice.name,
-        end: choice.id === chosen.id && <Glyph name="check" />,
-        onPress: () => setProjectId(choice.id),
-    }));
+    const options = projects.map(({ id, name }) => ({ value: id, label: name }));
 
     return (
         <Page
             title={t('files.collections.title')}
             below={<Segments options={segments} value={segment} onChange={setSegment} />}
         >
-            <View style={styles.filter}>
-                <Chip
-                    icon="briefcase"
-                    endIcon="chevron-down"
-                    title={chosen.name}
-                    label={t('files.collections.filter', chosen)}
-                    isOn={Boolean(project)}
-                    onPress={() => setIsFiltering(true)}
-                />
-            </View>
+            <FilterMenus
+                menus={[{ field: 'projectId', name: t('projects.one'), options }]}
+                filter={{ projectId }}
+                onChange={setFilter}
+            />
             <SegmentPager segments={segments} value={segment} onChange={setSegment} />
-            {isFiltering && (
-                <MenuSheet
-                    title={t('files.collections.project')}
-                    items={choices}
-                    onClose={() => setIsFiltering(false)}
-                />
-            )}
         </Page>
     );
 }
-
-const styles = StyleSheet.create({
-    filter: {
-        width: '100%',
-        maxWidth: sizes.content,
-        alignSelf: 'center',
-        alignItems: 'flex-start',
-        paddingHorizontal: space.lg,
-        paddingTop: space.md,
-    },
-});

@@ -15,11 +15,13 @@ import { SharedBanner } from '../../components/SharedBanner';
 import { space } from '../../constants/theme';
 import { onDismissKey } from '../../device/keys';
 import { useDrops } from '../../hooks/useFilePicker';
+import { useSeenGroup } from '../../hooks/useInbox';
 import { useIsInFront } from '../../hooks/useIsInFront';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useLibraryUploads } from '../../hooks/useLibraryUploads';
 import { useList } from '../../hooks/useQuery';
+import { useSheet } from '../../hooks/useSheet';
 import { confirm } from '../../store/confirm';
 import { ArchiveProgress, FolderBar } from './FolderBar';
 import { FileRow, FolderRow } from './LibraryRows';
@@ -27,7 +29,6 @@ import { QueuedUploads, useQueuedUploads } from './QueuedUploads';
 import { RequestCard } from './RequestCard';
 import { AddMenu, FolderMenu, PlaceMenu } from './sheets/FolderMenus';
 import { FileMenu } from './sheets/FileMenu';
-import { useSheet } from './sheets/useSheet';
 import { VersionSheet } from './sheets/VersionSheet';
 
 const kindOf = (entry) => (entry.mime ? 'file' : 'folder');
@@ -57,6 +58,8 @@ export function FilesPane(props) {
     }
     const isInSight = [useIsSegmentShown(), useIsInFront()].every(Boolean);
     useDrops({ accept: acceptDrop }, canAdd && isInSight);
+
+    useSeenGroup(spaceId && isInSight && `files:${spaceId}`);
 
     // Android's back button goes up a folder before it leaves the screen.
     const aboveId = isInSight ? folder?.parentId : undefined;

@@ -8,8 +8,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { Tappable } from '../../components/Tappable';
 import { fileSizes } from '../../constants/files';
 import { radii, space, tones } from '../../constants/theme';
-import { briefTime } from '../../utils/dates';
-import { sizeLabel } from '../../utils/files';
+import { fileFacts } from '../../utils/files';
 import { ApprovalPill } from './ApprovalPill';
 
 /** A row that opens something, with a button of its own at the `end` or a menu. */
@@ -51,15 +50,9 @@ export function FolderRow({ folder, ...props }) {
 
 export function FileRow({ file, ...props }) {
     const { t } = useTranslation();
-    const { versionNumber: number, sizeBytes, updatedAt, approval, shareCount } = file;
-    const facts = [number > 1 && t('files.short', { number }), sizeLabel(sizeBytes), briefTime(updatedAt)];
+    const { approval, shareCount } = file;
     return (
-        <EntryRow
-            start={<Thumbnail file={file} />}
-            name={file.name}
-            detail={facts.filter(Boolean).join(' · ')}
-            {...props}
-        >
+        <EntryRow start={<Thumbnail file={file} />} name={file.name} detail={fileFacts(file)} {...props}>
             {Boolean(approval || shareCount) && (
                 <View style={styles.pills}>
                     <ApprovalPill state={approval} style={styles.pill} />

@@ -7,8 +7,10 @@ import { Awaiting } from '../../components/Awaiting';
 import { RowCard } from '../../components/Card';
 import { QueryList } from '../../components/QueryList';
 import { Section } from '../../components/Section';
+import { useIsSegmentShown } from '../../components/SegmentPager';
 import { space as spacing } from '../../constants/theme';
 import { printHtml } from '../../device/printing';
+import { useSeenGroup } from '../../hooks/useInbox';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useCanSteer, useProgressFeed, useSpaceTasks } from '../../hooks/useProgress';
 import { useSpace } from '../../hooks/useSpaces';
@@ -53,6 +55,7 @@ export function ProgressPane({ spaceId }) {
     const today = useToday();
     const canSteer = useCanSteer(space);
     const [isPosting, setIsPosting] = useState(false);
+    useSeenGroup(useIsSegmentShown() && feed.isLoaded && `updates:${spaceId}`);
     if (!space || !tasks.isLoaded) return <Awaiting query={space ? tasks : {}} />;
 
     const { items, summary } = tasks;

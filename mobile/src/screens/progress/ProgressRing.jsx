@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
+import { Meter } from '../../components/Meter';
 import { colors, space } from '../../constants/theme';
 
 const SIZE = 76;
@@ -10,15 +11,7 @@ const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none', strokeWidt
 
 export function ProgressRing({ percent, label }) {
     return (
-        <View
-            accessible
-            role="progressbar"
-            aria-label={label}
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
-            style={styles.ring}
-        >
+        <Meter percent={percent} label={label} style={styles.ring}>
             <View style={styles.fromTop}>
                 <Svg width={SIZE} height={SIZE}>
                     <Circle {...CIRCLE} stroke={colors.line} />
@@ -30,7 +23,7 @@ export function ProgressRing({ percent, label }) {
                 </Svg>
             </View>
             <AppText variant="heading" allowFontScaling={false}>{`${percent}%`}</AppText>
-        </View>
+        </Meter>
     );
 }
 

@@ -7,16 +7,18 @@ import { Button } from '../../components/Button';
 import { Page, PageScroll } from '../../components/Page';
 import { SharedBanner } from '../../components/SharedBanner';
 import { StatusPanel } from '../../components/status/StatusPanel';
-import { useCanSteer, useOpenTask, useReports } from '../../hooks/useProgress';
+import { useAction } from '../../hooks/useAction';
+import { useSeenGroup } from '../../hooks/useInbox';
+import { useOpenTask, useReports } from '../../hooks/useProgress';
 import { useOne } from '../../hooks/useQuery';
-import { useQuietFor } from '../../hooks/useQuietFor';
 import { useSpace } from '../../hooks/useSpaces';
+import { useCan } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { useWithdrawal } from '../spaces/sharing/useWithdrawal';
 import { Fact, TaskFacts } from '../tasks/TaskFacts';
 import { useCanPress } from '../tasks/TaskRow';
 import { ReportHistory } from './ReportHistory';
 import { ReportSheet } from './ReportSheet';
-import { useWithdrawal } from './ShareTaskSheet';
 
 /** A task as one space has it. The guest who is assigned changes its status and reports here. */
 export function SharedTaskScreen({ route, navigation }) {
@@ -28,11 +30,14 @@ export function SharedTaskScreen({ route, navigation }) {
     const space = useSpace(share?.spaceId).record;
     const [lastReport] = useReports('sharedTaskId', id).items;
     const canPress = useCanPress(share);
-    const canWithdraw = useCanSteer(space) && share?.taskId !== id;
-    const withdrawal = useWithdrawal(space, share?.taskId, () => navigation.goBack());
+    const canWithdraw = useCan('edit', 'task') && Boolean(space) && share?.taskId !== id;
+    const withdraw = useWithdrawal('task');
+    const withdrawal = useAction(async () => (await withdraw(space, share.taskId)) && navigation.goBack());
     const openTask = useOpenTask();
     const [isReporting, setIsReporting] = useState(false);
-    useQuietFor(`reports:${id}`);
+    useSeenGroup(`reports:${id}`);
+    useSeenGroup(`status:${id}`);
+    useSeenGroup(`task:${id}`);
 
     if (!share) {
         return (
@@ -60,7 +65,7 @@ export function SharedTaskScreen({ route, navigation }) {
                 </TaskFacts>
                 <StatusPanel type="sharedTask" item={share} readOnly={!canPress} />
                 <ReportHistory field="sharedTaskId" id={id} />
-                {canWithdraw && <Button look="danger" title={withdrawal.label} {...withdrawal} />}
+                {canWithdraw && <Button look="danger" title={t('spaces.withdrawFrom', space)} {...withdrawal} />}
             </PageScroll>
             {isReporting && <ReportSheet share={share} last={lastReport} onClose={() => setIsReporting(false)} />}
         </Page>

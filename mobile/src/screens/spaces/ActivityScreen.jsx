@@ -23,7 +23,8 @@ function ActivityLine({ line: { actorId, verb, subject, createdAt } }) {
     const actor = useRecord('member', actorId);
     const keys = [...FEATURES.map((feature) => `${feature}.activity.${verb}`), 'spaces.activity.other'];
     return (
-        <View style={styles.line}>
+        // Nothing here can be pressed, so the lines take the focus to let a keyboard scroll.
+        <View focusable style={styles.line}>
             {actor ? (
                 <Avatar name={actor.displayName} size={FACE} tone={actor.isGuest ? tones.violet : undefined} />
             ) : (

@@ -1,5 +1,4 @@
 import moment from 'moment';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { spacesApi } from '../../api/spaces';
 import { Avatar } from '../../components/Avatar';
@@ -8,17 +7,17 @@ import { GuestBadge } from '../../components/GuestBadge';
 import { Row } from '../../components/Row';
 import { tones } from '../../constants/theme';
 import { useList } from '../../hooks/useQuery';
+import { useSheet } from '../../hooks/useSheet';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { calendarDate } from '../../utils/dates';
-import { GuestSheet, LastDaySheet } from './GuestSheet';
+import { GuestSheet } from './GuestSheet';
 
 /** Staff also read when each guest last came and when their access ends, and can act on them. */
 export function GuestRows({ spaceId, guests }) {
     const { t } = useTranslation();
     const { isGuest } = useWorkspace();
     const places = useList(!isGuest && spacesApi.guests(spaceId)).items;
-    const [chosen, setChosen] = useState(null);
-    const [dated, setDated] = useState(null);
+    const { sheet, show } = useSheet();
 
     function renderGuest(guest) {
         const place = places.find(({ memberId }) => memberId === guest.id);
@@ -33,7 +32,7 @@ export function GuestRows({ spaceId, guests }) {
                 title={guest.displayName}
                 detail={facts?.filter(Boolean).join(' · ')}
                 end={<GuestBadge />}
-                onPress={place && (() => setChosen({ guest, place }))}
+                onPress={place && (() => show(GuestSheet, { guest, place }))}
             />
         );
     }
@@ -41,8 +40,7 @@ export function GuestRows({ spaceId, guests }) {
     return (
         <>
             <RowCard>{guests.map(renderGuest)}</RowCard>
-            {chosen && <GuestSheet {...chosen} onSetLastDay={() => setDated(chosen)} onClose={() => setChosen(null)} />}
-            {dated && <LastDaySheet {...dated} onClose={() => setDated(null)} />}
+            {sheet}
         </>
     );
 }

@@ -14,7 +14,7 @@ import { confirm } from '../../store/confirm';
 import { startGuestPreview } from '../../store/guestPreview';
 import { showError } from '../../utils/feedback';
 
-export function LastDaySheet({ guest, place, onClose }) {
+function LastDaySheet({ guest, place, onClose }) {
     const { t } = useTranslation();
     const { perform } = useWorkspace();
     const form = useSchemaForm(guestEditSchema, { accessEndsOn: place.accessEndsOn }, async (fields) => {
@@ -29,7 +29,7 @@ export function LastDaySheet({ guest, place, onClose }) {
 }
 
 /** What staff can do about one guest. `place` is the guest's `spaceGuest` record. */
-export function GuestSheet({ guest, place, onSetLastDay, onClose }) {
+export function GuestSheet({ guest, place, show, onClose }) {
     const { t } = useTranslation();
     const { perform } = useWorkspace();
     const viewer = useViewer();
@@ -48,7 +48,11 @@ export function GuestSheet({ guest, place, onSetLastDay, onClose }) {
             title: t('spaces.viewAsThisGuest'),
             onPress: () => startGuestPreview(place.spaceId, guest),
         },
-        isAdmin && { icon: 'calendar', title: t('spaces.setLastDay'), onPress: onSetLastDay },
+        isAdmin && {
+            icon: 'calendar',
+            title: t('spaces.setLastDay'),
+            onPress: () => show(LastDaySheet, { guest, place }),
+        },
         canRemove && { icon: 'user-x', title: t('spaces.remove'), isDanger: true, onPress: remove },
     ];
     return (

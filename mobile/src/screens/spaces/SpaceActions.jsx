@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canViewAsGuest } from '@tcb/domain/access';
 import { spacesApi } from '../../api/spaces';
@@ -9,6 +8,7 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { RoundButton } from '../../components/RoundButton';
 import { colors, tones } from '../../constants/theme';
 import { useOpenScreen } from '../../hooks/useLayout';
+import { useSheet } from '../../hooks/useSheet';
 import { useGuestsOf } from '../../hooks/useSpaces';
 import { useCan, useIsAdmin, useViewer } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -33,7 +33,7 @@ function ViewAsSheet({ space, onClose }) {
     );
 }
 
-function SpaceMenu({ space, onSheet, onClose }) {
+function SpaceMenu({ space, show, onClose }) {
     const { t } = useTranslation();
     const { perform, memberId } = useWorkspace();
     const openScreen = useOpenScreen();
@@ -57,9 +57,10 @@ function SpaceMenu({ space, onSheet, onClose }) {
 
     const items = [
         { icon: 'users', title: t('spaces.people'), onPress: () => openScreen('SpacePeople', { id }) },
-        isAdmin && !archived && { icon: 'user-plus', title: t('spaces.invite'), onPress: () => onSheet('invite') },
+        isAdmin &&
+            !archived && { icon: 'user-plus', title: t('spaces.invite'), onPress: () => show(InviteGuestsSheet) },
         { icon: 'activity', title: t('spaces.activityTitle'), onPress: () => openScreen('SpaceActivity', { id }) },
-        canEdit && !archived && { icon: 'edit-2', title: t('spaces.edit'), onPress: () => onSheet('edit') },
+        canEdit && !archived && { icon: 'edit-2', title: t('spaces.edit'), onPress: () => show(SpaceSheet) },
         canEdit && {
             icon: archived ? 'rotate-ccw' : 'archive',
             title: t(archived ? 'spaces.reopen' : 'spaces.archive'),
@@ -69,7 +70,11 @@ function SpaceMenu({ space, onSheet, onClose }) {
             icon: 'log-out',
             title: t('spaces.leave'),
             isDanger: true,
-            onPress: asks('leave', spacesApi.removeMember(id, memberId), true),
+            onPress: asks(
+                space.staffIds.length > 1 ? 'leave' : 'leaveLast',
+                spacesApi.removeMember(id, memberId),
+                true,
+            ),
         },
         canDelete &&
             archived && {
@@ -82,8 +87,6 @@ function SpaceMenu({ space, onSheet, onClose }) {
     return <MenuSheet title={name} items={items} onClose={onClose} />;
 }
 
-const SHEETS = { viewAs: ViewAsSheet, menu: SpaceMenu, invite: InviteGuestsSheet, edit: SpaceSheet };
-
 /** The buttons in a space's header. */
 export function SpaceActions({ space }) {
     const { t } = useTranslation();
@@ -91,8 +94,7 @@ export function SpaceActions({ space }) {
     const viewer = useViewer();
     const openScreen = useOpenScreen();
     const hasGuests = useGuestsOf(space).length > 0;
-    const [sheet, setSheet] = useState(null);
-    const OpenSheet = SHEETS[sheet];
+    const { sheet, show } = useSheet({ space });
     if (isGuest) {
         return (
             <RoundButton
@@ -105,10 +107,10 @@ export function SpaceActions({ space }) {
     return (
         <>
             {hasGuests && viewer && canViewAsGuest(viewer) && (
-                <RoundButton icon="eye" label={t('spaces.viewAsGuest')} onPress={() => setSheet('viewAs')} />
+                <RoundButton icon="eye" label={t('spaces.viewAsGuest')} onPress={() => show(ViewAsSheet)} />
             )}
-            <RoundButton icon="more-vertical" label={t('spaces.menu')} onPress={() => setSheet('menu')} />
-            {OpenSheet && <OpenSheet space={space} onSheet={setSheet} onClose={() => setSheet(null)} />}
+            <RoundButton icon="more-vertical" label={t('spaces.menu')} onPress={() => show(SpaceMenu)} />
+            {sheet}
         </>
     );
 }

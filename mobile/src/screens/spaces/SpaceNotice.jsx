@@ -27,15 +27,17 @@ function Notice({ icon, tone, text, action, onPress }) {
     );
 }
 
-/** Above a space's panes: that it is archived, or that an admin has yet to invite anyone. */
+/** Above a space's panes: that it is archived, or that it has no guests yet. */
 export function SpaceNotice({ space }) {
     const { t } = useTranslation();
     const isAdmin = useIsAdmin();
     const [isInviting, setIsInviting] = useState(false);
     if (space.archived) return <Notice icon="archive" tone={tones.grey} text={t('spaces.archivedNotice')} />;
+    const isEmpty = space.guestIds.length === 0;
+    if (!isAdmin) return isEmpty && <Notice icon="user-plus" tone={tones.grey} text={t('spaces.noGuestsAskAdmin')} />;
     return (
         <>
-            {isAdmin && space.guestIds.length === 0 && (
+            {isEmpty && (
                 <Notice
                     icon="user-plus"
                     tone={tones.violet}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '../../components/AddButton';
 import { Caption } from '../../components/AppText';
@@ -8,6 +7,7 @@ import { RowCard } from '../../components/Card';
 import { Page, PageScroll } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { useSheet } from '../../hooks/useSheet';
 import { useGuestsOf, useSpace, useStaffOf } from '../../hooks/useSpaces';
 import { useCan, useIsAdmin } from '../../hooks/useViewer';
 import { GuestRows } from './GuestRows';
@@ -22,8 +22,7 @@ function People({ space }) {
     const isAdmin = useIsAdmin();
     const canEdit = useCan('edit', 'extranet');
     const canInvite = isAdmin && !space.archived;
-    const [sheet, setSheet] = useState(null);
-    const close = () => setSheet(null);
+    const { sheet, show } = useSheet({ space });
     return (
         <>
             <PageScroll hasAddButton={canInvite}>
@@ -38,7 +37,7 @@ function People({ space }) {
                 <Section
                     title={t('spaces.staff')}
                     action={t('spaces.changeStaff')}
-                    onAction={canEdit ? () => setSheet('edit') : undefined}
+                    onAction={canEdit ? () => show(SpaceSheet) : undefined}
                 >
                     <RowCard>
                         {staff.map(({ id, displayName, email }) => (
@@ -47,9 +46,10 @@ function People({ space }) {
                     </RowCard>
                 </Section>
             </PageScroll>
-            {canInvite && <AddButton icon="user-plus" label={t('spaces.invite')} onPress={() => setSheet('invite')} />}
-            {sheet === 'invite' && <InviteGuestsSheet space={space} onClose={close} />}
-            {sheet === 'edit' && <SpaceSheet space={space} onClose={close} />}
+            {canInvite && (
+                <AddButton icon="user-plus" label={t('spaces.invite')} onPress={() => show(InviteGuestsSheet)} />
+            )}
+            {sheet}
         </>
     );
 }

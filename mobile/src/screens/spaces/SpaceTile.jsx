@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { percentDone } from '@tcb/domain/tasks';
 import { AppText, Caption } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
@@ -9,6 +10,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { space as spacing, tones } from '../../constants/theme';
 import { useOpenBeside, useOpenScreen } from '../../hooks/useLayout';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { doneText } from '../../utils/taskWords';
 import { useSpaceSubtitle } from './useSpaceSubtitle';
 
 /** Amber is always the reader's own side. */
@@ -51,8 +53,8 @@ export function SpaceTile({ space, summary }) {
             </View>
             {summary?.tasks > 0 && (
                 <View>
-                    <ProgressBar percent={progressOf(summary)} label={t('spaces.progress')} />
-                    <Caption>{t('spaces.tasksDone', { done: summary.tasksDone, count: summary.tasks })}</Caption>
+                    <ProgressBar percent={percentDone(summary.tasksDone, summary.tasks)} label={t('spaces.progress')} />
+                    <Caption>{doneText(summary.tasksDone, summary.tasks)}</Caption>
                 </View>
             )}
             {pills.length > 0 && (
@@ -65,8 +67,6 @@ export function SpaceTile({ space, summary }) {
         </Card>
     );
 }
-
-const progressOf = ({ tasks, tasksDone }) => (100 * tasksDone) / tasks;
 
 const styles = StyleSheet.create({
     tile: { gap: spacing.md },

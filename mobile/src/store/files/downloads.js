@@ -56,7 +56,7 @@ export const archiveIdOf = ({ containerId }) => `archive ${containerId}`;
 
 export const archiveOf = (workspace, container, { folderId, name }) =>
     describe(workspace, filesApi.archive(container, folderId), {
-        key: 'archive',
+        key: `archive-${folderId ?? container.containerId}`,
         isFresh: true,
         name: `${name.replace(/[/\\]/g, '-')}.zip`,
         mime: 'application/zip',

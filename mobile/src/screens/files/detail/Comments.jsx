@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { can } from '@tcb/domain/access';
@@ -14,10 +14,9 @@ import { RoundButton } from '../../../components/RoundButton';
 import { Section } from '../../../components/Section';
 import { UnsentState } from '../../../components/UnsentState';
 import { space } from '../../../constants/theme';
-import { useIsInFront } from '../../../hooks/useIsInFront';
+import { useSeenGroup } from '../../../hooks/useInbox';
 import { useMemberName } from '../../../hooks/useMembers';
 import { useList } from '../../../hooks/useQuery';
-import { useQuietFor } from '../../../hooks/useQuietFor';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { confirm } from '../../../store/confirm';
 import { briefTime } from '../../../utils/dates';
@@ -71,22 +70,11 @@ function Comment({ library: { may }, comment, show }) {
     );
 }
 
-/** What has been on screen needs no alert, and no mail later. */
-function useMarkRead(fileId, comments) {
-    const { send, memberId, viewAs } = useWorkspace();
-    const newestId = comments.find(({ authorId }) => authorId !== memberId)?.id;
-    const isReading = useIsInFront() && !viewAs;
-    useQuietFor(`fileComments:${fileId}`);
-    useEffect(() => {
-        if (isReading && newestId) send(fileCommentsApi.markRead(fileId)).catch(() => {});
-    }, [send, isReading, fileId, newestId]);
-}
-
 export function Comments({ library, file, show }) {
     const { t } = useTranslation();
     const belongs = useCallback(({ fileId }) => fileId === file.id, [file.id]);
     const comments = useList(fileCommentsApi.list(file.id), belongs);
-    useMarkRead(file.id, comments.items);
+    useSeenGroup(comments.isLoaded && `fileComments:${file.id}`);
     const add = library.may(() => true) ? () => show(CommentSheet, { file }) : undefined;
     return (
         <Section title={t('files.comments')} action={t('files.addComment')} onAction={add}>

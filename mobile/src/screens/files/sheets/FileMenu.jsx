@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { mayDeleteFile, mayEditFile, mayManageFile } from '@tcb/domain/files';
+import { mayDeleteFile, mayEditFile, mayManageFile, mayWithdrawFile } from '@tcb/domain/files';
 import { filesApi } from '../../../api/files';
 import { usePickChoices } from '../../../components/attachments/AttachButton';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { canShareFiles } from '../../../device/downloads';
 import { useFileActions } from '../../../hooks/useFileContent';
 import { useFilePicker } from '../../../hooks/useFilePicker';
+import { useViewer } from '../../../hooks/useViewer';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { confirm } from '../../../store/confirm';
 import { showDone, showError } from '../../../utils/feedback';
+import { useWithdrawal } from '../../spaces/sharing/useWithdrawal';
 import { MoveSheet } from './MoveSheet';
 import { RenameSheet } from './NameSheets';
-import { ShareSheet, useWithdrawal } from './ShareSheet';
+import { ShareSheet } from './ShareSheet';
 import { VersionSheet } from './VersionSheet';
 
 export function VersionSourceMenu({ file, show, onClose }) {
@@ -21,11 +23,12 @@ export function VersionSourceMenu({ file, show, onClose }) {
 }
 
 /** `onGone` is called once the file has left its place. */
-export function FileMenu({ library: { may, spaceId }, file, show, onGone, onClose }) {
+export function FileMenu({ library: { may, home, spaceId }, file, show, onGone, onClose }) {
     const { t } = useTranslation();
     const { perform } = useWorkspace();
     const { save, share } = useFileActions();
-    const withdraw = useWithdrawal();
+    const viewer = useViewer();
+    const withdraw = useWithdrawal('file');
     const isShare = Boolean(file.sourceId);
     const [canEdit, canManage, canDelete] = [mayEditFile, mayManageFile, mayDeleteFile].map((rule) => may(rule, file));
 
@@ -57,12 +60,14 @@ export function FileMenu({ library: { may, spaceId }, file, show, onGone, onClos
                 isDanger: true,
                 onPress: () => moveToBin().catch(showError),
             },
-        (canManage || canDelete) &&
-            isShare && {
+        // Also in an archived space, since it only takes something away from guests.
+        isShare &&
+            home &&
+            mayWithdrawFile(viewer, file) && {
                 icon: 'eye-off',
-                title: t('files.withdraw'),
+                title: t('spaces.withdraw'),
                 isDanger: true,
-                onPress: () => withdraw(file).then((isDone) => isDone && onGone?.(), showError),
+                onPress: () => withdraw(home, file.id).then((isDone) => isDone && onGone?.(), showError),
             },
     ];
     return <MenuSheet title={file.name} items={items} onClose={onClose} />;

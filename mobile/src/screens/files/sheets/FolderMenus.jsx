@@ -11,6 +11,7 @@ import { showError } from '../../../utils/feedback';
 import { AskForFileSheet } from './AskForFileSheet';
 import { MoveSheet } from './MoveSheet';
 import { NewFolderSheet, RenameSheet } from './NameSheets';
+import { PickFilesSheet } from './PickFilesSheet';
 
 const hasRight = (right) => (viewer) => can(viewer, right, 'file');
 
@@ -30,11 +31,15 @@ function useArchiveChoice({ container, home }, folder) {
 }
 
 /** What can be added to the open `folder`. */
-export function AddMenu({ library: { home, spaceId, may }, picker, show, onClose }) {
+export function AddMenu({ library: { home, spaceId, may }, folder, picker, show, onClose }) {
     const { t } = useTranslation();
     const canOrganise = may(hasRight('create'));
     const items = [
         ...usePickChoices(picker),
+        // A share arrives at the top level.
+        canOrganise &&
+            spaceId &&
+            !folder && { icon: 'share-2', title: t('files.shareFromProject'), onPress: () => show(PickFilesSheet) },
         canOrganise && { icon: 'folder-plus', title: t('files.newFolder'), onPress: () => show(NewFolderSheet) },
         canOrganise &&
             home.guestIds?.length > 0 && {

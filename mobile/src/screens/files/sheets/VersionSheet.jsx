@@ -14,11 +14,10 @@ import { space } from '../../../constants/theme';
 import { useAction } from '../../../hooks/useAction';
 import { useAnswer } from '../../../hooks/useQuery';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useSpace } from '../../../hooks/useSpaces';
+import { useGuestNames, useSpace } from '../../../hooks/useSpaces';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { queueUploads } from '../../../store/files/uploads';
 import { kindAndSize } from '../../../utils/files';
-import { useGuestNames } from './ShareSheet';
 
 function GuestsOfSpace({ spaceId }) {
     const { record } = useSpace(spaceId);
