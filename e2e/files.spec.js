@@ -3,6 +3,7 @@ import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { MEGABYTE } from '@tcb/domain/limits';
 import { picture, upload } from '../server/testing/files.js';
+import { inbox } from '../server/testing/library.js';
 import { teamWithSpace } from '../server/testing/spaces.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 
@@ -26,16 +27,16 @@ async function download(device, button) {
     return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 
-/** Pastes or drops a text file on the page. */
-const handOver = ({ page }, type, name) =>
+/** Pastes or drops a file on the page. */
+const handOver = ({ page }, type, name, bytes = 'text', mime = 'text/plain') =>
     page.evaluate(
-        ([type, name]) => {
+        ([type, name, bytes, mime]) => {
             const data = new DataTransfer();
-            data.items.add(new File(['text'], name, { type: 'text/plain' }));
+            data.items.add(new File([new Uint8Array(bytes)], name, { type: mime }));
             const Event = type === 'paste' ? ClipboardEvent : DragEvent;
             document.body.dispatchEvent(new Event(type, { bubbles: true, clipboardData: data, dataTransfer: data }));
         },
-        [type, name],
+        [type, name, [...Buffer.from(bytes)], mime],
     );
 
 const keptCopies = ({ page }) =>
@@ -81,8 +82,20 @@ test('cases 8, 14 and 15: photos and documents go from one browser to another @p
     await mina.page.keyboard.press('Escape');
     await expect(shown).toBeHidden();
 
+    const drawing = await picture();
+    await handOver(sam, 'paste', 'pasted.jpg', sideways, 'image/jpeg');
+    await handOver(sam, 'drop', 'dropped.jpg', sideways, 'image/jpeg');
+    await handOver(sam, 'drop', 'drawing.jpg', drawing, 'image/jpeg');
+    await expect(sam.button(/^Remove .*jpg/)).toHaveCount(3);
     await sam.say('The composer still works');
     await expect(mina.message('still works')).toBeVisible();
+    const files = await team.admin.all(`/files?threadId=${team.threadId}`);
+    const stored = async (name) =>
+        (await team.admin.request('GET', `/files/${files.find((file) => file.name === name).id}/content`)).bytes;
+    for (const name of ['pasted.jpg', 'dropped.jpg']) {
+        expect((await sharp(await stored(name)).metadata()).exif).toBeUndefined();
+    }
+    expect((await stored('drawing.jpg')).equals(drawing)).toBe(true);
 });
 
 test('pasted and dropped files wait through a reload, and can be cancelled and retried @phone', async ({
@@ -162,7 +175,7 @@ test("a project's file is shared, revised, approved and handed over", async ({ o
     await press(ana, 'Post', 'Approve v2', 'Approve version 2');
     await expect(mina.text('Approved')).toBeVisible();
     await expectAccessible(mina);
-    await press(mina, /^Harbour Cafe Its comments/);
+    await press(mina, 'Harbour Cafe 1 comment · Approved');
     await expect(mina.text('Lovely')).toBeVisible();
 
     await press(ana, 'Back', 'Folder options');
@@ -172,6 +185,15 @@ test("a project's file is shared, revised, approved and handed over", async ({ o
     await press(mina, 'File options', 'Withdraw');
     await mina.role('alertdialog').getByRole('button', { name: 'Withdraw' }).click();
     await expect(ana.text('No files yet')).toBeVisible();
+
+    await mina.page.goto(`/spaces/${space.id}?segment=files`);
+    await press(mina, 'Add files', 'Share files from a project');
+    await mina.role('checkbox', 'Plan.txt').click();
+    await expect(mina.page.getByTestId('share-preview')).toContainText('Pendants moved');
+    await expectAccessible(mina);
+    await press(mina, 'Share 1 file');
+    await expect(ana.button('Plan.txt')).toContainText('Approved');
+    await expect.poll(() => inbox(guest)).not.toContain('fileVersion: Plan.txt');
 });
 
 test('a guest is asked for a file, and Collections leads back to where things are @phone', async ({ open, server }) => {
@@ -192,7 +214,7 @@ test('a guest is asked for a file, and Collections leads back to where things ar
 
     await mina.page.goto('/collections');
     await expect(mina.button('logo.svg')).toBeVisible();
-    await mina.button('Project: All projects').click();
+    await mina.button('Project: All').click();
     await mina.button(project.name).click();
     await expect(mina.text('No files yet')).toBeVisible();
     await mina.tab('Members').click();

@@ -17,7 +17,7 @@ export const filesApi = {
     named: (container, folderId, name) =>
         listQuery('file', '/files', { ...container, folderId: folderId ?? 'top', name }),
     bin: (container) => listQuery('file', '/files/bin', container),
-    history: (id) => answerQuery(`${pathOf(id)}/history`, undefined, ['file', 'fileApproval', 'space']),
+    history: (id) => answerQuery(`${pathOf(id)}/history`, undefined, ['file', 'fileApproval', 'fileComment', 'space']),
     holders: (id) => answerQuery(`${pathOf(id)}/holders`, undefined, ['file', 'fileReceipts', 'space']),
 
     /** `file` is its summary, and `fields` say where it goes: nowhere yet, for an attachment. */

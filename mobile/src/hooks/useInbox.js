@@ -21,15 +21,15 @@ export function useOpenNotification() {
     };
 }
 
-/** For a screen that has no receipts of its own: while it is looked at, its group is quiet and counts as read. */
+/** For a screen that has no receipts of its own: while it is looked at, its `group`, if any, is quiet and counts as read. */
 export function useSeenGroup(group) {
-    const { perform } = useWorkspace();
-    const isInFront = useIsInFront();
+    const { perform, viewAs } = useWorkspace();
+    const isSeen = useIsInFront() && Boolean(group) && !viewAs;
     const unreadCount = useInboxCount();
     useQuietFor(group);
     useEffect(() => {
-        if (isInFront && unreadCount > 0) perform(notificationsApi.markGroupRead(group)).catch(() => {});
-    }, [perform, group, isInFront, unreadCount]);
+        if (isSeen && unreadCount > 0) perform(notificationsApi.markGroupRead(group)).catch(() => {});
+    }, [perform, group, isSeen, unreadCount]);
 }
 
 export function useNotificationSettings() {

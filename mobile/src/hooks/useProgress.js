@@ -3,7 +3,7 @@ import { canSteerProgress, summarise } from '@tcb/domain/progress';
 import { progressApi } from '../api/progress';
 import { useOpenScreen } from './useLayout';
 import { useList } from './useQuery';
-import { useButtonLookup } from './useStatus';
+import { useButtonLookup, useStatusSets } from './useStatus';
 import { useListOf, useTasksIn } from './useTasks';
 import { useToday } from './useToday';
 import { useViewer } from './useViewer';
@@ -21,6 +21,8 @@ export function useSpaceTasks(spaceId) {
         useCallback((share) => share.spaceId === spaceId, [spaceId]),
     );
     const madeHere = useTasksIn('extranet', isGuest ? null : spaceId).items;
+    // Without their buttons, finished tasks would count as open and late.
+    const sets = useStatusSets();
     const buttonOf = useButtonLookup();
     const today = useToday();
     const shown = useMemo(() => {
@@ -28,7 +30,7 @@ export function useSpaceTasks(spaceId) {
         const items = [...madeHere, ...shares.items.filter((share) => !taskIds.has(share.taskId))];
         return { items, summary: summarise(items, (item) => buttonOf(item)?.isDone, today) };
     }, [madeHere, shares.items, buttonOf, today]);
-    return { ...shares, ...shown };
+    return { ...(sets.isLoaded ? shares : sets), ...shown };
 }
 
 /** Opens a task, or its share for someone who cannot see the task itself. */

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { teamWithSpace } from '../../../server/testing/spaces';
+import { buttonIds, shareTask } from '../../../server/testing/tasks';
 import { addComment, postTopic } from '../../../server/testing/topics';
 import { fill, launchApp, see, TABLET, tap } from '../support/app';
 import { phoneHardware } from '../support/hardware';
@@ -30,7 +31,9 @@ test('a pasted link leads a guest into their space, with their own tabs and sear
 });
 
 test('on a tablet an admin invites guests, views the space as one, and reads the log', async () => {
-    const { admin } = await teamWithSpace(server.current);
+    const { admin, project, space } = await teamWithSpace(server.current);
+    const done = { projectId: project.id, title: 'Survey', statusId: (await buttonIds(admin, project)).Done };
+    await shareTask(admin, space, await admin.post('/tasks', done));
     await launchApp(admin, TABLET);
     await tap(/^Extranet/, 'tab');
     await tap(/^Harbour Cafe/);
@@ -46,6 +49,7 @@ test('on a tablet an admin invites guests, views the space as one, and reads the
     await tap(/^Ana Ruiz/);
     await see('Viewing as Ana Ruiz');
     await see('With Acme');
+    await see('Everything is done');
     await tap('Exit');
     await tap('Space menu');
     await tap('Activity');

@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory } from 'expo-file-system';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
-import { fill, launchApp, see, tap } from '../support/app';
+import { fill, launchApp, see, TABLET, tap } from '../support/app';
 import { phoneFiles, pickerCopy } from '../support/phoneFiles';
 import { eventually, runServer } from '../support/server';
+import { upload } from '../../../server/testing/files';
 import { teamWithSpace } from '../../../server/testing/spaces';
+import { placeOf } from '../../../server/testing/topics';
 
 const server = runServer();
 
@@ -81,4 +84,62 @@ test("a guest uploads a file, makes a version of it, and opens and saves it the 
     await tap('Approve v2');
     await tap('Approve version 2');
     await see('Approved');
+});
+
+test('a ZIP leaves no copy on the phone, whether or not it is saved', async () => {
+    const { admin, guest, space } = await teamWithSpace(server.current);
+    await upload(admin, { ...placeOf(space), name: 'Plan.txt' });
+    const zips = () => [...phoneFiles.keys()].filter((uri) => uri.endsWith('.zip'));
+    await launchApp(guest);
+    await tap(/^Harbour Cafe/);
+    await tap('Files', 'tab');
+
+    // The share sheet or the folder picker is open, and is then dismissed.
+    let dismiss;
+    const stayOpen = () => new Promise((resolve) => (dismiss = resolve));
+    if (Platform.OS === 'android') jest.spyOn(Directory, 'pickDirectoryAsync').mockImplementationOnce(stayOpen);
+    else shareAsync.mockImplementationOnce(stayOpen);
+    await tap('Folder options');
+    await tap(/^Download everything as a ZIP/);
+    await eventually(() => dismiss);
+    expect(String(phoneFiles.get(zips()[0]))).toContain('Plan.txt');
+    dismiss();
+    await eventually(() => zips().length === 0);
+
+    if (Platform.OS !== 'android') return;
+    await tap('Folder options');
+    await tap(/^Download everything as a ZIP/);
+    await see('Saved');
+    expect(zips()).toEqual(['content://saved/Harbour Cafe.zip']);
+});
+
+test('staff share several tasks and a file from inside a space, and withdraw the file once it is archived', async () => {
+    const { admin, guest, project, space } = await teamWithSpace(server.current);
+    for (const title of ['Survey', 'Joinery']) await admin.post('/tasks', { projectId: project.id, title });
+    await upload(admin, { ...placeOf(project), name: 'Plan.txt', note: 'First layout' });
+    await launchApp(admin, TABLET);
+    await tap(/^Extranet/, 'tab');
+    await tap(/^Harbour Cafe/);
+    await tap('Add to this space');
+    await tap('Share tasks from a project');
+    await tap('Choose all 2');
+    await tap('Share 2 tasks');
+    await see('0 of 2 tasks done');
+
+    await tap('Files', 'tab');
+    await see('No files yet');
+    await tap('Add files');
+    await tap('Share files from a project');
+    await tap('Plan.txt', 'checkbox');
+    await see('First layout');
+    await tap('Share 1 file');
+    await screen.findByRole('button', { name: 'Options for Plan.txt' });
+
+    await admin.patch(`/spaces/${space.id}`, { archived: true });
+    await see(/^This space is archived/);
+    await tap('Options for Plan.txt');
+    await tap('Withdraw');
+    await see('Withdraw from Harbour Cafe?');
+    await tap('Withdraw');
+    await eventually(async () => (await guest.all('/files')).length === 0);
 });

@@ -55,10 +55,11 @@ export async function setAttachments(tx, parent, attachmentIds) {
 }
 
 /** Gives the parent new records over the bytes of files that the viewer can see, and resolves with their summaries. */
-export async function copyAttachments(tx, parent, fileIds) {
+export async function copyAttachments(tx, parent, fileIds, nameOf = (file) => file.name) {
     const copies = [];
     for (const file of await visibleFiles(tx, fileIds)) {
-        copies.push(await insertFile(tx, file, { id: randomUUID(), ...attachedTo(parent) }));
+        const content = { ...file, name: nameOf(file, copies.length + 1) };
+        copies.push(await insertFile(tx, content, { id: randomUUID(), ...attachedTo(parent) }));
     }
     return copies.map(summaryOf);
 }

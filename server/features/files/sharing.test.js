@@ -121,6 +121,8 @@ describe('files shared with guests', () => {
             (await guest.all(`/files/${here.id}/comments`)).map(({ body }) => body),
             ['Too dear'],
         );
+        const counts = (await history(admin, file)).shares.map(({ id, commentCount }) => [id, commentCount]);
+        assert.deepEqual(Object.fromEntries(counts), { [here.id]: 1, [there.id]: 0 });
         // Staff who are not in a space learn only that it exists.
         const { approval, shareCount, sharedSpaceIds } = await outsider.get(`/files/${file.id}`);
         assert.deepEqual([sharedSpaceIds, (await sam.get(`/files/${file.id}`)).sharedSpaceIds], [[], [space.id]]);

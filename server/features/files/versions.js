@@ -78,6 +78,14 @@ export async function readHistory(scope, { params }) {
         .orderBy('askedAt', 'desc')
         .orderBy('id')
         .execute();
+    const shareIds = shares.map((share) => share.id);
+    const commentCounts = await scope.db
+        .selectFrom('fileComments')
+        .select(({ fn }) => ['fileId', fn.countAll().as('count')])
+        .where('fileId', 'in', shareIds)
+        .groupBy('fileId')
+        .execute();
+    const commentCountOf = ({ id }) => Number(commentCounts.find(({ fileId }) => fileId === id)?.count ?? 0);
     return {
         versions: versions.map((version) =>
             scope.present('fileVersion', {
@@ -90,6 +98,6 @@ export async function readHistory(scope, { params }) {
             'fileApproval',
             approvals.map(({ id }) => id),
         ),
-        shares,
+        shares: shares.map((share) => ({ ...share, commentCount: commentCountOf(share) })),
     };
 }

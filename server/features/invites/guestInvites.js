@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LEVELS } from '@tcb/domain/access';
+import { dateIn } from '@tcb/domain/dates';
 import { addressesIn } from '@tcb/domain/schemas/spaces';
 import { invalid, notFound, Refusal } from '../../platform/errors.js';
 import { writeAs } from '../../platform/writing/writeAs.js';
@@ -67,6 +68,9 @@ export async function resendInvite(tx, { params }) {
     if (!invite.spaceId) throw notFound();
     await findOpenContainer(tx, 'extranet', invite.spaceId);
     if (invite.revokedAt || invite.uses > 0) throw new Refusal(400, 'invalid', 'This invite was used or revoked');
+    if (invite.accessEndsOn && invite.accessEndsOn < dateIn(tx.viewer.timeZone)) {
+        throw new Refusal(400, 'invalid', 'Its last day of access has passed. Invite the address again.');
+    }
     await tx.update('invites', 'invite', invite, { expiresAt: daysAfter(tx.now, VALID_DAYS) });
     await mailInvite(tx, invite.id);
     await logActivity(tx, invite.spaceId, { verb: 'resentInvite', subject: invite.email });

@@ -4,6 +4,7 @@ import { audiences } from '@tcb/domain/audiences';
 import { invalid, Refusal } from '../../platform/errors.js';
 import { findUser } from '../auth/users.js';
 import { revokeInvitesBy, revokeInvitesTo } from '../invites/revoking.js';
+import { peopleLeft } from '../projects/containers.js';
 
 export const findMemberOfUser = (tx, userId) =>
     tx.db
@@ -71,6 +72,7 @@ async function changeStanding(tx, member, { level = member.level, active = membe
     await updateMember(tx, member, { level, active });
     if (!active || level < member.level) tx.accessLost([member.id]);
     else tx.accessGained([member.id]);
+    if (!active) await peopleLeft(tx, [member.id]);
 }
 
 export async function editMember(tx, { params, body }) {

@@ -106,7 +106,7 @@ test('a report is sent back, sent again and published, and neither outsider lear
     assert.ok((await inbox(partner)).includes('report: Sent back: Add a photo'));
 
     const [photo, receipt] = [
-        await upload(partner, { name: 'counter.jpg', bytes: await picture() }),
+        await upload(partner, { name: 'Oak counter.jpg', bytes: await picture() }),
         await upload(partner),
     ];
     const second = await report({ percent: ' ７０% ', note: 'Invoice follows', attachmentIds: [photo.id, receipt.id] });

@@ -1,3 +1,4 @@
+import { splitFileName } from '@tcb/domain/files';
 import { canRemoveUpdate } from '@tcb/domain/progress';
 import { membersOfAudience } from '../../platform/audiences.js';
 import { pick } from '../../platform/database/rows.js';
@@ -71,6 +72,10 @@ async function publish(tx, reportId, space) {
     return { report, share };
 }
 
+/** Staff choose a picture by its looks, and would not notice that its name tells whose it is. */
+const publishedName = ({ name, hasThumbnail }, number) =>
+    hasThumbnail ? `Photo ${number}${splitFileName(name)[1]}` : name;
+
 export async function postUpdate(tx, { params, body: { id, health, note, attachmentIds, reportId, taskPercent } }) {
     const space = await findOpenContainer(tx, 'extranet', params.id);
     tx.demand('edit', 'task');
@@ -84,7 +89,7 @@ export async function postUpdate(tx, { params, body: { id, health, note, attachm
         asParent(update),
         attachmentIds.filter((fileId) => !isFromReport(fileId)),
     );
-    const copied = await copyAttachments(tx, asParent(update), attachmentIds.filter(isFromReport));
+    const copied = await copyAttachments(tx, asParent(update), attachmentIds.filter(isFromReport), publishedName);
     await tx.db
         .insertInto('progressUpdates')
         .values({

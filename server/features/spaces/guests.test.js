@@ -69,6 +69,14 @@ test('an invite can be resent, replaced and revoked, and staff cannot spend it',
     assert.equal(await admin.status('POST', `/invites/${invite.id}/resend`, {}), 400);
 });
 
+test('an invite whose last day has passed is not sent again', async (t) => {
+    const { admin, space } = await teamWithSpace(server);
+    const accessEndsOn = addDays(dateIn('UTC'), 1);
+    const { id } = await admin.post(`/spaces/${space.id}/invites`, { email: newAddress(), accessEndsOn });
+    t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 3 * 86_400_000 });
+    await assert.rejects(admin.post(`/invites/${id}/resend`), /last day of access has passed/);
+});
+
 test('a spent link lets its guest back in, until they are removed', async () => {
     const { admin, space } = await teamWithSpace(server);
     const { code } = await admin.post(`/spaces/${space.id}/invites`, { email: newAddress() });

@@ -79,7 +79,7 @@ export function FilesPane(props) {
 
     const header = (
         <View style={styles.header}>
-            {spaceId && <SharedBanner spaceId={spaceId} />}
+            {home?.guestIds?.length > 0 && <SharedBanner spaceId={spaceId} />}
             {requests.map((request) => (
                 <RequestCard key={request.id} request={request} may={may} />
             ))}

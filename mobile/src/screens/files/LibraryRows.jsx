@@ -19,7 +19,7 @@ export function EntryRow({ start, name, detail, end, onPress, onMenu, children }
             <Tappable label={name} onPress={onPress} onLongPress={onMenu} style={styles.main}>
                 {start}
                 <View style={styles.words}>
-                    <AppText variant="item" numberOfLines={1} ellipsizeMode="middle">
+                    <AppText variant="item" numberOfLines={2}>
                         {name}
                     </AppText>
                     {Boolean(detail) && <Caption numberOfLines={1}>{detail}</Caption>}

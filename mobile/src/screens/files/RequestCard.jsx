@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { can } from '@tcb/domain/access';
-import { dateIn } from '@tcb/domain/dates';
 import { fileRequestsApi } from '../../api/files';
 import { AppText, Caption } from '../../components/AppText';
 import { usePickChoices } from '../../components/attachments/AttachButton';
@@ -12,7 +11,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { space, tones } from '../../constants/theme';
 import { useFilePicker } from '../../hooks/useFilePicker';
 import { useMemberName } from '../../hooks/useMembers';
-import { useViewer } from '../../hooks/useViewer';
+import { useToday } from '../../hooks/useToday';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { queueUploads } from '../../store/files/uploads';
 import { calendarDate } from '../../utils/dates';
@@ -23,11 +22,10 @@ import { QueuedUploads, useQueuedUploads } from './QueuedUploads';
 export function RequestCard({ request, may }) {
     const { t } = useTranslation();
     const workspace = useWorkspace();
-    const timeZone = useViewer()?.timeZone;
     const { id, title, dueDate, guestId, askedBy } = request;
     const isForMe = guestId === workspace.memberId;
     const name = useMemberName(isForMe ? askedBy : guestId);
-    const isLate = dueDate < dateIn(timeZone);
+    const isLate = dueDate < useToday();
     const choices = usePickChoices(
         useFilePicker({ onItems: (items) => queueUploads(workspace, items, { requestId: id }).catch(showError) }),
     );
@@ -38,12 +36,16 @@ export function RequestCard({ request, may }) {
                 <View style={styles.line}>
                     <View style={styles.words}>
                         <AppText variant="item">{title}</AppText>
-                        <Caption>{t(isForMe ? 'files.requestForMe' : 'files.requestOf', { name })}</Caption>
+                        <View style={styles.facts}>
+                            <Pill
+                                label={t(isLate ? 'files.overdue' : 'files.due', { date: calendarDate(dueDate) })}
+                                tone={isLate ? tones.red : tones.amber}
+                            />
+                            <Caption style={styles.who}>
+                                {t(isForMe ? 'files.requestForMe' : 'files.requestOf', { name })}
+                            </Caption>
+                        </View>
                     </View>
-                    <Pill
-                        label={t(isLate ? 'files.overdue' : 'files.due', { date: calendarDate(dueDate) })}
-                        tone={isLate ? tones.red : tones.amber}
-                    />
                     {may((viewer) => viewer.id === askedBy || can(viewer, 'delete', 'file')) && (
                         <RoundButton
                             look="quiet"
@@ -70,6 +72,8 @@ export function RequestCard({ request, may }) {
 const styles = StyleSheet.create({
     card: { paddingVertical: space.md },
     line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-    words: { flex: 1 },
+    words: { flex: 1, gap: space.xs },
+    facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
+    who: { flexShrink: 1 },
     cancel: { marginLeft: -space.sm, marginRight: -space.md },
 });

@@ -9,23 +9,28 @@ import { dayName } from '../../utils/dates';
 export function Byline({ title, item: { authorId, createdAt }, children }) {
     const name = useMemberName(authorId);
     return (
-        <View style={styles.line}>
-            <View style={styles.words}>
-                <AppText variant="item" numberOfLines={2}>
+        <View style={styles.byline}>
+            <View style={styles.line}>
+                <AppText variant="item" numberOfLines={2} style={styles.title}>
                     {title}
                 </AppText>
-                <View style={styles.author}>
-                    <Caption>{`${name} · ${dayName(createdAt)}`}</Caption>
-                    <GuestBadge memberId={authorId} />
-                </View>
+                {children}
             </View>
-            {children}
+            <View style={styles.author}>
+                <Caption numberOfLines={1} style={styles.name}>
+                    {name}
+                </Caption>
+                <GuestBadge memberId={authorId} />
+                <Caption>{`· ${dayName(createdAt)}`}</Caption>
+            </View>
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-    words: { flex: 1 },
-    author: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+    byline: { gap: space.xxs },
+    title: { flex: 1 },
+    author: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    name: { flexShrink: 1 },
 });

@@ -50,5 +50,5 @@ export function UpdateCard({ update, isArchived }) {
 }
 
 const styles = StyleSheet.create({
-    remove: { marginLeft: -space.sm, marginRight: -space.md },
+    remove: { marginLeft: -space.sm, marginRight: -space.md, marginVertical: -space.md },
 });

@@ -11,11 +11,17 @@ import { Sheet } from '../../components/Sheet';
 import { space } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useRecord } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { useSession } from '../../store/session';
 import { showDone } from '../../utils/feedback';
 
-export const hasExpired = ({ expiresAt }) => expiresAt <= new Date().toISOString();
+/** A link also stops working after the last day of the access that it gives. */
+export const linkEndOf = ({ expiresAt, accessEndsOn }) =>
+    accessEndsOn && accessEndsOn < expiresAt.slice(0, 10) ? accessEndsOn : expiresAt;
+
+export const hasExpired = ({ expiresAt, accessEndsOn }, today) =>
+    expiresAt <= new Date().toISOString() || Boolean(accessEndsOn && accessEndsOn < today);
 
 function InviteButtons({ invite, sendsMail, onRevoked }) {
     const { t } = useTranslation();
@@ -48,7 +54,7 @@ export function GuestInvitesSheet({ invites, isNew, onClose }) {
     const sendsMail = useSession((session) => session.account?.sendsMail);
     const [chosen, setChosen] = useState(invites[0]);
     const invite = useRecord('invite', chosen.id) ?? chosen;
-    const isExpired = hasExpired(invite);
+    const isExpired = hasExpired(invite, useToday());
     const about = (isExpired && 'spaces.linkExpired') || (sendsMail ? 'spaces.mailedTo' : 'spaces.handOver');
     return (
         <Sheet title={t('spaces.inviteCount', { count: invites.length })} onClose={onClose}>
@@ -66,7 +72,7 @@ export function GuestInvitesSheet({ invites, isNew, onClose }) {
                 </View>
             )}
             <AppText>{t(about, invite)}</AppText>
-            {!isExpired && <InviteHandover invite={invite} />}
+            {!isExpired && <InviteHandover invite={{ ...invite, expiresAt: linkEndOf(invite) }} />}
             {!isNew && <InviteButtons invite={invite} sendsMail={sendsMail} onRevoked={onClose} />}
         </Sheet>
     );

@@ -8,13 +8,15 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { tones } from '../../constants/theme';
 import { useList } from '../../hooks/useQuery';
+import { useToday } from '../../hooks/useToday';
 import { calendarDate } from '../../utils/dates';
-import { GuestInvitesSheet, hasExpired } from './GuestInvitesSheet';
+import { GuestInvitesSheet, hasExpired, linkEndOf } from './GuestInvitesSheet';
 
 /** For admins: who was invited and has not come yet. */
 export function InvitedGuests({ spaceId }) {
     const { t } = useTranslation();
     const invites = useList(spacesApi.invites(spaceId));
+    const today = useToday();
     const [shown, setShown] = useState(null);
     return (
         <>
@@ -26,10 +28,10 @@ export function InvitedGuests({ spaceId }) {
                                 key={invite.id}
                                 start={<Avatar icon="mail" tone={tones.grey} />}
                                 title={invite.email}
-                                detail={t(hasExpired(invite) ? 'spaces.linkEnded' : 'spaces.linkWorksUntil', {
-                                    date: calendarDate(invite.expiresAt),
+                                detail={t(hasExpired(invite, today) ? 'spaces.linkEnded' : 'spaces.linkWorksUntil', {
+                                    date: calendarDate(linkEndOf(invite)),
                                 })}
-                                end={hasExpired(invite) && <Pill label={t('spaces.expired')} tone={tones.red} />}
+                                end={hasExpired(invite, today) && <Pill label={t('spaces.expired')} tone={tones.red} />}
                                 onPress={() => setShown(invite)}
                             />
                         ))}

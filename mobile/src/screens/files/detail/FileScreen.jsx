@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mayDeleteFile, mayManageFile } from '@tcb/domain/files';
 import { filesApi } from '../../../api/files';
+import { AppText } from '../../../components/AppText';
 import { Awaiting } from '../../../components/Awaiting';
 import { GoBackContext, Page, PageScroll } from '../../../components/Page';
 import { Prompt } from '../../../components/Prompt';
@@ -22,6 +23,9 @@ import { EarlierVersions } from './EarlierVersions';
 import { Holders } from './Holders';
 import { Preview } from './Preview';
 import { Relatives } from './Relatives';
+
+// The end of a name is often what tells two drawings apart.
+const FITS_THE_HEADER = 18;
 
 function ListedFile({ file }) {
     const { t } = useTranslation();
@@ -51,6 +55,11 @@ function ListedFile({ file }) {
         <Page title={file.name} subtitle={[place, sharing].filter(Boolean).join(' · ')} actions={actions}>
             <PageScroll>
                 {library.spaceId && <SharedBanner spaceId={library.spaceId} />}
+                {file.name.length > FITS_THE_HEADER && (
+                    <AppText variant="subheading" selectable>
+                        {file.name}
+                    </AppText>
+                )}
                 <Preview file={file} />
                 <QueuedUploads writes={queued} />
                 <CurrentVersion {...parts} />

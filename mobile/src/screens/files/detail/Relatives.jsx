@@ -25,7 +25,14 @@ function LeadsToFile({ id, icon, tone, ...row }) {
 function ShareRow({ file, share }) {
     const { t } = useTranslation();
     const number = share.versionNumber;
-    const detail = t(number < file.versionNumber ? 'files.staysOn' : 'files.shareDetail', { number });
+    const detail = [
+        t('files.commentCount', { count: share.commentCount }),
+        number < file.versionNumber
+            ? t('files.staysOn', { number })
+            : share.approval && t(`files.states.${share.approval}`),
+    ]
+        .filter(Boolean)
+        .join(' · ');
     const title = useSpace(share.containerId).record?.name;
     return <LeadsToFile id={share.id} icon="globe" tone={tones.violet} title={title} detail={detail} />;
 }

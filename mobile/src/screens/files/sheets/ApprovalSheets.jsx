@@ -48,7 +48,12 @@ export function AskApprovalSheet({ library: { home }, file, shares, onClose }) {
                 people={people}
                 emptyHint={t('files.nobodyToAsk')}
             />
-            <TextField name="message" label={t('files.message')} multiline />
+            <TextField
+                name="message"
+                label={t('files.message')}
+                hint={people.some(({ isGuest }) => isGuest) && t('files.messageHint')}
+                multiline
+            />
         </FormSheet>
     );
 }
