@@ -1,7 +1,6 @@
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,21 +11,31 @@ import { ConfirmHost } from './src/components/ConfirmHost';
 import { ToastHost } from './src/components/ToastHost';
 import { materialTheme } from './src/constants/materialTheme';
 import { colors } from './src/constants/theme';
-import { fontFiles } from './src/constants/typography';
 import { reportCrash } from './src/device/crashReports';
-import './src/locales';
+import { loadFonts } from './src/device/fonts';
 import { Root } from './src/navigation/Root';
 import { CrashScreen } from './src/screens/system/CrashScreen';
+import { keepFilesTidy } from './src/store/files/housekeeping';
 import { restoreSession, useSession } from './src/store/session';
 
+// These act as they load. A browser would otherwise run each only when something first uses it.
+import './src/device/pickers';
+import './src/locales';
+import './src/navigation/StaffStack';
+import './src/store/alerts/inboxCheck';
+import './src/store/location/sharing';
+
 SplashScreen.preventAutoHideAsync();
+keepFilesTidy();
 
 export default function App() {
-    const [fontsLoaded, fontError] = useFonts(fontFiles);
+    const [hasTriedFonts, setHasTriedFonts] = useState(false);
     const isRestored = useSession((session) => session.isRestored);
-    const isReady = isRestored && (fontsLoaded || Boolean(fontError));
+    const isReady = isRestored && hasTriedFonts;
 
     useEffect(() => {
+        // If a font fails, the system's stands in.
+        Promise.allSettled([loadFonts()]).then(() => setHasTriedFonts(true));
         restoreSession();
     }, []);
 

@@ -2,14 +2,17 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 import { MOBILE, ROOT, run } from './run.js';
 
 const WEB_BUILD = path.join(MOBILE, 'dist');
 const WEB_SOURCES = [
     'package-lock.json',
     'domain',
-    ...['App.js', 'index.js', 'app.config.js', 'assets', 'src'].map((name) => `mobile/${name}`),
+    ...['App.js', 'index.js', 'app.config.js', 'babel.config.js', 'metro.config.js', 'assets', 'src'].map(
+        (name) => `mobile/${name}`,
+    ),
 ];
 
 export function filesUnder(target) {
@@ -42,17 +45,22 @@ export const install = () =>
         await run(['npm', 'install', '--no-save', '--include=dev', '--no-audit', '--no-fund']);
     });
 
+// Browsers ask for Brotli only over https, so a server on the local network needs gzip too.
+const COMPRESSORS = {
+    gz: (bytes) => promisify(gzip)(bytes, { level: constants.Z_BEST_COMPRESSION }),
+    br: (bytes) => promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
+};
+
 function precompress(folder) {
-    for (const file of filesUnder(folder).filter((name) => /\.(js|css|ttf)$/.test(name))) {
-        const bytes = readFileSync(file);
-        writeFileSync(`${file}.gz`, gzipSync(bytes));
-        writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
-    }
+    const files = filesUnder(folder).filter((name) => /\.(js|css|ttf|ico)$/.test(name));
+    const compressAll = ([ending, compress]) =>
+        files.map(async (file) => writeFileSync(`${file}.${ending}`, await compress(readFileSync(file))));
+    return Promise.all(Object.entries(COMPRESSORS).flatMap(compressAll));
 }
 
 export const buildWebApp = () =>
     unlessCurrent(path.join(WEB_BUILD, '.built'), WEB_SOURCES, async () => {
         console.log('Building the web app.');
         await run(['expo', 'export', '--platform', 'web', '--output-dir', WEB_BUILD], { cwd: MOBILE });
-        precompress(WEB_BUILD);
+        await precompress(WEB_BUILD);
     });

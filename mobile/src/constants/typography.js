@@ -1,17 +1,4 @@
-import { Poppins_400Regular } from '@expo-google-fonts/poppins/400Regular';
-import { Poppins_500Medium } from '@expo-google-fonts/poppins/500Medium';
-import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
-import { Poppins_700Bold } from '@expo-google-fonts/poppins/700Bold';
-import Feather from '@expo/vector-icons/Feather';
 import { Platform } from 'react-native';
-
-export const fontFiles = {
-    Poppins_400Regular,
-    Poppins_500Medium,
-    Poppins_600SemiBold,
-    Poppins_700Bold,
-    ...Feather.font,
-};
 
 // Phones fall back to the system font for other scripts by themselves; a browser has to be told.
 const family = (name) => Platform.select({ web: `${name}, system-ui, sans-serif`, default: name });
@@ -42,3 +29,5 @@ export const textStyles = {
 };
 
 export const monospace = { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) };
+
+export const iconFont = { fontFamily: 'feather', fontWeight: 'normal', fontStyle: 'normal' };

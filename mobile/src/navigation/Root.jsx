@@ -3,9 +3,11 @@ import { PreviewFrame } from '../screens/spaces/PreviewFrame';
 import { ParkedScreen } from '../screens/system/ParkedScreen';
 import { useGuestPreview } from '../store/guestPreview';
 import { useSession } from '../store/session';
+import { guestLayout, previewLayout } from './features/guests';
 import { createLinking } from './linking';
 import { NO_WORKSPACE_SCREENS, SIGNED_OUT_SCREENS } from './routes';
 import { ScreenStack } from './ScreenStack';
+import { StaffStack } from './StaffStack';
 import { WorkspaceStack } from './WorkspaceStack';
 
 const signedOutLinking = createLinking(SIGNED_OUT_SCREENS);
@@ -22,9 +24,12 @@ export function Root() {
     if (preview) {
         return (
             <PreviewFrame guestName={preview.guestName}>
-                <WorkspaceStack workspace={preview.workspace} />
+                <WorkspaceStack workspace={preview.workspace} layout={previewLayout} />
             </PreviewFrame>
         );
     }
-    return workspace && <WorkspaceStack key={`${workspace.memberId} ${workspace.isGuest}`} workspace={workspace} />;
+    if (!workspace) return null;
+    if (workspace.isGuest)
+        return <WorkspaceStack key={workspace.memberId} workspace={workspace} layout={guestLayout} />;
+    return <StaffStack key={workspace.memberId} workspace={workspace} />;
 }

@@ -3,7 +3,7 @@ import { GoBackContext } from '../components/Page';
 import { useIsWide } from '../hooks/useLayout';
 import { WorkspaceContext } from '../hooks/useWorkspace';
 import { useSession } from '../store/session';
-import { layoutOf, useAppLayout } from './layouts';
+import { LayoutContext, useAppLayout } from './layouts';
 import { ScreenStack } from './ScreenStack';
 import { SectionTabs } from './SectionTabs';
 import { TabletFrame } from './TabletFrame';
@@ -28,18 +28,20 @@ const Frame = ({ listeners, ...props }) => (
     </NavigationContext>
 );
 
-export function WorkspaceStack({ workspace }) {
-    const { screens, listeners, linking, router } = layoutOf(workspace);
+export function WorkspaceStack({ workspace, layout }) {
+    const { screens, listeners, linking, router } = layout;
     return (
         <WorkspaceContext value={workspace}>
-            <ScreenStack
-                screens={[TABS, ...screens]}
-                linking={linking}
-                onReady={() => useSession.setState({ startPath: null })}
-                UNSTABLE_router={router}
-                layout={(props) => <Frame {...props} listeners={listeners} />}
-                screenLayout={(props) => <WithWayBack {...props} />}
-            />
+            <LayoutContext value={layout}>
+                <ScreenStack
+                    screens={[TABS, ...screens]}
+                    linking={linking}
+                    onReady={() => useSession.setState({ startPath: null })}
+                    UNSTABLE_router={router}
+                    layout={(props) => <Frame {...props} listeners={listeners} />}
+                    screenLayout={(props) => <WithWayBack {...props} />}
+                />
+            </LayoutContext>
         </WorkspaceContext>
     );
 }

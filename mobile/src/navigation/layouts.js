@@ -1,16 +1,26 @@
+import { createContext, useContext } from 'react';
 import { can } from '@tcb/domain/access';
 import { useViewer } from '../hooks/useViewer';
-import { useWorkspace } from '../hooks/useWorkspace';
 import { createLinking } from './linking';
-import { LISTENERS, SECTIONS, WORKSPACE_SCREENS } from './routes';
 import { createSectionRouter } from './sectionRouter';
 
 const named = (all, name) => all.find((each) => each.name === name);
 
-function createLayout({ sections: wanted, screens: allowed, listeners }) {
-    const sections = wanted
-        .map((section) => ({ ...named(allowed, section.name), ...section }))
-        .filter(({ component }) => component);
+/**
+ * The navigation of one kind of member. `screens` open above the sections. `listeners` are components
+ * that run for as long as a workspace is open.
+ *
+ * `sections` are the tabs of a phone and the rail of a tablet. One with `pickOne` is a list: a tablet shows
+ * it in a pane, beside the screen that names it as its `section`, or beside that line when none is open.
+ *
+ * - `resource`: it is offered only to those who may view that.
+ * - `isRailOnly`: it has no tab on a phone, where a shortcut on Home opens it.
+ * - `isRaised`: its tab is the round button in the middle.
+ *
+ * A section that has the name of a screen takes that screen's place, with its `path` and `component`.
+ */
+export function createLayout({ sections: wanted, screens: allowed, listeners }) {
+    const sections = wanted.map((section) => ({ ...named(allowed, section.name), ...section }));
     const screens = allowed
         .filter(({ name }) => !named(sections, name))
         .map((screen) => ({ ...screen, section: named(sections, screen.section)?.name }));
@@ -24,30 +34,10 @@ function createLayout({ sections: wanted, screens: allowed, listeners }) {
     };
 }
 
-const guestSections = SECTIONS.filter(({ isForGuests }) => isForGuests);
-const guestScreens = WORKSPACE_SCREENS.filter(({ isForStaff }) => !isForStaff);
-
-const STAFF = createLayout({
-    sections: SECTIONS.filter(({ isForGuests }) => !isForGuests),
-    screens: WORKSPACE_SCREENS,
-    listeners: LISTENERS,
-});
-
-const GUEST = createLayout({ sections: guestSections, screens: guestScreens, listeners: LISTENERS });
-
-// The account behind a preview is the staff member's, so a profile there would not be the guest's.
-const isNotProfile = ({ name }) => name !== 'Profile';
-
-const PREVIEW = createLayout({
-    sections: guestSections.filter(isNotProfile),
-    screens: guestScreens.filter(isNotProfile),
-    listeners: [],
-});
+export const LayoutContext = createContext(null);
 
 /** The sections, screens and addresses of whoever has the workspace open. */
-export const layoutOf = ({ isGuest, viewAs }) => (viewAs ? PREVIEW : isGuest ? GUEST : STAFF);
-
-export const useAppLayout = () => layoutOf(useWorkspace());
+export const useAppLayout = () => useContext(LayoutContext);
 
 /** The sections that have a button now. */
 export function useOfferedSections() {
