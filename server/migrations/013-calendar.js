@@ -13,6 +13,8 @@ export async function createCalendar(db) {
             start: required('text'),
             end: required('text'),
             allDay: required('boolean'),
+            // The few that are, may have begun long before the days that a list asks for.
+            isLong: required('boolean'),
             visibility: required('text'),
             scopeId: optional('text'),
             attendeeIds: required('json'),
@@ -22,6 +24,12 @@ export async function createCalendar(db) {
             editedAt: optional('text'),
             version,
         },
-        { indexes: [['workspaceId', 'end', 'start'], ['scopeId']] },
+        {
+            indexes: [
+                ['workspaceId', 'start', 'id', 'end', 'audience', 'allDay'],
+                ['workspaceId', 'isLong', 'end'],
+                ['scopeId'],
+            ],
+        },
     );
 }

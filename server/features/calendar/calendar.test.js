@@ -41,6 +41,18 @@ test('a range holds the events that span it, and not one that ends as it begins'
     assert.equal((await admin.all('/events?limit=1')).length, 3);
 });
 
+test('an event of any length is on its last day, also after an edit has stretched it', async () => {
+    const admin = await signUpAdmin(server);
+    const end = '2027-06-10T10:30:00Z';
+    const starts = ['01T00', '05T00', '06T00', '06T23', '07T12'].map((time) => `2027-06-${time}:00:00Z`);
+    for (const start of starts) {
+        const { id } = await admin.post('/events', { title: start, start: end, end });
+        await admin.patch(`/events/${id}`, { start });
+    }
+    assert.deepEqual(await titlesOn(admin, '2027-06-11', 'Pacific/Kiritimati'), starts);
+    assert.deepEqual(await titlesOn(admin, '2027-06-11', 'UTC'), []);
+});
+
 test('bad input is named by its field', async () => {
     const { admin, jo, project } = await smallTeam(server);
     const outsider = await signUpAdmin(server, 'Secret Name');

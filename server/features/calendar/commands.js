@@ -4,6 +4,7 @@ import { newEventSchema } from '@tcb/domain/schemas/calendar';
 import { forbidden, invalid, schemaRefusal } from '../../platform/errors.js';
 import { markGroupRead, notify, refreshNotices, retract } from '../notifications/notify.js';
 import { findOpenContainer } from '../projects/containers.js';
+import { isLongEvent } from './listing.js';
 
 const aboutEvent = (id) => ({ about: { type: 'event', id }, kind: 'event', group: `event:${id}` });
 
@@ -37,7 +38,7 @@ export async function createEvent(tx, { body }) {
     tx.demand('create', 'event');
     tx.demand('view', 'event');
     const made = { workspaceId: tx.workspaceId, createdBy: tx.viewer.id, createdAt: tx.now };
-    const event = { ...body, ...(await placeOf(tx, body)), ...made };
+    const event = { ...body, ...(await placeOf(tx, body)), ...made, isLong: isLongEvent(body) };
     await demandTheyCanSee(tx, event, event.attendeeIds);
     await tx.db.insertInto('events').values(event).execute();
     tx.changed('event', event.id, event.audience);
@@ -49,7 +50,7 @@ export async function editEvent(tx, { params, body }) {
     const before = await findToChange(tx, params.id, 'edit');
     const { data: fields, error } = newEventSchema.safeParse({ ...before, ...body });
     if (error) throw schemaRefusal(error);
-    const after = { ...fields, ...(await placeOf(tx, fields)), editedAt: tx.now };
+    const after = { ...fields, ...(await placeOf(tx, fields)), isLong: isLongEvent(fields), editedAt: tx.now };
     const added = after.attendeeIds.filter((id) => !before.attendeeIds.includes(id));
     await demandTheyCanSee(tx, after, after.audience === before.audience ? added : after.attendeeIds);
 

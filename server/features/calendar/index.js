@@ -1,6 +1,7 @@
 import { eventEditSchema, eventPageSchema, newEventSchema } from '@tcb/domain/schemas/calendar';
 import { createEvent, deleteEvent, editEvent } from './commands.js';
-import { eventType, listEvents } from './record.js';
+import { listEvents } from './listing.js';
+import { eventType } from './record.js';
 
 export const calendar = {
     recordTypes: [eventType],

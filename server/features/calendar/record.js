@@ -1,7 +1,5 @@
 import { LRUCache } from 'lru-cache';
 import { can } from '@tcb/domain/access';
-import { EVENT_LIMITS, instantsOf } from '@tcb/domain/calendar';
-import { addDays } from '@tcb/domain/dates';
 import { pick, rowsById } from '../../platform/database/rows.js';
 import { removeEvents } from './commands.js';
 
@@ -52,26 +50,3 @@ export const eventType = {
     containerDeleted: removeEventsOf,
     groupDeleted: removeEventsOf,
 };
-
-export function listEvents(scope, { query: { from, to, timeZone = scope.viewer.timeZone, ...paging } }) {
-    if (!can(scope.viewer, 'view', 'event')) return { items: [], next: null };
-    const [first, last] = instantsOf(timeZone, from, to);
-    const touching = scope.db
-        .selectFrom('events')
-        .where('workspaceId', '=', scope.viewer.workspaceId)
-        // Loose bounds that hold for both kinds of event, so that the index skips the past and the far future.
-        .where('end', '>=', addDays(from, -1))
-        .where('end', '<', addDays(to, EVENT_LIMITS.days + 3))
-        .where('audience', 'in', scope.audiences)
-        .where((eb) =>
-            eb.or([
-                eb.and([eb('allDay', '=', true), eb('start', '<=', to), eb('end', '>=', from)]),
-                eb.and([
-                    eb('allDay', '=', false),
-                    eb('start', '<', last),
-                    eb('end', '>', first).or('start', '=', first),
-                ]),
-            ]),
-        );
-    return scope.page('event', touching, paging, { by: 'start' });
-}

@@ -16,10 +16,11 @@ export const ifViewable = (query, viewer) =>
 async function inContainer(scope, files, { containerType, containerId, folderId, name }) {
     const container = await findContainer(scope, containerType, containerId);
     const placeId = folderId && (await findPlace(scope, container, folderId === 'top' ? null : folderId));
-    return ifViewable(files, scope.viewer)
+    const listed = ifViewable(files, scope.viewer)
         .where(placeId ? 'placeId' : 'containerId', '=', placeId ?? containerId)
-        .where('state', '=', 'listed')
-        .$if(Boolean(name), (all) => all.where('nameKey', '=', nameKeyOf(name)));
+        .where('state', '=', 'listed');
+    // Apart from the sorting, or SQLite would walk the whole folder in that order.
+    return name ? files.where('id', 'in', listed.select('id').where('nameKey', '=', nameKeyOf(name))) : listed;
 }
 
 async function inThread(scope, files, { threadId }) {
@@ -59,10 +60,16 @@ const parentInSight = (viewer) => (eb) => {
     return eb.or([eb('parentType', 'is', null), eb.and([eb('parentType', 'not in', hidden), isAllowed])]);
 };
 
-async function anywhere(scope, files, { projectId }) {
+/** Staff see much of the workspace, so its index fills their page soonest. A guest's few audiences have their own. */
+const inSight = ({ viewer, audiences }, files, kind) =>
+    files
+        .where('audience', 'in', audiences)
+        .$if(!(viewer.isGuest && kind), (all) => all.where('workspaceId', '=', viewer.workspaceId));
+
+async function anywhere(scope, files, { projectId, kind }) {
     const within = projectId
         ? files.where('audience', '=', (await scope.row('project', projectId)).audience)
-        : files.where('workspaceId', '=', scope.viewer.workspaceId).where('audience', 'in', scope.audiences);
+        : inSight(scope, files, kind);
     const sourceInSight = ({ selectFrom }) =>
         selectFrom('files as source')
             .select('source.id')

@@ -48,15 +48,18 @@ const isInArchivedSpace = (eb) =>
 export async function waitingSubmissionIds(scope) {
     const { viewer } = scope;
     if (!(await approvesAny(scope))) return [];
-    return inSight(scope)
-        .select(['id', 'createdAt as since'])
-        .where((eb) => eb.and({ workspaceId: viewer.workspaceId, status: 'submitted' }))
-        .where('approverLevel', '<=', viewer.level)
-        .where((eb) => eb('submitterId', '!=', viewer.id).or(eb.not(someoneElseApproves(scope, eb))))
-        .where((eb) => eb.not(isInArchivedSpace(eb)))
-        .orderBy('createdAt')
-        .limit(MOST_WAITING)
-        .execute();
+    return (
+        inSight(scope)
+            .select(['id', 'createdAt as since'])
+            .where((eb) => eb.and({ workspaceId: viewer.workspaceId, status: 'submitted' }))
+            // As an expression, the level cannot tempt the planner away from the index that is in order.
+            .where((eb) => eb(eb.cast('approverLevel', 'integer'), '<=', viewer.level))
+            .where((eb) => eb('submitterId', '!=', viewer.id).or(eb.not(someoneElseApproves(scope, eb))))
+            .where((eb) => eb.not(isInArchivedSpace(eb)))
+            .orderBy('createdAt')
+            .limit(MOST_WAITING)
+            .execute()
+    );
 }
 
 export async function countWaitingInSpaces({ db, viewer }, spaceIds) {

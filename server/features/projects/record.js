@@ -63,6 +63,6 @@ export function listProjects(scope, { query }) {
 export async function listJoinableProjects(scope, { query }) {
     const others = allProjects(scope).where('audience', 'not in', scope.audiences);
     const { ids, next } = await pageOfIds(others, query, NEWEST_FIRST);
-    const rows = await scope.services.records.load(scope.db, 'project', ids, []);
+    const rows = new Map((await rowsById(scope.db, 'projects', ids)).map((row) => [row.id, row]));
     return { items: ids.filter((id) => rows.has(id)).map((id) => pick(rows.get(id), ['id', 'name'])), next };
 }
