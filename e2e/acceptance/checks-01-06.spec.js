@@ -86,5 +86,5 @@ test("acceptance 6: level 3 may delete their own topic but not other people's @p
     await sam.button('Topic options').click();
     await sam.button('Delete topic').click();
     await sam.button('Delete').click();
-    await expect(sam.page.getByTestId('topic').filter({ visible: true })).toHaveText([/#1 Hers/]);
+    await expect(sam.cards('topic')).toHaveText([/#1 Hers/]);
 });

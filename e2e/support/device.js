@@ -61,6 +61,13 @@ export class Device {
     text = (text) => this.page.getByText(text, { exact: true }).filter({ visible: true });
     tab = (name) => this.role('tab', new RegExp(`^${name}`));
 
+    cards = (testId) => this.page.getByTestId(testId).filter({ visible: true });
+
+    /** Clicks each button in turn. Of several with one name it takes the last, which is the one on top. */
+    async press(...names) {
+        for (const name of names) await this.button(name).last().click();
+    }
+
     /** Everything that the app keeps in this browser, as one text. */
     stored = () => this.page.evaluate(() => JSON.stringify(localStorage));
 
@@ -81,7 +88,7 @@ export class Device {
     }
 
     get messages() {
-        return this.page.getByTestId('message').filter({ visible: true });
+        return this.cards('message');
     }
 
     message = (text) => this.messages.filter({ hasText: text });

@@ -5,6 +5,9 @@ export const takesEnter = () => false;
 
 export const composerProps = {};
 
+/** For a list beside a field. An iPhone's keyboard has no key that puts it away. */
+export const keyboardDismissMode = 'on-drag';
+
 /** A phone's multiline field grows by itself. */
 export function fitToContent() {}
 

@@ -23,3 +23,6 @@ export function fitToContent(textarea) {
 export const noFocusRing = { outlineStyle: 'none' };
 
 export const canHover = window.matchMedia('(hover: hover)').matches;
+
+/** Any scroll would take the focus from the field, even one that a new message causes. */
+export const keyboardDismissMode = 'none';
