@@ -16,10 +16,11 @@ export const GUEST_FIELDS = {
 
     topic: [
         ...fields(`
-            id containerType containerId number title body attachments attachmentIds authorId ownerId
+            id containerType containerId number title body attachments attachmentIds authorId requesterId ownerId
             dueDate isPinned isFollowing isUnread commentCount createdAt activeAt editedAt deletedAt version`),
         ...STATUS_FIELDS,
     ],
+    lostEdit: fields('id itemType itemId winnerId values createdAt version'),
     comment: fields(`
         id topicId authorId body attachments attachmentIds createdAt editedAt readCount readerCount isRead version`),
 

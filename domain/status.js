@@ -45,10 +45,10 @@ const HOUR_MS = 3_600_000;
 /** Where the API has the records of a type that has a status: 'sharedTask' is under /shared-tasks. */
 export const pathOfType = (type) => `/${type.replace(/[A-Z]/g, '-$&').toLowerCase()}s`;
 
-// A task's assignees stand in for a topic's owner, and its creator for the author.
+// A task's assignees stand in for a topic's owner, and its creator for the requester.
 export const ownersOf = (item) => item.assigneeIds ?? (item.ownerId ? [item.ownerId] : []);
 
-export const requesterOf = (item) => item.authorId ?? item.createdBy;
+export const requesterOf = (item) => item.requesterId ?? item.createdBy;
 
 export const findButton = (set, buttonId) => set?.buttons.find((button) => button.id === buttonId);
 
@@ -66,8 +66,9 @@ export const followersOf = (set, from) => set.buttons.filter((to) => mayFollow(f
 function isOpenTo(viewer, type, item, button) {
     const isOwner = ownersOf(item).includes(viewer.id);
     const isRequester = requesterOf(item) === viewer.id;
+    const isAuthor = item.authorId === viewer.id;
     return {
-        involved: isOwner || isRequester || can(viewer, 'edit', type === 'topic' ? 'topic' : 'task'),
+        involved: isOwner || isRequester || isAuthor || can(viewer, 'edit', type === 'topic' ? 'topic' : 'task'),
         team: isOwner || !viewer.isGuest,
         owner: isOwner,
         requester: isRequester,
@@ -135,7 +136,7 @@ export function isStuck(item, button, now) {
 export function mayChangeButtons(viewer, topic, set) {
     if (viewer.isGuest) return false;
     const isBound = set?.buttons.some(hasRules) && !(set.topicId && set.writerId === viewer.id);
-    return can(viewer, 'edit', 'topic') || (requesterOf(topic) === viewer.id && !isBound);
+    return can(viewer, 'edit', 'topic') || (topic.authorId === viewer.id && !isBound);
 }
 
 /** What the editor points out, as `{ kind, button? }`. None of it stops a set from being saved. */

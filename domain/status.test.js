@@ -16,7 +16,7 @@ const PEOPLE = [
     person('guest', 10, true),
 ];
 
-const TOPIC = { statusId: 'a', authorId: 'author', ownerId: 'owner' };
+const TOPIC = { statusId: 'a', authorId: 'author', requesterId: 'author', ownerId: 'owner' };
 
 function ruleBroken(viewer, rules, { type = 'topic', item = TOPIC, from, ...press } = {}) {
     const set = { buttons: [button('a', from), button('b', rules)] };
@@ -32,6 +32,12 @@ test('who may press', () => {
     assert.deepEqual(whoMay({ who: 'requester' }), ['author']);
     assert.deepEqual(whoMay({ who: 'level', minLevel: 5 }), ['editor', 'admin']);
     assert.deepEqual(whoMay({ who: 'guests' }), ['guest']);
+});
+
+test('on a request written for a guest, the guest is the requester and its author stays involved', () => {
+    const request = { item: { ...TOPIC, requesterId: 'guest' } };
+    assert.deepEqual(whoMay({ who: 'requester' }, request), ['guest']);
+    assert.deepEqual(whoMay({}, request), ['author', 'owner', 'editor', 'admin', 'guest']);
 });
 
 test("a task's assignees stand in for the owner, and its edit right for the topic's", () => {

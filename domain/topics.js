@@ -15,7 +15,7 @@ const isAuthor = (viewer, item) => item.authorId === viewer.id;
 
 export const mayEditTopic = (viewer, topic) => isAuthor(viewer, topic) || can(viewer, 'edit', 'topic');
 
-/** The owner and the due date are the staff's to set. An owner may hand their topic on. */
+/** The owner, the requester and the due date are the staff's to set. An owner may hand their topic on. */
 export const mayPlanTopic = (viewer, topic) =>
     !viewer.isGuest && (mayEditTopic(viewer, topic) || topic.ownerId === viewer.id);
 
@@ -31,6 +31,9 @@ export const mayDeletePost = (viewer, item) => isAuthor(viewer, item) || can(vie
 export const mayRemind = (viewer, item) => !viewer.isGuest && mayEditTopic(viewer, item);
 
 export const isSharedTopic = (topic) => topic.containerType === 'extranet';
+
+/** A request without an owner at hand waits on all of its space's staff, so any of them may become its owner. */
+export const mayTakeTopic = (viewer, topic, hasOwner) => !viewer.isGuest && isSharedTopic(topic) && !hasOwner;
 
 /** `button` is the topic's status button, if it has one. */
 export const isTopicOverdue = ({ dueDate }, button, today) => Boolean(dueDate) && dueDate < today && !button?.isDone;

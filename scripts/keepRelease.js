@@ -30,7 +30,7 @@ function unsentWork({ user, member }, seen) {
             patch: { topicId: topic.id, attachments: [] },
         }),
         {
-            kind: 'taskEdit',
+            kind: 'edit',
             type: 'task',
             id: task.id,
             method: 'PATCH',

@@ -4,6 +4,7 @@ import { attendance } from './features/attendance/index.js';
 import { auth } from './features/auth/index.js';
 import { calendar } from './features/calendar/index.js';
 import { chat } from './features/chat/index.js';
+import { edits } from './features/edits/index.js';
 import { files } from './features/files/index.js';
 import { forms } from './features/forms/index.js';
 import { groups } from './features/groups/index.js';
@@ -53,6 +54,7 @@ const FEATURES = [
     status,
     topics,
     tasks,
+    edits,
     spaces,
     progress,
     calendar,

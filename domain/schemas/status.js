@@ -129,3 +129,8 @@ export const boardColumnSchema = boardScopeSchema.extend({
     ...paging.shape,
     stuck: z.stringbool().default(false).describe('Only those that are stuck, the longest first'),
 });
+
+export const ownColumnSchema = boardColumnSchema.extend({ done: z.stringbool().default(false) });
+
+/** Stands for a set's id on the board of the topics that have buttons of their own. */
+export const OWN_BUTTONS = 'own';

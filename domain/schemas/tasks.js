@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { datesAreInOrder } from '../tasks.js';
-import { attachmentIds, date, id, ids, instant, name, paging, position, text } from './fields.js';
+import { mergingFields } from './edits.js';
+import { attachmentIds, date, id, ids, name, paging, text } from './fields.js';
 
 const MOST_ASSIGNEES = 200;
 
@@ -57,11 +58,7 @@ export const taskEditSchema = z
         endDate: taskDate.optional(),
         assigneeIds: assigneeIds.optional(),
         statusId: id.optional(),
-        attachmentIds: attachmentIds.optional(),
-        seenAttachmentIds: attachmentIds.optional().describe('What the editor saw. Files attached since then stay.'),
-        baseVersion: position.optional().describe('The `version` that the editor saw. A 409 if it has moved.'),
-        editedAt: instant.optional().describe("When the edit was made, by the server's clock"),
-        merge: z.boolean().default(false).describe('After a 409: keep both sides, and the later edit of one field'),
+        ...mergingFields,
     })
     .refine(...inOrder)
     .refine((edit) => !(edit.merge && edit.statusId), {

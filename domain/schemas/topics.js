@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { attachmentIds, date, id, ids, name, paging, position, text } from './fields.js';
+import { mergingFields } from './edits.js';
+import { attachmentIds, date, id, ids, name, paging, text } from './fields.js';
 import { statusChoiceFields } from './status.js';
 
 export const MOST_RECEIPTS_AT_ONCE = 1000;
@@ -9,6 +10,7 @@ const title = name('Enter a title');
 const topicBody = text(LIMITS.bodyLength);
 const commentBody = text(LIMITS.messageLength, 'Write a comment');
 const containerType = z.enum(['project', 'extranet']);
+const requesterId = id.optional().describe('Who asked for it: its author, or a guest of its space');
 const switchedOn = z.stringbool().optional();
 
 export const newTopicSchema = z.object({
@@ -18,6 +20,7 @@ export const newTopicSchema = z.object({
     title,
     body: topicBody.default(''),
     attachmentIds: attachmentIds.default([]),
+    requesterId,
     ownerId: id.nullish(),
     dueDate: date.nullish(),
     fromMessageId: id.optional().describe("Leaves a card in that message's thread, and may attach its files"),
@@ -27,11 +30,11 @@ export const newTopicSchema = z.object({
 export const topicEditSchema = z.object({
     title: title.optional(),
     body: topicBody.optional(),
-    attachmentIds: attachmentIds.optional(),
+    requesterId,
     ownerId: id.nullish(),
     dueDate: date.nullish(),
     isPinned: z.boolean().optional(),
-    baseVersion: position.optional().describe('A 409 if a field in this edit has changed since that `version`'),
+    ...mergingFields,
 });
 
 export const topicFilterSchema = paging.extend({
@@ -47,6 +50,9 @@ export const topicCountsSchema = z.object({ containerType, containerId: id });
 
 export const followingSchema = z.object({ isFollowing: z.boolean() });
 
+/** How a comment with neither words nor files is refused. */
+export const EMPTY_COMMENT = { path: ['body'], error: 'Write a comment' };
+
 export const newCommentSchema = z
     .object({
         id: id.optional(),
@@ -54,10 +60,7 @@ export const newCommentSchema = z
         attachmentIds: attachmentIds.default([]),
         internal: z.boolean().default(false).describe("In a space: for the space's staff only"),
     })
-    .refine((comment) => comment.body || comment.attachmentIds.length > 0, {
-        path: ['body'],
-        error: 'Write a comment',
-    });
+    .refine((comment) => comment.body || comment.attachmentIds.length > 0, EMPTY_COMMENT);
 
 export const commentEditSchema = z.object({ body: commentBody });
 

@@ -25,6 +25,8 @@ export async function createTopics(db) {
             containerId: required('text'),
             number: required('integer'),
             title: required('text'),
+            // Its author, or the guest for whom staff wrote it down.
+            requesterId: required('text'),
             ownerId: optional('text'),
             dueDate: optional('text'),
             // The due date for as long as the status is not done, so that an index finds what is overdue.
@@ -35,8 +37,7 @@ export async function createTopics(db) {
             listOrder: required('text'),
             commentCount: withDefault('integer', 0),
             noteCount: withDefault('integer', 0),
-            // For each edited field, the `version` that last changed it.
-            fieldVersions: required('json'),
+            edits: required('json'),
             deletedAt: optional('text'),
         },
         {
@@ -48,7 +49,7 @@ export async function createTopics(db) {
                 ['containerId', 'openDueDate', 'id'],
                 ['workspaceId', 'activeAt', 'id'],
                 ['ownerId', 'statusId', 'statusAt'],
-                ['authorId', 'statusId', 'statusAt'],
+                ['requesterId', 'statusId', 'statusAt'],
             ],
         },
     );

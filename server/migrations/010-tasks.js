@@ -47,12 +47,13 @@ export async function createTasks(db) {
         {
             id: key,
             audience: required('text'),
-            taskId: belongsTo('tasks'),
+            itemType: required('text'),
+            itemId: required('text'),
             winnerId: belongsTo('members'),
             values: required('json'),
             createdAt: required('text'),
             version,
         },
-        { indexes: [['audience', 'createdAt', 'id'], ['taskId']] },
+        { indexes: [['audience', 'createdAt', 'id'], ['itemId']] },
     );
 }

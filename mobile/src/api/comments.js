@@ -17,6 +17,6 @@ export const commentsApi = {
             patch: { topicId, attachments },
         };
     },
-    edit: (id, body) => ({ method: 'PATCH', path: `/comments/${id}`, body, type: 'comment', id }),
+    edit: (id, body) => ({ method: 'PATCH', path: `/comments/${id}`, body, type: 'comment', id, patch: body }),
     remove: (id) => ({ method: 'DELETE', path: `/comments/${id}`, type: 'comment', id }),
 };

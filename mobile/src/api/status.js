@@ -1,3 +1,4 @@
+import { OWN_BUTTONS } from '@tcb/domain/schemas/status';
 import { pathOfType } from '@tcb/domain/status';
 import { allQuery, answerQuery, listQuery, recordQuery } from './queries';
 
@@ -27,9 +28,12 @@ const BOARD_INPUTS = ['topic', 'statusSet', 'project', 'space'];
 /** `scope` is `{ containerType, containerId }`, or empty for everything. */
 export const boardApi = {
     sets: (scope) => answerQuery('/board', scope, BOARD_INPUTS),
-    counts: (setId, scope) => answerQuery(`/board/sets/${setId}`, scope, BOARD_INPUTS),
-    column: (statusId, scope) =>
-        listQuery('topic', `/board/columns/${statusId}`, { ...scope, limit: 20 }, BOARD_INPUTS),
+    counts: (setId, scope) =>
+        answerQuery(setId === OWN_BUTTONS ? '/board/own' : `/board/sets/${setId}`, scope, BOARD_INPUTS),
+    column({ id, isOwn, isDone }, scope) {
+        const [path, filter] = isOwn ? ['/board/own/topics', { done: isDone }] : [`/board/columns/${id}`];
+        return listQuery('topic', path, { ...scope, ...filter, limit: 20 }, BOARD_INPUTS);
+    },
     chart: (setId, scope) => answerQuery(`/board/sets/${setId}/chart`, scope, BOARD_INPUTS),
     move: (body) => ({ method: 'POST', path: '/board/moves', body }),
 };

@@ -1,6 +1,5 @@
+import { idsOf } from './edits';
 import { allQuery, listQuery, recordQuery } from './queries';
-
-const idsOf = (attachments) => attachments.map(({ id }) => id);
 
 /** Fetched once and then kept in step by the feed, so that one edit never refetches a long list. */
 const tasksWhere = (where, params) => ({ ...allQuery('task', '/tasks'), params: { ...params, limit: 200 }, where });
@@ -32,24 +31,5 @@ export const tasksApi = {
             statusSetId: container.statusSetId,
         },
     }),
-
-    /** `seen` is the task as the editor saw it. */
-    edit: (seen, { attachments, ...changes }) => ({
-        method: 'PATCH',
-        path: `/tasks/${seen.id}`,
-        body: {
-            ...changes,
-            ...(attachments && { attachmentIds: idsOf(attachments), seenAttachmentIds: idsOf(seen.attachments) }),
-            baseVersion: seen.version ?? 1,
-        },
-        type: 'task',
-        id: seen.id,
-        kind: 'taskEdit',
-        needs: idsOf(attachments ?? []),
-        patch: { ...changes, ...(attachments && { attachments }) },
-    }),
     remove: (id) => ({ method: 'DELETE', path: `/tasks/${id}`, type: 'task', id }),
-
-    lostEdits: () => allQuery('lostEdit', '/lost-edits'),
-    dismissLostEdit: (id) => ({ method: 'DELETE', path: `/lost-edits/${id}`, type: 'lostEdit', id }),
 };

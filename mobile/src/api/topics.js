@@ -13,7 +13,6 @@ export const topicsApi = {
     unreadCount: () => answerQuery('/topics/unread-count', undefined, ['topic']),
     one: (id) => recordQuery('topic', id, pathOf(id)),
     create: (body) => ({ method: 'POST', path: '/topics', body, type: 'topic' }),
-    edit: (id, body) => writeTo(id, 'PATCH', '', body),
     remove: (id) => writeTo(id, 'DELETE', ''),
     follow: (id, isFollowing) => ({ ...writeTo(id, 'PUT', '/following', { isFollowing }), patch: { isFollowing } }),
     markRead: (id, body) => ({ ...writeTo(id, 'POST', '/receipts', body), kind: 'receipts' }),

@@ -1,13 +1,24 @@
+import { t } from 'i18next';
 import { useMemo, useState } from 'react';
-import { isStuck } from '@tcb/domain/status';
-import { projectsApi } from '../api/projects';
-import { spacesApi } from '../api/spaces';
+import { OWN_BUTTONS } from '@tcb/domain/schemas/status';
+import { isStuck, STATUS_COLORS } from '@tcb/domain/status';
 import { boardApi } from '../api/status';
 import { useMinute } from './useMinute';
-import { useAnswer, useList, useOne } from './useQuery';
-import { useRecord, useRecords } from './useRecords';
-import { useStatusSets } from './useStatus';
+import { useAnswer, useList } from './useQuery';
+import { useRecords } from './useRecords';
+import { useButtonLookup, useStatusSets } from './useStatus';
 import { useWorkspace } from './useWorkspace';
+
+/** Stands for a set on the board of the topics that have buttons of their own. Nothing can be pressed in it. */
+const ownButtonsSet = () => ({
+    id: OWN_BUTTONS,
+    name: t('status.ownBoard'),
+    isOwn: true,
+    buttons: [
+        { id: 'open', label: t('status.stillOpen'), color: STATUS_COLORS.blue, isDone: false, isOwn: true },
+        { id: 'done', label: t('status.done'), color: STATUS_COLORS.green, isDone: true, isOwn: true },
+    ],
+});
 
 /** The sets that a board can show, with their counts. It opens on the fullest and stays there until one is chosen. */
 export function useBoardSets(scope) {
@@ -18,28 +29,22 @@ export function useBoardSets(scope) {
     const [order, setOrder] = useState([]);
     const countOf = (set) => totals.answer?.topicsBySet[set.id] ?? 0;
     const isLoaded = sets.isLoaded && totals.isLoaded;
-    const set = sets.items.find(({ id }) => id === chosenId);
-    if (isLoaded && !set && sets.items.length > 0) {
-        const fullestFirst = [...sets.items].sort((a, b) => countOf(b) - countOf(a)).map(({ id }) => id);
+    const [own] = useState(ownButtonsSet);
+    const all = countOf(own) > 0 ? [...sets.items, own] : sets.items;
+    const set = all.find(({ id }) => id === chosenId);
+    if (isLoaded && !set && all.length > 0) {
+        const fullestFirst = [...all].sort((a, b) => countOf(b) - countOf(a)).map(({ id }) => id);
         setOrder(fullestFirst);
         choose(fullestFirst[0]);
     }
     const placeOf = ({ id }) => (order.includes(id) ? order.indexOf(id) : order.length);
     return {
-        sets: [...sets.items].sort((a, b) => placeOf(a) - placeOf(b)),
+        sets: [...all].sort((a, b) => placeOf(a) - placeOf(b)),
         set,
         countOf,
         choose,
         query: { error: sets.error ?? totals.error, reload: () => Promise.all([sets.reload(), totals.reload()]) },
     };
-}
-
-/** A project or a space. Many cards share a few of them, so only one that the cache lacks is asked for. */
-export function useContainerOf({ containerType, containerId }) {
-    const query = containerId && (containerType === 'project' ? projectsApi : spacesApi).one(containerId);
-    const held = useRecord(query?.type, containerId);
-    useOne(!held && query);
-    return held;
 }
 
 const newestFirst = (a, b) => (a.statusAt < b.statusAt ? 1 : -1);
@@ -49,24 +54,30 @@ export function useBoardColumn(button, scope, isStuckOnly) {
     const { connection } = useWorkspace();
     const [openedAt] = useState(connection.now);
     const now = useMinute();
-    const list = useList(boardApi.column(button.id, { ...scope, ...(isStuckOnly && { stuck: true }) }));
+    const list = useList(boardApi.column(button, { ...scope, ...(isStuckOnly && { stuck: true }) }));
     const cached = useRecords('topic');
     const [projects, spaces] = [useRecords('project'), useRecords('space')];
+    const buttonOf = useButtonLookup();
     const { containerId } = scope;
 
     const items = useMemo(() => {
-        const listed = list.items.filter((topic) => topic.statusId === button.id);
-        if (isStuckOnly) return listed.filter((topic) => isStuck(topic, button, now));
+        const isHere = (at) => (button.isOwn ? at?.isOwn && at.isDone === button.isDone : at?.id === button.id);
+        // A topic's own buttons are only fetched by its card, so until then the server's list is believed.
+        const listed = list.items.filter((topic) => {
+            const at = buttonOf(topic);
+            return at ? isHere(at) && (!isStuckOnly || isStuck(topic, at, now)) : button.isOwn;
+        });
+        if (isStuckOnly) return listed;
         const isOnBoard = (id) =>
             containerId
                 ? id === containerId
                 : ![...projects, ...spaces].some((each) => each.id === id && each.archived);
         const hasArrived = (topic) =>
-            topic.statusId === button.id &&
+            isHere(buttonOf(topic)) &&
             (topic.unsent || topic.statusAt >= openedAt) &&
             isOnBoard(topic.containerId) &&
             !listed.some(({ id }) => id === topic.id);
         return [...cached.filter(hasArrived), ...listed].sort(newestFirst);
-    }, [list.items, cached, button, isStuckOnly, now, openedAt, containerId, projects, spaces]);
+    }, [list.items, cached, button, buttonOf, isStuckOnly, now, openedAt, containerId, projects, spaces]);
     return { ...list, items };
 }

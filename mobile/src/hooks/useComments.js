@@ -8,9 +8,12 @@ const FROM_THE_START = '';
 // Not localeCompare, which is slow on Hermes.
 const placeOf = ({ createdAt, id }) => createdAt + id;
 
+/** A comment that the server does not have yet, unlike one with only an edit on its way. */
+export const isUnposted = (comment) => Boolean(comment.unsent?.creates);
+
 const inOrderOfPosting = (a, b) =>
-    Boolean(a.unsent) - Boolean(b.unsent) ||
-    (a.unsent ? a.unsent.order - b.unsent.order : placeOf(a) < placeOf(b) ? -1 : 1);
+    isUnposted(a) - isUnposted(b) ||
+    (isUnposted(a) ? a.unsent.order - b.unsent.order : placeOf(a) < placeOf(b) ? -1 : 1);
 
 /**
  * A topic's comments from `since` on, oldest first, then my unsent ones. They come from the cache, so that a
@@ -28,7 +31,10 @@ export function useComments(topicId, wantedId) {
     const since = reached ?? FROM_THE_START;
 
     const items = useMemo(
-        () => cached.filter((each) => isHere(each) && (each.unsent || each.createdAt >= since)).sort(inOrderOfPosting),
+        () =>
+            cached
+                .filter((each) => isHere(each) && (isUnposted(each) || each.createdAt >= since))
+                .sort(inOrderOfPosting),
         [cached, isHere, since],
     );
 

@@ -1,7 +1,8 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { findButton } from '@tcb/domain/status';
 import { statusApi, statusSetsApi } from '../api/status';
 import { isStatusWrite } from '../store/presses';
+import { useEveryPage } from './useEveryPage';
 import { useList, useOne } from './useQuery';
 import { useRecord, useRecords, useWrites } from './useRecords';
 import { useViewer } from './useViewer';
@@ -24,8 +25,7 @@ export function useStatusSet(id) {
 
 export function useStatusOf(item) {
     const set = useStatusSet(item?.statusSetId);
-    // A topic that is still queued holds the buttons that were made for it.
-    return { set, button: set ? findButton(set, item.statusId) : item?.buttons?.[0] };
+    return { set, button: findButton(set, item?.statusId) };
 }
 
 /** What the rules in `domain/status` take, with the current `button`. `context` is null until all of it is at hand. */
@@ -35,24 +35,21 @@ export function usePressContext(type, item) {
     return { set, button, context: viewer && set && button ? { viewer, type, item, set } : null };
 }
 
-/** A function from an item to its button, for many items at once. */
+/** A function from an item to its button, for many items at once. One that was made for a single topic `isOwn`. */
 export function useButtonLookup() {
     const sets = useRecords('statusSet');
     return useMemo(() => {
-        const buttons = new Map(sets.flatMap((set) => set.buttons.map((button) => [button.id, button])));
+        const entriesOf = (set) =>
+            set.buttons.map((button) => [button.id, set.topicId ? { ...button, isOwn: true } : button]);
+        const buttons = new Map(sets.flatMap(entriesOf));
         return (item) => buttons.get(item.statusId);
     }, [sets]);
 }
 
 /** An item's whole history, oldest first, and then my presses that are still on their way. */
 export function useStatusHistory(type, id) {
-    const history = useList(id && statusApi.history(type, id));
+    const history = useEveryPage(useList(id && statusApi.history(type, id)));
     const writes = useWrites((write) => isStatusWrite(write) && write.id === id && !write.failure);
-    const { hasMore, loadMore, error } = history;
-    useEffect(() => {
-        if (hasMore && !error) loadMore();
-    }, [hasMore, loadMore, error]);
-
     // An entry arrives live a moment before the list is read again, so the cache is the fuller source.
     const cached = useRecords('statusChange');
     const items = useMemo(() => {

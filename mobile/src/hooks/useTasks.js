@@ -1,7 +1,7 @@
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { byDeadline, isOverdue } from '@tcb/domain/tasks';
-
 import { tasksApi } from '../api/tasks';
+import { useEveryPage } from './useEveryPage';
 import { useList, useOne } from './useQuery';
 import { useRecord } from './useRecords';
 import { useButtonLookup } from './useStatus';
@@ -55,10 +55,6 @@ export function useDueTasks() {
 
 /** The tasks of open projects and spaces whose `dueDate` is in a range of dates, for the calendar. */
 export function useDeadlines(from, to) {
-    const list = useList(tasksApi.dueBetween(from, to));
-    const { hasMore, loadMore, error } = list;
-    useEffect(() => {
-        if (hasMore && !error) loadMore();
-    }, [hasMore, loadMore, error]);
+    const list = useEveryPage(useList(tasksApi.dueBetween(from, to)));
     return { ...list, items: useMemo(() => list.items.filter((task) => !task.archived), [list.items]) };
 }

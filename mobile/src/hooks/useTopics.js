@@ -4,15 +4,33 @@ import { spacesApi } from '../api/spaces';
 import { topicsApi } from '../api/topics';
 import { waitingApi } from '../api/waiting';
 import { useActiveMembers } from './useMembers';
+import { useAllProjects } from './useProjects';
 import { useAnswer, useOne } from './useQuery';
+import { useRecord } from './useRecords';
+import { useSpaces } from './useSpaces';
 
 const NONE = [];
 
 const CONTAINER_APIS = { project: projectsApi, extranet: spacesApi };
 
-/** The project or space that a topic is in, or null until it has loaded. */
-export const useContainer = ({ containerType, containerId }) =>
-    useOne(containerId && CONTAINER_APIS[containerType].one(containerId)).record;
+/** The project or space that something is in, or null until it has loaded. Only one that the cache lacks is fetched. */
+export function useContainer({ containerType, containerId }) {
+    const query = containerId && CONTAINER_APIS[containerType].one(containerId);
+    const held = useRecord(query?.type, containerId);
+    useOne(!held && query);
+    return held;
+}
+
+/** All of my projects and spaces that are not archived, each as `{ containerType, containerId, name }`. */
+export function usePlaces() {
+    const [projects, spaces] = [useAllProjects(), useSpaces()];
+    const placesOf = (containerType, { items }) =>
+        items.filter(({ archived }) => !archived).map(({ id, name }) => ({ containerType, containerId: id, name }));
+    return {
+        places: [...placesOf('project', projects), ...placesOf('extranet', spaces)],
+        isLoaded: projects.isLoaded && spaces.isLoaded,
+    };
+}
 
 /** The active people of a project or space, guests too, and its staff alone. */
 export function useContainerPeople(container) {

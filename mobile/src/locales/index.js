@@ -6,6 +6,7 @@ import attendance from './en/attendance.json';
 import calendar from './en/calendar.json';
 import chat from './en/chat.json';
 import common from './en/common.json';
+import edits from './en/edits.json';
 import entry from './en/entry.json';
 import errors from './en/errors.json';
 import files from './en/files.json';
@@ -30,6 +31,7 @@ const english = {
     calendar,
     chat,
     common,
+    edits,
     entry,
     errors,
     files,

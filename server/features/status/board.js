@@ -1,12 +1,12 @@
 import { can } from '@tcb/domain/access';
 import { audienceKind } from '@tcb/domain/audiences';
-import { MOST_STUCK_COUNTED, STAYS_IN_A_MEDIAN } from '@tcb/domain/schemas/status';
+import { MOST_STUCK_COUNTED, OWN_BUTTONS, STAYS_IN_A_MEDIAN } from '@tcb/domain/schemas/status';
 import { findButton, stuckBefore } from '@tcb/domain/status';
 import { notFound } from '../../platform/errors.js';
 import { findContainer } from '../projects/containers.js';
 
 /** The audiences on a board: one container's, or those of all the viewer's that are not archived. */
-async function audiencesOnBoard(scope, { containerType, containerId }) {
+export async function audiencesOnBoard(scope, { containerType, containerId }) {
     const container = containerId && (await findContainer(scope, containerType, containerId));
     if (!can(scope.viewer, 'view', 'topic')) return [];
     if (container) return [container.audience];
@@ -44,7 +44,14 @@ const stuckAt = (db, audiences, button) =>
     topicsAt(db, audiences, button).where('statusAt', '<', stuckBefore(button, Date.now()) ?? '');
 
 export async function countSets(scope, { query }) {
-    return { topicsBySet: await countBy(scope.db, await audiencesOnBoard(scope, query), 'setId') };
+    const audiences = await audiencesOnBoard(scope, query);
+    // Only one topic's buttons have the audience of a project or a space.
+    const { own } = await scope.db
+        .selectFrom('statusSets')
+        .select((eb) => eb.fn.countAll().as('own'))
+        .where('audience', 'in', audiences)
+        .executeTakeFirstOrThrow();
+    return { topicsBySet: { ...(await countBy(scope.db, audiences, 'setId')), [OWN_BUTTONS]: own } };
 }
 
 /** Answers with each button of a set: its `count`, and whatever `measure(db, audiences, button)` adds. */
@@ -62,14 +69,15 @@ const perButton =
         return { buttons: await Promise.all(set.buttons.map(describe)) };
     };
 
-export const countColumns = perButton(async (db, audiences, button) => {
-    if (!button.stuckAfterHours) return { stuckCount: 0 };
-    const stuck = stuckAt(db, audiences, button).select('id').limit(MOST_STUCK_COUNTED);
-    return db
-        .selectFrom(stuck.as('stuck'))
+export const countStuck = (db, stuck) =>
+    db
+        .selectFrom(stuck.select('topics.id').limit(MOST_STUCK_COUNTED).as('stuck'))
         .select((eb) => eb.fn.countAll().as('stuckCount'))
         .executeTakeFirstOrThrow();
-});
+
+export const countColumns = perButton((db, audiences, button) =>
+    button.stuckAfterHours ? countStuck(db, stuckAt(db, audiences, button)) : { stuckCount: 0 },
+);
 
 function medianOf(values) {
     const sorted = values.toSorted((a, b) => a - b);
@@ -97,6 +105,13 @@ export const chartSet = perButton(async (db, audiences, button) => {
     return { medianMs: medianOf(ended.map((stay) => Date.parse(stay.at) - Date.parse(stay.enteredAt))) };
 });
 
+export const pageOfColumn = (scope, topics, query) =>
+    scope.page('topic', topics, query, {
+        by: 'statusAt',
+        direction: query.stuck ? 'asc' : 'desc',
+        idColumn: 'topics.id',
+    });
+
 export async function listColumn(scope, { params, query }) {
     const found = await scope.db
         .selectFrom('statusButtons')
@@ -107,5 +122,5 @@ export async function listColumn(scope, { params, query }) {
     const button = findButton(await scope.row('statusSet', found.setId), params.id);
     if (!button) throw notFound();
     const topics = (query.stuck ? stuckAt : topicsAt)(scope.db, await audiencesOnBoard(scope, query), button);
-    return scope.page('topic', topics, query, { by: 'statusAt', direction: query.stuck ? 'asc' : 'desc' });
+    return pageOfColumn(scope, topics, query);
 }

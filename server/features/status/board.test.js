@@ -41,6 +41,37 @@ test('a board counts and lists only what its reader can see, and marks what is s
     assert.equal(await sam.status('GET', `/board?containerId=${hidden.id}`), 404);
 });
 
+test('topics with buttons of their own have a board of open and done', async () => {
+    const { admin, sam, project } = await smallTeam(server);
+    const post = (title, stuckAfterHours, container = project) =>
+        postTopic(admin, container, {
+            title,
+            buttons: [
+                { label: 'To decide', color: '#F59E0B', stuckAfterHours },
+                { label: 'Decided', color: '#10B981', isDone: true },
+            ],
+        });
+    const topics = [await post('Stuck', 1), await post('Patient', 24), await post('Decided')];
+    await post('Hidden', 1, await admin.post('/projects', { name: 'Hidden' }));
+    await postTopic(admin, project, { title: 'Usual' });
+    const titles = async (query) =>
+        (await sam.all(`/board/own/topics?limit=1&${query}`)).map(({ title }) => title).sort();
+    assert.deepEqual(await titles('stuck=true'), []);
+    await ageTopics(server, admin, topics, 2);
+    await pressLabel(admin, topics[2], 'Decided');
+
+    assert.equal((await sam.get('/board')).topicsBySet.own, 3);
+    assert.deepEqual((await sam.get('/board/own')).buttons, [
+        { id: 'open', count: 2, stuckCount: 1 },
+        { id: 'done', count: 1, stuckCount: 0 },
+    ]);
+    assert.deepEqual(await Promise.all(['', 'stuck=true', 'done=true'].map(titles)), [
+        ['Patient', 'Stuck'],
+        ['Stuck'],
+        ['Decided'],
+    ]);
+});
+
 test('the chart gives the median of finished stays, without those that were undone or are out of sight', async () => {
     const { admin, sam, project } = await smallTeam(server);
     const work = await setNamed(admin, 'Work');

@@ -1,5 +1,6 @@
 import { wordingFor } from '@tcb/domain/status';
-import { groupRows, pick, rowsById } from '../../platform/database/rows.js';
+import { pick, rowsById } from '../../platform/database/rows.js';
+import { withItems } from './itemRows.js';
 
 const worded = (button, viewer) => button && { id: button.id, label: wordingFor(viewer, button), color: button.color };
 
@@ -14,16 +15,8 @@ function sentenceFor({ kind, fromButton, toButton, overruledId }, viewer) {
 /** An entry of an item's history. It holds copies of its buttons, so later edits of the set leave it as it was. */
 export const changeType = {
     name: 'statusChange',
-    async load(db, ids, readerIds, records) {
-        const rows = await rowsById(db, 'statusChanges', ids);
-        const rowsOf = groupRows(rows, 'itemType');
-        const items = new Map();
-        for (const type of new Set(rows.map((row) => row.itemType))) {
-            const itemIds = [...new Set(rowsOf(type).map((row) => row.itemId))];
-            items.set(type, await records.load(db, type, itemIds, readerIds));
-        }
-        return rows.map((row) => ({ ...row, item: items.get(row.itemType).get(row.itemId) })).filter((row) => row.item);
-    },
+    load: async (db, ids, readerIds, records) =>
+        withItems(db, await rowsById(db, 'statusChanges', ids), readerIds, records),
     // Guests get a task's status, but not the notes behind it.
     canView: (viewer, { itemType, item }, records) =>
         (!viewer.isGuest || itemType === 'topic') && records.isVisible(viewer, itemType, item),

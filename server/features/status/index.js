@@ -4,6 +4,7 @@ import { chartSet, countColumns, countSets, listColumn } from './board.js';
 import { moveTopics } from './boardMoves.js';
 import { changeType } from './changeRecord.js';
 import { dropContainerStatus } from './items.js';
+import { countOwnColumns, listOwnColumn } from './ownBoard.js';
 import { listSets, setType } from './setRecord.js';
 import { createSet, deleteSet, editSet, keepSet } from './sets.js';
 
@@ -63,7 +64,7 @@ export const status = {
         {
             method: 'GET',
             path: '/board',
-            summary: 'Count the topics that use each set',
+            summary: 'Count the topics that use each set, and as `own` those with buttons of their own',
             access: 'staff',
             query: schemas.boardScopeSchema,
             read: countSets,
@@ -91,6 +92,22 @@ export const status = {
             access: 'staff',
             query: schemas.boardColumnSchema,
             read: listColumn,
+        },
+        {
+            method: 'GET',
+            path: '/board/own',
+            summary: 'Count the open and the done topics that have buttons of their own, and those that are stuck',
+            access: 'staff',
+            query: schemas.boardScopeSchema,
+            read: countOwnColumns,
+        },
+        {
+            method: 'GET',
+            path: '/board/own/topics',
+            summary: 'List the open or the done topics that have buttons of their own',
+            access: 'staff',
+            query: schemas.ownColumnSchema,
+            read: listOwnColumn,
         },
         {
             method: 'POST',

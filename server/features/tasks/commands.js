@@ -1,10 +1,12 @@
 import { can } from '@tcb/domain/access';
 import { audienceKind, audiences } from '@tcb/domain/audiences';
+import { MERGED_FIELDS } from '@tcb/domain/edits';
 import { DATES_OUT_OF_ORDER } from '@tcb/domain/schemas/tasks';
-import { EDITABLE_FIELDS, editsAfter, mergeEdit } from '@tcb/domain/taskEdits';
 import { datesAreInOrder, spanOf } from '@tcb/domain/tasks';
 import { pick } from '../../platform/database/rows.js';
-import { conflict, forbidden, invalid } from '../../platform/errors.js';
+import { forbidden, invalid } from '../../platform/errors.js';
+import { eraseLostEdits, refreshLostEditNotices } from '../edits/lostEdits.js';
+import { demandSeen, settleEdit } from '../edits/merging.js';
 import { setAttachments } from '../files/attachments.js';
 import { notify, refreshNotices, retract } from '../notifications/notify.js';
 import { addShare, removeShares, sharesChanged } from '../progress/shares.js';
@@ -12,7 +14,6 @@ import { findOpenContainer } from '../projects/containers.js';
 import { logActivity } from '../spaces/activity.js';
 import { dropStatus, pressStatus, refreshStatusNotices, startStatus } from '../status/items.js';
 import { storeAssignees } from './assignees.js';
-import { eraseLostEdits, recordLosses, refreshLostEditNotices } from './lostEdits.js';
 import { idsOf, loadTask } from './rows.js';
 
 const GUEST_VISIBLE = ['title', 'startDate', 'endDate', 'assigneeIds'];
@@ -88,37 +89,15 @@ export async function createTask(tx, { body }) {
     return id;
 }
 
-/** Files merge by difference, so that nobody's upload is lost to an edit that never saw it. */
-function attachmentIdsAfter(task, { attachmentIds, seenAttachmentIds = idsOf(task.attachments) }) {
-    const kept = idsOf(task.attachments).filter((id) => attachmentIds.includes(id) || !seenAttachmentIds.includes(id));
-    return [...new Set([...kept, ...attachmentIds.filter((id) => !seenAttachmentIds.includes(id))])];
-}
-
 async function applyEdit(tx, task, body) {
-    const { baseVersion = task.version, editedAt = tx.now } = body;
-    const given = EDITABLE_FIELDS.filter((field) => body[field] !== undefined);
-    // A clock that runs ahead must not win every conflict to come.
-    const edit = {
-        changes: pick(body, given),
-        baseVersion,
-        at: editedAt < tx.now ? editedAt : tx.now,
-        by: tx.viewer.id,
-    };
-    const { changes, losses } = mergeEdit(task, edit);
-    await recordLosses(tx, task, losses);
-    if (Object.keys(changes).length === 0 && !body.attachmentIds) return;
+    const { changes, edits, attachmentIds } = await settleEdit(tx, 'task', task, body);
+    if (Object.keys(changes).length === 0 && !attachmentIds) return;
 
     const { assigneeIds, ...columns } = changes;
     const edited = { ...task, ...columns };
     if (!datesAreInOrder(edited)) throw invalid('endDate', DATES_OUT_OF_ORDER);
-    if (body.attachmentIds)
-        columns.attachments = await setAttachments(tx, asParent(task), attachmentIdsAfter(task, body));
-    await tx.update('tasks', 'task', task, {
-        ...columns,
-        dueDate: dueDateOf(edited),
-        edits: editsAfter(task, changes, edit),
-        updatedAt: tx.now,
-    });
+    if (attachmentIds) columns.attachments = await setAttachments(tx, asParent(task), attachmentIds);
+    await tx.update('tasks', 'task', task, { ...columns, dueDate: dueDateOf(edited), edits, updatedAt: tx.now });
     if (assigneeIds) await assign(tx, edited, assigneeIds, task.assigneeIds);
     if ('title' in changes || 'notes' in changes) tx.index('task', edited);
     if ('title' in changes) {
@@ -131,13 +110,11 @@ async function applyEdit(tx, task, body) {
 
 export async function editTask(tx, { params, body }) {
     const task = await findOpenTask(tx, params.id);
-    const { statusId, baseVersion = task.version, merge } = body;
+    const { statusId } = body;
     // The status has its own rules, which let an assignee press it without the right to edit.
-    const isEdit = !statusId || [...EDITABLE_FIELDS, 'attachmentIds'].some((field) => body[field] !== undefined);
+    const isEdit = !statusId || [...MERGED_FIELDS.task, 'attachmentIds'].some((field) => body[field] !== undefined);
     if (isEdit) tx.demand('edit', 'task');
-    if (baseVersion !== task.version && !merge) {
-        throw conflict('Someone else has changed this task', tx.present('task', task));
-    }
+    demandSeen(tx, 'task', task, body);
     if (statusId) await pressStatus(tx, 'task', task, { statusId });
     if (isEdit) await applyEdit(tx, statusId ? await loadTask(tx.db, task.id) : task, body);
     return task.id;

@@ -1,14 +1,12 @@
-import { paging } from '@tcb/domain/schemas/fields';
 import { newTaskSchema, taskEditSchema, taskListSchema } from '@tcb/domain/schemas/tasks';
 import { listSharedTasks } from '../progress/lists.js';
 import { statusRoutes } from '../status/routes.js';
 import { createTask, deleteTask, editTask } from './commands.js';
 import { listTasks } from './lists.js';
-import { dismissLostEdit, listLostEdits, lostEditType } from './lostEdits.js';
 import { taskType } from './record.js';
 
 export const tasks = {
-    recordTypes: [taskType, lostEditType],
+    recordTypes: [taskType],
     routes: [
         {
             method: 'POST',
@@ -51,20 +49,5 @@ export const tasks = {
             write: deleteTask,
         },
         ...statusRoutes('task'),
-        {
-            method: 'GET',
-            path: '/lost-edits',
-            summary: 'List my task edits that gave way to later ones',
-            access: 'staff',
-            query: paging,
-            read: listLostEdits,
-        },
-        {
-            method: 'DELETE',
-            path: '/lost-edits/:id',
-            summary: 'Dismiss a lost edit',
-            access: 'staff',
-            write: dismissLostEdit,
-        },
     ],
 };

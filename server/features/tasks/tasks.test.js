@@ -96,7 +96,7 @@ test('a stale edit is a 409; merged, both sides are kept and the later edit of a
     const { title, notes, endDate } = await sam.patch(path, { ...edit, merge: true });
     assert.deepEqual([title, notes, endDate], ['Sam', 'Grey', '2027-06-07']);
     const [lost] = await admin.all('/lost-edits');
-    assert.deepEqual([lost.taskId, lost.winnerId, lost.values], [task.id, sam.id, { title: 'Mina' }]);
+    assert.deepEqual([lost.itemId, lost.winnerId, lost.values], [task.id, sam.id, { title: 'Mina' }]);
     assert.match((await admin.all('/notifications'))[0].text, /Sam Lee replaced yours/);
     assert.deepEqual(await sam.all('/lost-edits'), []);
     assert.equal(await sam.status('DELETE', `/lost-edits/${lost.id}`), 404);

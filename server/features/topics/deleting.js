@@ -1,6 +1,7 @@
 import { audiences } from '@tcb/domain/audiences';
 import { mayDeletePost } from '@tcb/domain/topics';
 import { forbidden } from '../../platform/errors.js';
+import { eraseLostEdits } from '../edits/lostEdits.js';
 import { setAttachments } from '../files/attachments.js';
 import { retract } from '../notifications/notify.js';
 import { dropStatus, historyOf, narrowHistory } from '../status/items.js';
@@ -76,6 +77,7 @@ export async function deleteTopic(tx, { params }) {
 
     await dropStatus(tx, 'topic', topic, { keepHistory: isAnswered });
     await withdraw(tx, 'topic', [topic]);
+    await eraseLostEdits(tx, [topic.id]);
     await tallyOwner(tx, topic, -1);
     if (isAnswered) {
         await leavePlaceholder(tx, topic, comments, history);
@@ -92,6 +94,7 @@ export async function deleteTopicsIn(tx, container) {
     const topicIds = idsOf(await inContainer(tx.db.selectFrom('topics')).select('id').execute());
     await unlist(tx, 'comment', idsOf(await commentsOn(tx, topicIds)));
     await unlist(tx, 'topic', topicIds);
+    await eraseLostEdits(tx, topicIds);
     for (const table of ['topics', 'topicNumbers', 'topicOwnerTallies']) {
         await inContainer(tx.db.deleteFrom(table)).execute();
     }

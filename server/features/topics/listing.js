@@ -109,10 +109,10 @@ export async function countTopicsInSpaces(scope, spaceIds) {
         .select(['audience', 'turn', 'statusId'])
         .where('turn', 'is not', null)
         .execute();
-    // Staff can post in a space too, and then the requester's turn is theirs.
+    // Staff can ask for something in a space too, and then the requester's turn is theirs.
     const requesters = await scope.db
         .selectFrom('topics')
-        .innerJoin('members', 'members.id', 'topics.authorId')
+        .innerJoin('members', 'members.id', 'topics.requesterId')
         .select((eb) => ['topics.audience', 'members.isGuest', eb.fn.countAll().as('count')])
         .where('topics.audience', 'in', inSight)
         .where(

@@ -9,12 +9,65 @@ const server = useServer();
 
 const waitingOn = async (person) => (await person.all('/waiting')).map(({ title, pill }) => `${title}: ${pill.label}`);
 
-test("a topic that staff wrote never counts as waiting on the space's guests", async () => {
+test("a topic that staff wrote for themselves never counts as waiting on the space's guests", async () => {
     const { sam, space } = await teamWithSpace(server);
     const topic = await postTopic(sam, space);
     for (const label of ['In progress', 'Ready to sign off']) await pressLabel(sam, topic, label);
     const [{ waitingOnStaff, waitingOnGuests }] = await sam.all('/spaces/summaries');
     assert.deepEqual([waitingOnStaff, waitingOnGuests], [1, 0]);
+});
+
+test('a request that staff write down for a guest is theirs to sign off, and nobody else can', async () => {
+    const { admin, sam, guest, space, project } = await teamWithSpace(server);
+    const request = await postTopic(sam, space, { title: 'By phone', requesterId: guest.id, ownerId: sam.id });
+    assert.equal((await guest.all('/notifications'))[0].title, '#1 By phone');
+    for (const label of ['In progress', 'Ready to sign off']) await pressLabel(sam, request, label);
+    assert.deepEqual([await waitingOn(guest), await waitingOn(sam)], [['#1 By phone: Ready for your sign-off'], []]);
+    assert.equal((await sam.all('/spaces/summaries'))[0].waitingOnGuests, 1);
+    await assert.rejects(pressLabel(sam, request, 'Signed off'), /Only the requester/);
+    await pressLabel(guest, request, 'Signed off');
+
+    const stranger = await addGuest(admin, (await admin.post('/spaces', { name: 'Oak & Co' })).id, 'Tom Oakley');
+    for (const requesterId of [admin.id, stranger.id]) {
+        assert.equal(await admin.status('PATCH', `/topics/${request.id}`, { requesterId }), 400);
+    }
+    assert.equal(await sam.status('POST', '/topics', { ...placeOf(project), title: 'A', requesterId: guest.id }), 400);
+});
+
+test("a departed requester's turn falls to the owner, who names another guest", async () => {
+    const { admin, sam, guest, space } = await teamWithSpace(server);
+    const ben = await addGuest(admin, space.id, 'Ben Carter');
+    const request = await postTopic(guest, space, { title: 'Drip' });
+    await admin.patch(`/topics/${request.id}`, { ownerId: sam.id });
+    for (const label of ['In progress', 'Ready to sign off']) await pressLabel(sam, request, label);
+    await admin.delete(`/spaces/${space.id}/members/${guest.id}`);
+    assert.deepEqual(await waitingOn(sam), ['#1 Drip: Ready to sign off']);
+
+    await sam.patch(`/topics/${request.id}`, { requesterId: ben.id });
+    assert.deepEqual([await waitingOn(sam), (await ben.all('/notifications'))[0].kind], [[], 'turn']);
+    await pressLabel(ben, request, 'Signed off');
+});
+
+test('any of the staff may take a request that has no owner, and only then', async () => {
+    const { admin, sam, guest, space } = await teamWithSpace(server);
+    const [free, owned] = [await postTopic(guest, space), await postTopic(guest, space)];
+    await admin.patch(`/topics/${owned.id}`, { ownerId: admin.id });
+    const edit = (topic, fields) => sam.status('PATCH', `/topics/${topic.id}`, fields);
+    assert.equal(await edit(owned, { ownerId: sam.id }), 403);
+    assert.equal(await edit(free, { ownerId: admin.id }), 403);
+    assert.equal(await edit(free, { ownerId: sam.id, title: 'Mine' }), 403);
+    assert.equal(await edit(free, { ownerId: sam.id }), 200);
+});
+
+test('a guest whose earlier edit arrives late keeps its words, and staff do not get them', async () => {
+    const { admin, guest, space } = await teamWithSpace(server);
+    const { id, version: baseVersion, createdAt } = await postTopic(guest, space);
+    await admin.patch(`/topics/${id}`, { title: 'Door closer' });
+    const edit = { title: 'Door', baseVersion, editedAt: new Date(Date.parse(createdAt) - 1).toISOString() };
+    assert.equal((await guest.patch(`/topics/${id}`, { ...edit, merge: true })).title, 'Door closer');
+    const [lost] = await guest.all('/lost-edits');
+    assert.deepEqual([lost.values, await admin.all('/lost-edits')], [{ title: 'Door' }, []]);
+    await guest.delete(`/lost-edits/${lost.id}`);
 });
 
 test('a request goes from the guest to the staff and back, each in their own wording', async () => {
@@ -67,6 +120,8 @@ test('a guest changes only their own words', async () => {
         ['POST', '/topics', { ...placeOf(space), title: 'Mine', ownerId: admin.id }],
         ['POST', '/topics', { ...placeOf(space), title: 'Mine', statusSetId: null }],
         ['PATCH', `/topics/${own.id}`, { ownerId: guest.id }],
+        ['POST', '/topics', { ...placeOf(space), title: 'Mine', requesterId: admin.id }],
+        ['PATCH', `/topics/${other.id}`, { requesterId: guest.id }],
         ['PATCH', `/topics/${own.id}`, { isPinned: true }],
         ['PATCH', `/topics/${other.id}`, { title: 'Mine' }],
         ['DELETE', `/topics/${other.id}`],

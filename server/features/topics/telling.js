@@ -1,6 +1,7 @@
 import { audiences } from '@tcb/domain/audiences';
 import { topicGroup } from '@tcb/domain/topics';
 import { membersOfAudience } from '../../platform/audiences.js';
+import { refreshLostEditNotices } from '../edits/lostEdits.js';
 import { mentionedIn } from '../members/mentions.js';
 import { notify, refreshNotices } from '../notifications/notify.js';
 import { refreshStatusNotices } from '../status/items.js';
@@ -25,21 +26,23 @@ export async function tellMentioned(tx, topic, post, earlierBody) {
 const idsIn = async (tx, table, column, value) =>
     (await tx.db.selectFrom(table).select('id').where(column, '=', value).execute()).map(({ id }) => id);
 
-/** The notifications about a topic's comments and presses are headed by its title. */
+/** The notifications about a topic's comments, presses and lost edits are headed by its title. */
 export async function refreshHeadings(tx, topic) {
     await refreshNotices(tx, { type: 'comment', ids: await idsIn(tx, 'comments', 'topicId', topic.id) });
     await refreshStatusNotices(tx, topic.id);
+    await refreshLostEditNotices(tx, topic.id);
 }
 
 /** Those about a topic itself name its project or space. */
 export const refreshPlaceNames = async (tx, container) =>
     refreshNotices(tx, { type: 'topic', ids: await idsIn(tx, 'topics', 'containerId', container.id) });
 
+/** Whether a topic has an owner who is still in its project or space. */
+export const hasOwner = async (tx, { ownerId, audience }) =>
+    Boolean(ownerId && (await tx.viewerOf(ownerId))?.audiences.has(audience));
+
 /** What a guest writes in a topic that has no owner, or whose owner has left, goes to all of the space's staff. */
 export async function staffOnCall(tx, topic) {
-    if (!tx.viewer.isGuest) return [];
-    const owner = topic.ownerId && (await tx.viewerOf(topic.ownerId));
-    return owner?.audiences.has(topic.audience)
-        ? []
-        : membersOfAudience(tx.db, audiences.spaceStaff(topic.containerId));
+    if (!tx.viewer.isGuest || (await hasOwner(tx, topic))) return [];
+    return membersOfAudience(tx.db, audiences.spaceStaff(topic.containerId));
 }

@@ -13,6 +13,7 @@ const FIELDS = [
     'body',
     'attachments',
     'authorId',
+    'requesterId',
     'ownerId',
     'dueDate',
     'isPinned',
@@ -27,6 +28,9 @@ const FIELDS = [
 ];
 
 export const attachmentIdsOf = (post) => post.attachments.map(({ id }) => id);
+
+/** What a topic's files are attached to. */
+export const asParent = ({ id, audience }) => ({ type: 'topic', id, audience });
 
 export const headingOf = ({ number, title, deletedAt }) => `#${number} ${deletedAt ? 'Deleted topic' : title}`;
 

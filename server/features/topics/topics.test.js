@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { signUpAdmin, smallTeam } from '../../testing/client.js';
 import { upload } from '../../testing/files.js';
 import { useServer } from '../../testing/server.js';
+import { setNamed } from '../../testing/status.js';
 import { addComment, placeOf, postTopic, pressLabel, topicsPath } from '../../testing/topics.js';
 
 const server = useServer();
@@ -56,6 +57,8 @@ test("authors change their own posts at any level, and other people's take the r
 
     assert.equal((await sam.patch(`/topics/${his.id}`, { dueDate: '2027-06-03' })).editedAt, null);
     assert.ok((await sam.patch(`/topics/${his.id}`, { body: 'More' })).editedAt);
+    await admin.patch(`/topics/${his.id}`, { title: 'Reworded' });
+    assert.deepEqual(await inboxOf(sam), ['update #2 Reworded']);
     assert.ok((await sam.patch(`/comments/${hisComment.id}`, { body: 'His, better' })).editedAt);
     assert.equal(await sam.status('PATCH', `/comments/${hisComment.id}`, { body: ' ' }), 400);
     assert.equal(await sam.status('DELETE', `/topics/${his.id}`), 204);
@@ -63,14 +66,35 @@ test("authors change their own posts at any level, and other people's take the r
     assert.equal((await sam.get(`/topics/${hers.id}`)).commentCount, 1);
 });
 
-test('an edit clashes only with a change to the same field, and the author hears of it', async () => {
+test('a stale edit is a 409; merged, both sides are kept, the later edit of a field wins and the other is told', async () => {
     const { admin, sam, project } = await smallTeam(server);
     const { id, version: baseVersion } = await postTopic(sam, project, { title: 'Leak' });
-    await admin.patch(`/topics/${id}`, { title: 'Leak, east wall', baseVersion });
-    await sam.patch(`/topics/${id}`, { body: 'Behind the sink', baseVersion });
-    const { status, body } = await sam.request('PATCH', `/topics/${id}`, { title: 'Drip', baseVersion });
-    assert.deepEqual([status, body.current.title, body.current.body], [409, 'Leak, east wall', 'Behind the sink']);
-    assert.deepEqual(await inboxOf(sam), ['update #1 Leak, east wall']);
+    const [path, plan, photo] = [`/topics/${id}`, await upload(admin), await upload(sam)];
+    await admin.patch(path, { title: 'East wall', ownerId: sam.id, attachmentIds: [plan.id], baseVersion });
+    const edit = { title: 'Drip', body: 'By the sink', attachmentIds: [photo.id], seenAttachmentIds: [], baseVersion };
+    const { status, body } = await sam.request('PATCH', path, edit);
+    assert.deepEqual([status, body.current.title], [409, 'East wall']);
+
+    const merged = await sam.patch(path, { ...edit, merge: true });
+    assert.deepEqual(
+        [merged.title, merged.body, merged.ownerId, merged.attachmentIds],
+        ['Drip', 'By the sink', sam.id, [plan.id, photo.id]],
+    );
+    assert.deepEqual((await admin.all('/lost-edits'))[0].values, { title: 'East wall' });
+    assert.deepEqual(await inboxOf(admin), ['conflict #1 Drip']);
+
+    await sam.delete(path);
+    assert.deepEqual([await admin.all('/lost-edits'), await inboxOf(admin)], [[], []]);
+});
+
+test("in a project, the turn of an owner who has left falls to the topic's author", async () => {
+    const { admin, sam, project } = await smallTeam(server);
+    const statusSetId = (await setNamed(admin, 'Issue')).id;
+    await postTopic(admin, project, { title: 'Leak', ownerId: sam.id, statusSetId });
+    await postTopic(admin, project, { title: 'Nobody yet', statusSetId });
+    assert.deepEqual(await titlesAt(admin, '/waiting'), []);
+    await admin.patch(`/projects/${project.id}`, { removeMemberIds: [sam.id] });
+    assert.deepEqual(await titlesAt(admin, '/waiting'), ['#1 Leak']);
 });
 
 test('deleting an answered topic leaves a placeholder with the comments and the history', async () => {

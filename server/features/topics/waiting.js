@@ -18,16 +18,22 @@ function unarchivedContainers(scope) {
     return openIn('projects').unionAll(openIn('spaces')).execute();
 }
 
+/** A condition: the member in one column is not, or no longer, in the audience in another. */
+const isAbsent = (memberColumn, audienceColumn) => (eb) =>
+    eb.not(
+        eb.exists(
+            eb
+                .selectFrom('audienceMembers')
+                .innerJoin('members', 'members.id', 'audienceMembers.memberId')
+                .select('memberId')
+                .whereRef('audienceMembers.audience', '=', audienceColumn)
+                .whereRef('memberId', '=', memberColumn)
+                .where('active', '=', true),
+        ),
+    );
+
 /** Those who still own topics in these spaces but are no longer in them, as `{ containerId, ownerId }`. */
 function departedOwners({ db }, spaces) {
-    const membership = (eb) =>
-        eb
-            .selectFrom('audienceMembers')
-            .innerJoin('members', 'members.id', 'audienceMembers.memberId')
-            .select('memberId')
-            .whereRef('audienceMembers.audience', '=', 'spaces.audience')
-            .whereRef('memberId', '=', 'ownerId')
-            .where('active', '=', true);
     const spaceIds = spaces.map(({ id }) => id);
     return db
         .selectFrom('topicOwnerTallies')
@@ -36,11 +42,14 @@ function departedOwners({ db }, spaces) {
         .where('containerId', 'in', spaceIds)
         .where('count', '>', 0)
         .where('ownerId', '!=', NO_OWNER)
-        .where((eb) => eb.not(eb.exists(membership(eb))))
+        .where(isAbsent('ownerId', 'spaces.audience'))
         .execute();
 }
 
-/** The topics whose button makes it my turn. A request with no owner at hand is the turn of its space's staff. */
+/**
+ * The topics whose button makes it my turn. When the owner or the requester has left, their turn falls to the
+ * other one, and a request with no owner at hand is the turn of all its space's staff.
+ */
 export async function waitingTopicIds(scope) {
     const { db, viewer } = scope;
     const containers = await unarchivedContainers(scope);
@@ -57,11 +66,16 @@ export async function waitingTopicIds(scope) {
     const staffsTurn = onTurnOf('owner', audiencesOf(staffedSpaces));
     const departed = await departedOwners(scope, staffedSpaces);
     const isOrphaned = (eb) => eb.or(departed.map((pair) => eb.and(pair)));
+    const [isOwner, isRequester] = ['ownerId', 'requesterId'].map((column) => (eb) => eb(column, '=', viewer.id));
+    const hasLeft = (column) => (eb) => eb.and([eb(column, 'is not', null), isAbsent(column, 'topics.audience')(eb)]);
+    const inProjects = inSight.filter((audience) => audienceKind(audience) === 'project');
     const found = [
-        ...(await onTurnOf('owner').where('ownerId', '=', viewer.id).execute()),
+        ...(await onTurnOf('owner').where(isOwner).execute()),
+        ...(await onTurnOf('owner', inProjects).where(isRequester).where(hasLeft('ownerId')).execute()),
         ...(staffedSpaces.length > 0 ? await staffsTurn.where('ownerId', 'is', null).execute() : []),
         ...(departed.length > 0 ? await staffsTurn.where(isOrphaned).execute() : []),
-        ...(await onTurnOf('requester').where('authorId', '=', viewer.id).execute()),
+        ...(await onTurnOf('requester').where(isRequester).execute()),
+        ...(await onTurnOf('requester').where(isOwner).where(hasLeft('requesterId')).execute()),
     ];
     return oldestFirst(found).slice(0, MOST_WAITING);
 }

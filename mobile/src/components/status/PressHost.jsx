@@ -13,7 +13,7 @@ export function PressHost() {
     const failed = useWrites((write) => write.failure);
     useEffect(() => () => usePresses.setState(usePresses.getInitialState()), []);
 
-    // A press on a topic that could not be created shares its fate, which the topic itself shows.
+    // A press on a task that could not be created shares its fate, which the task itself shows.
     const refused = failed.find(
         ({ key, id, ...write }) =>
             isStatusWrite(write) && !putOff.includes(key) && !failed.some((other) => other.creates && other.id === id),

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isStuck, mayChangeButtons, whoseTurn } from '@tcb/domain/status';
 import { space, tones } from '../../constants/theme';
-import { useMemberName } from '../../hooks/useMembers';
 import { useMinute } from '../../hooks/useMinute';
+import { usePerson } from '../../hooks/usePerson';
+import { useContainer } from '../../hooks/useTopics';
 import { useViewer } from '../../hooks/useViewer';
 import { timeInStatus } from '../../utils/statusWords';
 import { AppText, Caption } from '../AppText';
@@ -19,7 +20,7 @@ import { useStatusPress } from './useStatusPress';
 function useTurnLine(item, button, viewer) {
     const { t } = useTranslation();
     const waitedOn = whoseTurn(item, button);
-    const name = useMemberName(waitedOn[0]);
+    const { name } = usePerson(waitedOn[0], useContainer(item));
     if (!button?.turn) return null;
     if (waitedOn.includes(viewer?.id)) return t('status.yourTurn');
     if (name) return t('status.waitingOn', { name });
@@ -36,8 +37,7 @@ export function StatusPanel({ type, item, readOnly }) {
     const turn = useTurnLine(item, button, viewer);
     const [isChanging, setIsChanging] = useState(false);
 
-    const isLive = !readOnly && !item.unsent?.creates;
-    const mayChange = type === 'topic' && isLive && viewer && mayChangeButtons(viewer, item, set);
+    const mayChange = type === 'topic' && !readOnly && viewer && mayChangeButtons(viewer, item, set);
     const menu = isChanging && <TopicButtonsMenu topic={item} set={set} onClose={() => setIsChanging(false)} />;
     const change = () => setIsChanging(true);
     const stuck = isStuck(item, button, now);

@@ -35,7 +35,9 @@ export function StatusPill({ type, item, readOnly, style }) {
                     )}
                 </Tappable>
             ) : (
-                <ButtonPill button={button} icon={icon} />
+                <View style={styles.target}>
+                    <ButtonPill button={button} icon={icon} />
+                </View>
             )}
             {sheet}
         </View>
@@ -43,6 +45,6 @@ export function StatusPill({ type, item, readOnly, style }) {
 }
 
 const styles = StyleSheet.create({
-    room: { flexShrink: 1, maxWidth: sizes.listPane / 2 + sizes.touch },
+    room: { flexShrink: 1, maxWidth: '100%' },
     target: { minHeight: sizes.touch, justifyContent: 'center' },
 });

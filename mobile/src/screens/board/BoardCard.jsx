@@ -12,10 +12,10 @@ import { useStatusPress } from '../../components/status/useStatusPress';
 import { Tappable } from '../../components/Tappable';
 import { colors, radii, sizes, space, tones } from '../../constants/theme';
 import { feelTap } from '../../device/haptics';
-import { useContainerOf } from '../../hooks/useBoard';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useMemberName } from '../../hooks/useMembers';
 import { useMinute } from '../../hooks/useMinute';
+import { useContainer } from '../../hooks/useTopics';
 import { showError } from '../../utils/feedback';
 import { timeInStatus } from '../../utils/statusWords';
 
@@ -50,14 +50,14 @@ function Grip({ title, context, choices, press, drag }) {
     );
 }
 
-/** A topic on the board. It moves by its grip or its pill; with `onSelect`, a tap selects it instead of opening it. */
+/** A topic on the board. It moves by its pill or, given `drag`, its grip; with `onSelect`, a tap selects it instead of opening it. */
 export const BoardCard = memo(function BoardCard({ topic, showsContainer, drag, isSelected, onSelect }) {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
     const now = useMinute();
     const owner = useMemberName(topic.ownerId);
     const { button, context, choices, press, sheet } = useStatusPress('topic', topic);
-    const container = useContainerOf(topic);
+    const container = useContainer(topic);
     const isStill = Boolean(onSelect) || container?.archived;
     const title = `#${topic.number} ${topic.title}`;
     const stuck = isStuck(topic, button, now);
@@ -107,7 +107,7 @@ export const BoardCard = memo(function BoardCard({ topic, showsContainer, drag, 
                 <StatusPill type="topic" item={topic} readOnly={isStill} />
                 {Boolean(owner) && <Avatar name={owner} size={space.xl + space.xs} />}
             </View>
-            {!isStill && choices.length > 0 && (
+            {drag && !isStill && choices.length > 0 && (
                 <Grip title={title} context={context} choices={choices} press={press} drag={drag} />
             )}
             {sheet}

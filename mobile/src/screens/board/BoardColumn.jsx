@@ -49,7 +49,7 @@ export function BoardColumn(props) {
                     <BoardCard
                         topic={item}
                         showsContainer={!scope.containerId}
-                        drag={drag}
+                        drag={button.isOwn ? undefined : drag}
                         isSelected={selectedIds?.includes(item.id)}
                         onSelect={selectedIds && onSelect}
                     />

@@ -6,7 +6,8 @@ import { Chip } from '../../components/Chip';
 import { Page } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
 import { sizes, space } from '../../constants/theme';
-import { useBoardSets, useContainerOf } from '../../hooks/useBoard';
+import { useBoardSets } from '../../hooks/useBoard';
+import { useContainer } from '../../hooks/useTopics';
 import { ScopeSheet } from './ScopeSheet';
 import { SetBoard } from './SetBoard';
 import { SetChartSheet } from './SetChartSheet';
@@ -14,14 +15,17 @@ import { SetChartSheet } from './SetChartSheet';
 function ScopedBoard({ scope, onChangeScope }) {
     const { t } = useTranslation();
     const { sets, set, countOf, choose, query } = useBoardSets(scope);
-    const container = useContainerOf(scope);
+    const container = useContainer(scope);
     const [isSelecting, setIsSelecting] = useState(false);
     const [isChartOpen, setIsChartOpen] = useState(false);
+    const hasSharedButtons = Boolean(set) && !set.isOwn;
     const actions = (
         <>
             <RoundButton icon="filter" label={t('status.chooseScope')} onPress={onChangeScope} />
-            {set && <RoundButton icon="bar-chart-2" label={t('status.chart')} onPress={() => setIsChartOpen(true)} />}
-            {set && (
+            {hasSharedButtons && (
+                <RoundButton icon="bar-chart-2" label={t('status.chart')} onPress={() => setIsChartOpen(true)} />
+            )}
+            {hasSharedButtons && (
                 <RoundButton
                     icon={isSelecting ? 'x' : 'check-square'}
                     label={t(isSelecting ? 'status.stopSelecting' : 'status.select')}
@@ -63,7 +67,7 @@ function ScopedBoard({ scope, onChangeScope }) {
                         set={set}
                         scope={scope}
                         isEmpty={countOf(set) === 0}
-                        isSelecting={isSelecting}
+                        isSelecting={isSelecting && hasSharedButtons}
                         onMoved={() => setIsSelecting(false)}
                     />
                     {isChartOpen && <SetChartSheet set={set} scope={scope} onClose={() => setIsChartOpen(false)} />}

@@ -1,51 +1,57 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { projectsApi } from '../../api/projects';
-
-import { Button } from '../../components/Button';
+import { matchesQuery } from '@tcb/domain/search';
+import { Caption } from '../../components/AppText';
+import { SearchBox } from '../../components/forms/TextBox';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
 import { space } from '../../constants/theme';
-import { useList } from '../../hooks/useQuery';
-import { useSpaces } from '../../hooks/useSpaces';
+import { usePlaces } from '../../hooks/useTopics';
+
+const MOST_ROWS = 12;
+
+const ICONS = { project: 'briefcase', extranet: 'globe' };
+
+function Choices({ scope, onChoose }) {
+    const { t } = useTranslation();
+    const { places } = usePlaces();
+    const [query, setQuery] = useState('');
+    const matches = places.filter(({ name }) => matchesQuery(name, query));
+    const rowOf = ({ name, ...place }) => (
+        <Row
+            key={place.containerId ?? 'all'}
+            icon={ICONS[place.containerType] ?? 'layers'}
+            title={name}
+            isSelected={place.containerId === scope.containerId}
+            onPress={() => onChoose(place)}
+        />
+    );
+    return (
+        <>
+            {places.length > MOST_ROWS && (
+                <SearchBox label={t('status.findScope')} value={query} onChangeText={setQuery} />
+            )}
+            <View style={styles.rows}>
+                {[{ name: t('status.everything') }, ...matches.slice(0, MOST_ROWS)].map(rowOf)}
+            </View>
+            {matches.length > MOST_ROWS && (
+                <Caption>{t('common.typeForMore', { count: matches.length - MOST_ROWS })}</Caption>
+            )}
+        </>
+    );
+}
 
 /** Narrows the board to one project or space. */
 export function ScopeSheet({ scope, onChoose, onClose }) {
     const { t } = useTranslation();
-    const [projects, spaces] = [useList(projectsApi.list()), useSpaces()];
-    const choice = (icon, title, chosen) => ({
-        key: chosen.containerId ?? 'all',
-        icon,
-        title,
-        isSelected: chosen.containerId === scope.containerId,
-        onPress() {
-            onClose();
-            onChoose(chosen);
-        },
-    });
-    const choicesOf = (list, icon, containerType) =>
-        list.items
-            .filter((each) => !each.archived)
-            .map(({ id, name }) => choice(icon, name, { containerType, containerId: id }));
-    const items = [
-        choice('layers', t('status.everything'), {}),
-        ...choicesOf(projects, 'briefcase', 'project'),
-        ...choicesOf(spaces, 'globe', 'extranet'),
-    ];
+    function choose(place) {
+        onClose();
+        onChoose(place);
+    }
     return (
         <Sheet title={t('status.chooseScope')} onClose={onClose}>
-            <View style={styles.rows}>
-                {items.map(({ key, ...item }) => (
-                    <Row key={key} {...item} />
-                ))}
-            </View>
-            {(projects.hasMore || spaces.hasMore) && (
-                <Button
-                    look="tinted"
-                    title={t('status.showOlder')}
-                    onPress={() => [projects, spaces].forEach((list) => list.loadMore())}
-                />
-            )}
+            <Choices scope={scope} onChoose={choose} />
         </Sheet>
     );
 }

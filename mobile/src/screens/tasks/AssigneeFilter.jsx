@@ -9,24 +9,38 @@ import { useRecords } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { byName } from '../../utils/people';
 
+const NOBODY = 'nobody';
+
+/** Whether a task passes the filter's `value`. */
+export const isFor =
+    (value) =>
+    ({ assigneeIds }) =>
+        !value || (value === NOBODY ? assigneeIds.length === 0 : assigneeIds.includes(value));
+
 function AssigneeMenu({ tasks, onChange, onClose }) {
     const { t } = useTranslation();
     const ids = useMemo(() => [...new Set(tasks.flatMap((task) => task.assigneeIds))], [tasks]);
-    const items = [...useRecords('member', ids)].sort(byName).map(({ id, displayName }) => ({
-        start: <Avatar name={displayName} size={36} />,
-        title: displayName,
-        detail: t('tasks.count', { count: tasks.filter((task) => task.assigneeIds.includes(id)).length }),
+    const itemOf = (id, title, avatar) => ({
+        key: id,
+        start: <Avatar {...avatar} size={36} />,
+        title,
+        detail: t('tasks.count', { count: tasks.filter(isFor(id)).length }),
         onPress: () => onChange(id),
-    }));
+    });
+    const items = [
+        tasks.some(isFor(NOBODY)) && itemOf(NOBODY, t('tasks.nobody'), { icon: 'user' }),
+        ...[...useRecords('member', ids)].sort(byName).map(({ id, displayName: name }) => itemOf(id, name, { name })),
+    ];
     return <MenuSheet title={t('tasks.assignee')} items={items} onClose={onClose} />;
 }
 
-/** `value` is a member's id, or null for everyone. */
+/** `value` is a member's id, 'nobody', or null for everyone. */
 export function AssigneeFilter({ tasks, value, onChange }) {
     const { t } = useTranslation();
     const { memberId } = useWorkspace();
     const [isChoosing, setIsChoosing] = useState(false);
-    const otherName = useMemberName(value === memberId ? null : value);
+    const chosenName = useMemberName([memberId, NOBODY].includes(value) ? null : value);
+    const otherName = value === NOBODY ? t('tasks.nobody') : chosenName;
     return (
         <View style={chipRow}>
             <View role="radiogroup" aria-label={t('tasks.whose')} style={chipRow}>

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { taskEditSchema } from '@tcb/domain/schemas/tasks';
 import { shiftedDates } from '@tcb/domain/tasks';
-import { tasksApi } from '../../api/tasks';
+import { editsApi } from '../../api/edits';
 import { Awaiting } from '../../components/Awaiting';
 import { Gantt } from '../../components/gantt/Gantt';
 import { useOpenTask } from '../../hooks/useProgress';
@@ -20,8 +20,9 @@ export function GanttPane({ containerType, containerId }) {
     const move = useCallback(
         (task, days) => {
             const dates = shiftedDates(task, days);
-            if (!taskEditSchema.safeParse(dates).success) return showError({ code: 'unknown' });
-            outbox.add(tasksApi.edit(task, dates)).catch(showError);
+            const [problem] = taskEditSchema.safeParse(dates).error?.issues ?? [];
+            if (problem) return showError({ status: 400, message: problem.message });
+            outbox.add(editsApi.edit('task', task, dates)).catch(showError);
         },
         [outbox],
     );

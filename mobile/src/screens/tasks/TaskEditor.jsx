@@ -1,11 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MERGED_FIELDS } from '@tcb/domain/edits';
 import { taskFormSchema } from '@tcb/domain/schemas/tasks';
-import { EDITABLE_FIELDS } from '@tcb/domain/taskEdits';
 import { tasksApi } from '../../api/tasks';
 import { AttachmentsField } from '../../components/attachments/AttachmentsField';
-import { useAttachmentTray } from '../../hooks/useAttachmentTray';
 import { DateField } from '../../components/forms/DateField';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { Labelled } from '../../components/forms/Labelled';
@@ -16,26 +15,37 @@ import { StartStatusField } from '../../components/status/StartStatusField';
 import { StatusPill } from '../../components/status/StatusPill';
 import { space } from '../../constants/theme';
 import { newId } from '../../device/ids';
-import { useActiveMembers } from '../../hooks/useMembers';
+import { useAttachmentTray } from '../../hooks/useAttachmentTray';
+import { useEdit } from '../../hooks/useEdit';
+import { labelOf } from '../../hooks/usePerson';
+import { useRecords } from '../../hooks/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useStatusSet } from '../../hooks/useStatus';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { changedFields } from '../../utils/changedFields';
+import { byName } from '../../utils/people';
 
-const BLANK = { title: '', notes: '', startDate: null, endDate: null, assigneeIds: [] };
+const BLANK = {
+    title: '',
+    notes: '',
+    startDate: null,
+    endDate: null,
+    assigneeIds: [],
+    sharedSpaceIds: [],
+    attachments: [],
+};
 
 /** Who can be assigned: the container's staff, the guests of the spaces that have the task, and whoever already is. */
-function useCandidates(container, spaceIds, assigneeIds) {
-    const { t } = useTranslation();
-    const members = useActiveMembers();
+function useCandidates(container, { sharedSpaceIds, assigneeIds }) {
+    const members = useRecords('member');
     return useMemo(() => {
-        const ids = new Set([...(container?.memberIds ?? []), ...assigneeIds]);
+        const insiderIds = new Set(container?.memberIds);
+        const canSee = ({ id, guestSpaceIds }) =>
+            insiderIds.has(id) || guestSpaceIds?.some((spaceId) => sharedSpaceIds.includes(spaceId));
         return members
-            .filter((member) => ids.has(member.id) || member.guestSpaceIds?.some((id) => spaceIds.includes(id)))
-            .map((member) =>
-                member.isGuest ? { ...member, displayName: t('tasks.asGuest', { name: member.displayName }) } : member,
-            );
-    }, [members, container, spaceIds, assigneeIds, t]);
+            .filter((member) => assigneeIds.includes(member.id) || (member.active && canSee(member)))
+            .map((member) => ({ ...member, displayName: labelOf(member, container) }))
+            .sort(byName);
+    }, [members, container, sharedSpaceIds, assigneeIds]);
 }
 
 /** Edits `task`, or creates one in `container`. Saving queues the write, so it works offline. */
@@ -43,15 +53,17 @@ export function TaskEditor({ task, containerType, container, onClose }) {
     const { t } = useTranslation();
     const { outbox } = useWorkspace();
     const startId = useStatusSet(container?.statusSetId)?.startId;
-    const [seen] = useState(() => task ?? { ...BLANK, id: newId(), sharedSpaceIds: [], attachments: [] });
+    const { seen, save } = useEdit('task', task ?? BLANK);
+    const [id] = useState(newId);
     const tray = useAttachmentTray({ initial: seen.attachments });
-    const values = Object.fromEntries(EDITABLE_FIELDS.map((field) => [field, seen[field]]));
+    const values = Object.fromEntries(MERGED_FIELDS.task.map((field) => [field, seen[field]]));
 
     const form = useSchemaForm(taskFormSchema, task ? values : { ...values, statusId: startId }, async (fields) => {
-        const attachments = await tray.queue();
-        const changes = { ...changedFields(seen, fields), ...(tray.isChanged && { attachments }) };
-        if (!task) await outbox.add(tasksApi.create(seen.id, containerType, container, { ...fields, attachments }));
-        else if (Object.keys(changes).length > 0) await outbox.add(tasksApi.edit(seen, changes));
+        if (task) await save(fields, tray);
+        else
+            await outbox.add(
+                tasksApi.create(id, containerType, container, { ...fields, attachments: await tray.queue() }),
+            );
         onClose();
     });
 
@@ -90,7 +102,7 @@ export function TaskEditor({ task, containerType, container, onClose }) {
             <PeopleField
                 name="assigneeIds"
                 label={t('tasks.fields.assigneeIds')}
-                people={useCandidates(container, seen.sharedSpaceIds, seen.assigneeIds)}
+                people={useCandidates(container, seen)}
             />
             <TextField name="notes" label={t('tasks.fields.notes')} multiline />
             <AttachmentsField tray={tray} label={t('tasks.fields.attachments')} />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { isOverdue } from '@tcb/domain/tasks';
 import { AppText, Caption } from '../../components/AppText';
 import { Glyph } from '../../components/Glyph';
+import { besidePill } from '../../components/status/besidePill';
 import { StatusPill } from '../../components/status/StatusPill';
 import { Tappable } from '../../components/Tappable';
 import { colors, sizes, space, tones } from '../../constants/theme';
@@ -39,11 +40,11 @@ export function TaskRow({ task, showsPlace }) {
     const isShared = task.containerType === 'project' && task.sharedSpaceIds.length > 0;
     const unsent = task.unsent && t(task.unsent.failure ? 'tasks.notSent' : 'common.pending');
     return (
-        <View testID="task" style={styles.row}>
+        <View testID="task" style={[besidePill.row, styles.row]}>
             <Tappable
                 label={[task.title, when, rest, isShared && t('tasks.shared'), unsent].filter(Boolean).join(', ')}
                 {...tap}
-                style={styles.words}
+                style={[besidePill.words, styles.words]}
             >
                 <AppText variant="item" numberOfLines={2}>
                     {task.title}
@@ -59,20 +60,14 @@ export function TaskRow({ task, showsPlace }) {
                 </View>
                 {unsent && <Caption color={task.unsent.failure ? colors.errorText : colors.muted}>{unsent}</Caption>}
             </Tappable>
-            <StatusPill
-                type={isShare(task) ? 'sharedTask' : 'task'}
-                item={task}
-                readOnly={!useCanPress(task)}
-                style={styles.pill}
-            />
+            <StatusPill type={isShare(task) ? 'sharedTask' : 'task'} item={task} readOnly={!useCanPress(task)} />
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.md },
-    words: { flex: 1, minHeight: sizes.field + space.md, justifyContent: 'center', paddingVertical: space.sm },
+    row: { paddingHorizontal: space.md },
+    words: { minHeight: sizes.field + space.md, justifyContent: 'center', paddingVertical: space.sm },
     details: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
     line: { flex: 1 },
-    pill: { maxWidth: '50%' },
 });

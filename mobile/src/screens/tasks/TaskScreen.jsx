@@ -12,35 +12,41 @@ import { RichText } from '../../components/RichText';
 import { Section } from '../../components/Section';
 import { StatusEntry } from '../../components/status/StatusEntry';
 import { StatusPanel } from '../../components/status/StatusPanel';
-import { UnsentState } from '../../components/UnsentState';
 import { colors } from '../../constants/theme';
+import { usePerson } from '../../hooks/usePerson';
 import { useQuietFor } from '../../hooks/useQuietFor';
-import { useRecords, useWrites } from '../../hooks/useRecords';
 import { useStatusHistory } from '../../hooks/useStatus';
 import { useTask } from '../../hooks/useTasks';
+import { useContainer } from '../../hooks/useTopics';
 import { useViewer } from '../../hooks/useViewer';
+import { EditNotices } from '../edits/EditNotices';
+import { PendingEdit } from '../edits/PendingEdit';
 import { ReportHistory } from '../progress/ReportHistory';
 import { WhereShared } from '../progress/WhereShared';
-import { EditNotices } from './EditNotices';
 import { TaskActions } from './TaskActions';
 import { Fact, TaskFacts } from './TaskFacts';
 
-function Assignees({ ids }) {
+function Assignee({ id, container }) {
+    const { name, hasLeft } = usePerson(id, container);
+    return (
+        <Fact icon={hasLeft ? 'user-x' : 'user'}>
+            <AppText>{name}</AppText>
+            <GuestBadge memberId={id} />
+        </Fact>
+    );
+}
+
+function Assignees({ task }) {
     const { t } = useTranslation();
-    const members = useRecords('member', ids);
-    if (members.length === 0) {
+    const container = useContainer(task);
+    if (task.assigneeIds.length === 0) {
         return (
             <Fact icon="user">
                 <AppText color={colors.muted}>{t('tasks.unassigned')}</AppText>
             </Fact>
         );
     }
-    return members.map(({ id, displayName }) => (
-        <Fact key={id} icon="user">
-            <AppText>{displayName}</AppText>
-            <GuestBadge memberId={id} />
-        </Fact>
-    ));
+    return task.assigneeIds.map((id) => <Assignee key={id} id={id} container={container} />);
 }
 
 function Notes({ task: { notes, attachments, sharedSpaceIds } }) {
@@ -73,10 +79,6 @@ export function TaskScreen({ route }) {
     const query = useTask(id);
     const task = query.record;
     const viewer = useViewer();
-    // A refused edit has a card of its own, and a press shows in the status panel.
-    const [unsent] = useWrites(
-        (write) => write.id === id && (write.creates || (write.kind === 'taskEdit' && !write.failure)),
-    );
     useQuietFor(`status:${id}`);
 
     if (!task || !viewer) {
@@ -94,14 +96,14 @@ export function TaskScreen({ route }) {
             actions={<TaskActions task={task} viewer={viewer} />}
         >
             <PageScroll>
-                <EditNotices task={task} canEdit={canEditTask(viewer, task)} />
+                <EditNotices item={task} canEdit={canEditTask(viewer, task)} />
                 {isShared && <WhereShared spaceIds={task.sharedSpaceIds} />}
                 <TaskFacts task={task}>
-                    <Assignees ids={task.assigneeIds} />
+                    <Assignees task={task} />
                     {Number.isInteger(task.percent) && (
                         <ProgressBar percent={task.percent} label={t('progress.reported')} />
                     )}
-                    {unsent && <UnsentState write={unsent} />}
+                    <PendingEdit id={id} />
                 </TaskFacts>
                 <StatusPanel type="task" item={task} readOnly={task.archived} />
                 <Notes task={task} />

@@ -7,8 +7,8 @@ import { space } from '../../constants/theme';
 import { useTasksIn } from '../../hooks/useTasks';
 import { useContainer } from '../../hooks/useTopics';
 import { useCan } from '../../hooks/useViewer';
-import { AssigneeFilter } from './AssigneeFilter';
-
+import { AssigneeFilter, isFor } from './AssigneeFilter';
+import { LeftBehind } from './LeftBehind';
 import { TaskEditor } from './TaskEditor';
 import { TaskGroups } from './TaskGroups';
 import { TaskRow } from './TaskRow';
@@ -17,13 +17,12 @@ export function TasksPane({ containerType, containerId, header }) {
     const { t } = useTranslation();
     const container = useContainer({ containerType, containerId });
     const tasks = useTasksIn(containerType, containerId);
-    const canCreate = useCan('create', 'task') && container?.archived === false;
+    const isOpen = container?.archived === false;
+    const canCreate = useCan('create', 'task') && isOpen;
+    const canEdit = useCan('edit', 'task') && isOpen;
     const [isCreating, setIsCreating] = useState(false);
     const [assigneeId, setAssigneeId] = useState(null);
-    const items = useMemo(
-        () => tasks.items.filter((task) => !assigneeId || task.assigneeIds.includes(assigneeId)),
-        [tasks.items, assigneeId],
-    );
+    const items = useMemo(() => tasks.items.filter(isFor(assigneeId)), [tasks.items, assigneeId]);
     const create = () => setIsCreating(true);
     const hasTasks = tasks.items.length > 0;
 
@@ -51,7 +50,7 @@ export function TasksPane({ containerType, containerId, header }) {
                 header={
                     <View style={styles.header}>
                         {header}
-
+                        {canEdit && <LeftBehind tasks={tasks.items} container={container} />}
                         {hasTasks && <AssigneeFilter tasks={tasks.items} value={assigneeId} onChange={setAssigneeId} />}
                     </View>
                 }

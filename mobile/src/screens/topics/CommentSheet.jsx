@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { commentEditSchema } from '@tcb/domain/schemas/topics';
+import { commentEditSchema, EMPTY_COMMENT } from '@tcb/domain/schemas/topics';
 import { commentsApi } from '../../api/comments';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { MentionField } from '../../components/forms/MentionField';
@@ -9,10 +9,11 @@ import { useWorkspace } from '../../hooks/useWorkspace';
 
 export function CommentSheet({ post: comment, container, onClose }) {
     const { t } = useTranslation();
-    const { perform } = useWorkspace();
+    const { outbox } = useWorkspace();
     const { people, staff } = useContainerPeople(container);
-    const form = useSchemaForm(commentEditSchema, { body: comment.body }, async (edit) => {
-        await perform(commentsApi.edit(comment.id, edit));
+    const schema = commentEditSchema.refine(({ body }) => body || comment.attachments.length > 0, EMPTY_COMMENT);
+    const form = useSchemaForm(schema, { body: comment.body }, async (edit) => {
+        if (edit.body !== comment.body) await outbox.add(commentsApi.edit(comment.id, edit));
         onClose();
     });
     return (

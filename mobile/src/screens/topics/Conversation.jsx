@@ -7,7 +7,7 @@ import { StatusEntry } from '../../components/status/StatusEntry';
 import { StatusPanel } from '../../components/status/StatusPanel';
 import { radii, shadows, sizes, space } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
-import { useComments } from '../../hooks/useComments';
+import { isUnposted, useComments } from '../../hooks/useComments';
 import { useReadReceipts } from '../../hooks/useReadReceipts';
 import { useStatusHistory } from '../../hooks/useStatus';
 import { CommentCard } from './CommentCard';
@@ -43,7 +43,7 @@ export function Conversation({ topic, container, commentId, isCovered, openSheet
     }, [linkedId]);
 
     const newest = items[items.length - 1];
-    const justWrittenId = newest?.unsent && newest.id;
+    const justWrittenId = newest && isUnposted(newest) && newest.id;
     useEffect(() => {
         if (justWrittenId) reveal(justWrittenId);
     }, [justWrittenId]);
@@ -56,7 +56,7 @@ export function Conversation({ topic, container, commentId, isCovered, openSheet
         : [];
 
     function contentOf({ kind, item }) {
-        if (kind === 'post') return <OpeningPost topic={topic} openSheet={openSheet} />;
+        if (kind === 'post') return <OpeningPost topic={topic} container={container} openSheet={openSheet} />;
         if (kind === 'status') return <StatusPanel type="topic" item={topic} readOnly={container?.archived} />;
         if (kind === 'earlier') return <EarlierComments comments={comments} />;
         if (kind === 'change') return <StatusEntry entry={item} />;

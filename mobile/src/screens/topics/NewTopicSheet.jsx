@@ -16,8 +16,9 @@ import { useContainer, useContainerPeople } from '../../hooks/useTopics';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { plainText } from '../../utils/formatting';
 import { PlaceField } from './PlaceField';
-import { PlanFields } from './PlanFields';
+import { PlanFields, RequesterField } from './PlanFields';
 import { PostFields } from './PostFields';
+import { wordsFor } from './wording';
 
 const SUGGESTED_TITLE_LENGTH = 80;
 
@@ -30,7 +31,7 @@ function wordsOf({ text }) {
 /** Posts a topic in the given container, or turns `fromMessage` into one and leaves its card in the thread. */
 export function NewTopicSheet({ containerType = 'project', containerId, fromMessage, onClose }) {
     const { t } = useTranslation();
-    const { perform, isGuest } = useWorkspace();
+    const { perform, isGuest, memberId } = useWorkspace();
     const openScreen = useOpenScreen();
     const thread = useRecord('thread', fromMessage?.threadId);
     const tray = useAttachmentTray({ initial: fromMessage?.attachments });
@@ -47,6 +48,7 @@ export function NewTopicSheet({ containerType = 'project', containerId, fromMess
             containerType,
             containerId: containerId ?? (thread?.type === 'project' ? thread.refId : ''),
             ...wordsOf(fromMessage ?? { text: '' }),
+            requesterId: memberId,
             ownerId: null,
             dueDate: null,
             statusSetId: undefined,
@@ -55,6 +57,8 @@ export function NewTopicSheet({ containerType = 'project', containerId, fromMess
         async (fields) => {
             const attachmentIds = (await tray.upload()).map((attachment) => attachment.id);
             const topic = { ...fields, ...placeOf(fields.containerId), id };
+            // The field is out of sight in a project, and may still name a guest of a space that was chosen before.
+            if (!isSharedTopic(topic)) topic.requesterId = memberId;
             await perform(topicsApi.create({ ...topic, attachmentIds, fromMessageId: fromMessage?.id }));
             if (!fromMessage) openScreen('Topic', { id });
             onClose();
@@ -64,7 +68,7 @@ export function NewTopicSheet({ containerType = 'project', containerId, fromMess
     const container = useContainer(place);
     const { people } = useContainerPeople(container);
 
-    const words = isSharedTopic(place) && !fromMessage ? 'topics.requests' : 'topics.plain';
+    const words = wordsFor({ containerType });
     return (
         <FormSheet
             title={t(`${words}.new`)}
@@ -76,8 +80,9 @@ export function NewTopicSheet({ containerType = 'project', containerId, fromMess
             <PostFields place={place} people={people} tray={tray} />
             {!isGuest && container && (
                 <>
+                    {isSharedTopic(place) && <RequesterField container={container} authorId={memberId} />}
+                    <PlanFields container={container} />
                     <TopicStatusField container={container} />
-                    <PlanFields people={people} />
                 </>
             )}
         </FormSheet>

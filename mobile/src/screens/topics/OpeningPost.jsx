@@ -1,28 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isSharedTopic } from '@tcb/domain/topics';
+import { isSharedTopic, mayEditTopic, mayPlanTopic } from '@tcb/domain/topics';
 import { receiptsApi } from '../../api/topics';
 import { AppText, Caption } from '../../components/AppText';
 import { Attachments } from '../../components/attachments/Attachments';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { GuestBadge } from '../../components/GuestBadge';
-import { Pill } from '../../components/Pill';
 import { RichText } from '../../components/RichText';
 import { SharedBanner } from '../../components/SharedBanner';
 import { colors, sizes, space, tones } from '../../constants/theme';
 import { useMemberName } from '../../hooks/useMembers';
 import { useAnswer } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecords';
-import { DuePill } from './DuePill';
+import { useViewer } from '../../hooks/useViewer';
+import { EditNotices } from '../edits/EditNotices';
+import { PendingEdit } from '../edits/PendingEdit';
 import { ReadByButton } from './ReadByButton';
+import { TopicFacts } from './TopicFacts';
 import { postedAt } from './wording';
 
-function Post({ topic, openSheet }) {
-    const { t } = useTranslation();
+function Post({ topic, container, openSheet }) {
     const authorName = useMemberName(topic.authorId);
     const isByGuest = useRecord('member', topic.authorId)?.isGuest;
-    const ownerName = useMemberName(topic.ownerId);
     const receipts = useAnswer(receiptsApi.list('topic', topic.id)).answer;
     return (
         <Card testID="opening-post">
@@ -41,15 +41,8 @@ function Post({ topic, openSheet }) {
             </AppText>
             {Boolean(topic.body) && <RichText text={topic.body} />}
             <Attachments isWide attachments={topic.attachments} />
-            {Boolean(topic.isPinned || ownerName || topic.dueDate) && (
-                <View style={styles.line}>
-                    {topic.isPinned && <Pill icon="bookmark" label={t('topics.pinned')} />}
-                    {Boolean(ownerName) && (
-                        <Pill icon="user" tone={tones.grey} label={t('topics.ownedBy', { name: ownerName })} />
-                    )}
-                    <DuePill topic={topic} />
-                </View>
-            )}
+            <TopicFacts topic={topic} container={container} />
+            <PendingEdit id={topic.id} />
             <View style={[styles.line, styles.receipts]}>
                 {receipts && (
                     <ReadByButton
@@ -63,8 +56,9 @@ function Post({ topic, openSheet }) {
     );
 }
 
-export function OpeningPost({ topic, openSheet }) {
+export function OpeningPost({ topic, container, openSheet }) {
     const { t } = useTranslation();
+    const viewer = useViewer();
     if (topic.deletedAt) {
         return (
             <Card>
@@ -72,10 +66,12 @@ export function OpeningPost({ topic, openSheet }) {
             </Card>
         );
     }
+    const canEdit = !container?.archived && (mayEditTopic(viewer, topic) || mayPlanTopic(viewer, topic));
     return (
         <View style={styles.stack}>
+            <EditNotices item={topic} canEdit={canEdit} />
             {isSharedTopic(topic) && <SharedBanner spaceId={topic.containerId} />}
-            <Post topic={topic} openSheet={openSheet} />
+            <Post topic={topic} container={container} openSheet={openSheet} />
         </View>
     );
 }

@@ -4,6 +4,7 @@ import { topicsApi } from '../../api/topics';
 import { AppText, Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Glyph } from '../../components/Glyph';
+import { besidePill } from '../../components/status/besidePill';
 import { StatusPill } from '../../components/status/StatusPill';
 import { Tappable } from '../../components/Tappable';
 import { colors, sizes, space } from '../../constants/theme';
@@ -19,11 +20,11 @@ function Summary({ topic }) {
     const container = useContainer(topic);
     const ownerName = useMemberName(topic.ownerId);
     return (
-        <Card testID="topic-card" style={styles.card}>
+        <Card testID="topic-card" style={[styles.card, besidePill.row]}>
             <Tappable
                 label={headingOf(topic)}
                 onPress={() => openScreen('Topic', { id: topic.id })}
-                style={styles.words}
+                style={besidePill.words}
             >
                 <View style={styles.kind}>
                     <Glyph name="message-square" size={12} color={colors.muted} />
@@ -36,11 +37,7 @@ function Summary({ topic }) {
                     {ownerName ? t('topics.ownedBy', { name: ownerName }) : container?.name}
                 </Caption>
             </Tappable>
-            {Boolean(topic.statusId) && (
-                <View style={styles.status}>
-                    <StatusPill type="topic" item={topic} readOnly={container?.archived} />
-                </View>
-            )}
+            <StatusPill type="topic" item={topic} readOnly={container?.archived} />
         </Card>
     );
 }
@@ -52,14 +49,6 @@ export function TopicChatCard({ topicId }) {
 }
 
 const styles = StyleSheet.create({
-    card: {
-        width: sizes.narrowListPane,
-        maxWidth: '100%',
-        flexDirection: 'row',
-        alignItems: 'center',
-        paddingVertical: space.md,
-    },
-    words: { flex: 1 },
+    card: { width: sizes.narrowListPane, maxWidth: '100%', paddingVertical: space.md, rowGap: 0 },
     kind: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    status: { maxWidth: '50%' },
 });

@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isSharedTopic, mayDeletePost, mayEditTopic, mayPinTopics, mayPlanTopic } from '@tcb/domain/topics';
+import { editsApi } from '../../api/edits';
 import { topicsApi } from '../../api/topics';
 import { MenuSheet } from '../../components/MenuSheet';
 import { GoBackContext } from '../../components/Page';
@@ -9,7 +10,7 @@ import { useViewer } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { confirm } from '../../store/confirm';
 import { showDone, showError } from '../../utils/feedback';
-import { headingOf } from './wording';
+import { headingOf, wordsFor } from './wording';
 
 export function TopicMenu({ topic, container, openSheet, onClose }) {
     const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function TopicMenu({ topic, container, openSheet, onClose }) {
     const goBack = useContext(GoBackContext);
     const openScreen = useOpenScreen();
     const { id, isFollowing, isPinned } = topic;
+    const words = wordsFor(topic);
     const isOpen = !topic.deletedAt && !container?.archived;
 
     async function follow() {
@@ -26,7 +28,7 @@ export function TopicMenu({ topic, container, openSheet, onClose }) {
     }
 
     async function remove() {
-        const question = { title: t('topics.deleteTitle'), message: t('topics.deleteWarning'), isDestructive: true };
+        const question = { title: t(`${words}.deleteTitle`), message: t('topics.deleteWarning'), isDestructive: true };
         if (!(await confirm({ ...question, action: t('topics.deleteAction') }))) return;
         const placeholder = await perform(topicsApi.remove(id));
         if (!placeholder) goBack?.();
@@ -47,13 +49,14 @@ export function TopicMenu({ topic, container, openSheet, onClose }) {
                   },
                   mayPlanTopic(viewer, topic) && {
                       icon: 'user-check',
-                      title: t('topics.plan'),
+                      title: t(`${words}.plan`),
                       onPress: () => openSheet({ name: 'topicPlan' }),
                   },
                   mayPinTopics(viewer) && {
                       icon: 'bookmark',
                       title: t(isPinned ? 'topics.unpin' : 'topics.pin'),
-                      onPress: () => perform(topicsApi.edit(id, { isPinned: !isPinned })).catch(showError),
+                      onPress: () =>
+                          outbox.add(editsApi.edit('topic', topic, { isPinned: !isPinned })).catch(showError),
                   },
               ]
             : []),
@@ -65,7 +68,7 @@ export function TopicMenu({ topic, container, openSheet, onClose }) {
         isOpen &&
             mayDeletePost(viewer, topic) && {
                 icon: 'trash-2',
-                title: t('topics.delete'),
+                title: t(`${words}.delete`),
                 isDanger: true,
                 onPress: () => remove().catch(showError),
             },

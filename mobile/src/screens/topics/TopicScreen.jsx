@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { isSharedTopic, topicGroup } from '@tcb/domain/topics';
+import { topicGroup } from '@tcb/domain/topics';
 import { topicsApi } from '../../api/topics';
 import { Awaiting } from '../../components/Awaiting';
 import { Page } from '../../components/Page';
@@ -15,7 +15,7 @@ import { useViewer } from '../../hooks/useViewer';
 import { Conversation } from './Conversation';
 import { ReplyBox } from './ReplyBox';
 import { TopicSheets } from './TopicSheets';
-import { dotted, headingOf } from './wording';
+import { dotted, headingOf, wordsFor } from './wording';
 
 function OpenTopic({ topic, commentId }) {
     const { t } = useTranslation();
@@ -34,7 +34,7 @@ function OpenTopic({ topic, commentId }) {
                 actions={
                     <RoundButton
                         icon="more-vertical"
-                        label={t(isSharedTopic(topic) ? 'topics.requestMenu' : 'topics.menu')}
+                        label={t(`${wordsFor(topic)}.menu`)}
                         onPress={() => setSheet({ name: 'topicMenu' })}
                     />
                 }

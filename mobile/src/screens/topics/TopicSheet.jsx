@@ -2,22 +2,24 @@ import { useTranslation } from 'react-i18next';
 import { topicEditSchema } from '@tcb/domain/schemas/topics';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { useAttachmentTray } from '../../hooks/useAttachmentTray';
+import { useEdit } from '../../hooks/useEdit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useContainerPeople } from '../../hooks/useTopics';
 import { PostFields } from './PostFields';
-import { useTopicEdit } from './useTopicEdit';
+import { wordsFor } from './wording';
+
+const schema = topicEditSchema.pick({ title: true, body: true });
 
 export function TopicSheet({ topic, container, onClose }) {
     const { t } = useTranslation();
-    const { before, save } = useTopicEdit(topic);
-    const tray = useAttachmentTray({ initial: before.attachments });
-    const form = useSchemaForm(topicEditSchema, { title: before.title, body: before.body }, async (fields) => {
-        await save({ ...fields, attachmentIds: (await tray.upload()).map(({ id }) => id) });
-        onClose();
-    });
+    const { seen, save } = useEdit('topic', topic);
+    const tray = useAttachmentTray({ initial: seen.attachments });
+    const form = useSchemaForm(schema, { title: seen.title, body: seen.body }, (fields) =>
+        save(fields, tray).then(onClose),
+    );
     return (
         <FormSheet
-            title={t('topics.editTitle')}
+            title={t(`${wordsFor(topic)}.editTitle`)}
             form={{ ...form, isDirty: form.isDirty || tray.isChanged }}
             onClose={onClose}
         >

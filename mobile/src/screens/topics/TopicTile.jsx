@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Glyph } from '../../components/Glyph';
+import { besidePill } from '../../components/status/besidePill';
 import { StatusPill } from '../../components/status/StatusPill';
 import { Tappable } from '../../components/Tappable';
 import { colors, radii, sizes, space } from '../../constants/theme';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useMemberName } from '../../hooks/useMembers';
+import { usePerson } from '../../hooks/usePerson';
 import { useContainer } from '../../hooks/useTopics';
 import { briefTime } from '../../utils/dates';
 import { answersTo } from './conversationRows';
@@ -19,20 +21,20 @@ export function TopicTile({ topic, showsContainer }) {
     const openScreen = useOpenScreen();
     const container = useContainer(topic);
     const authorName = useMemberName(topic.authorId);
-    const ownerName = useMemberName(topic.ownerId);
+    const owner = usePerson(topic.ownerId, container);
     const { isUnread, isPinned, deletedAt } = topic;
     const answers = answersTo(topic);
     const place = showsContainer && container?.name;
-    const detail = dotted(ownerName ? t('topics.ownedBy', { name: ownerName }) : authorName, briefTime(topic.activeAt));
+    const detail = dotted(owner.name ? t('topics.ownedBy', owner) : authorName, briefTime(topic.activeAt));
     const answered = answers > 0 && t('topics.comments', { count: answers });
     const marks = [isUnread && t('topics.unread'), isPinned && t('topics.pinned')];
     const label = [headingOf(topic), ...marks, place, detail, answered];
     return (
-        <Card testID="topic" style={styles.card}>
+        <Card testID="topic" style={[styles.card, besidePill.row]}>
             <Tappable
                 label={label.filter(Boolean).join(', ')}
                 onPress={() => openScreen('Topic', { id: topic.id })}
-                style={styles.words}
+                style={[besidePill.words, styles.words]}
             >
                 {Boolean(place) && <Caption numberOfLines={1}>{place}</Caption>}
                 <View style={styles.heading}>
@@ -60,18 +62,14 @@ export function TopicTile({ topic, showsContainer }) {
                     </View>
                 )}
             </Tappable>
-            {Boolean(topic.statusId) && (
-                <View style={styles.status}>
-                    <StatusPill type="topic" item={topic} readOnly={container?.archived} />
-                </View>
-            )}
+            <StatusPill type="topic" item={topic} readOnly={container?.archived} />
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: space.md, gap: 0 },
-    words: { flex: 1, minHeight: sizes.touch, padding: space.md, paddingLeft: space.lg, gap: space.xxs },
+    card: { paddingVertical: space.sm, paddingRight: space.md, rowGap: 0 },
+    words: { minHeight: sizes.touch, paddingVertical: space.xs, gap: space.xxs },
     heading: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
     title: { flexShrink: 1 },
     dot: {
@@ -85,5 +83,4 @@ const styles = StyleSheet.create({
     pin: { marginTop: space.xs },
     foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, marginTop: space.xxs },
     answers: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    status: { maxWidth: '50%' },
 });

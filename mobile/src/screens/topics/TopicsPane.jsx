@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isSharedTopic, mayPostTopics } from '@tcb/domain/topics';
+import { mayPostTopics } from '@tcb/domain/topics';
 import { topicsApi } from '../../api/topics';
 import { AddButton } from '../../components/AddButton';
 import { Prompt } from '../../components/Prompt';
@@ -12,6 +12,7 @@ import { useViewer } from '../../hooks/useViewer';
 import { NewTopicSheet } from './NewTopicSheet';
 import { TopicFilters } from './TopicFilters';
 import { TopicTile } from './TopicTile';
+import { wordsFor } from './wording';
 
 const renderRow = (topic) => <TopicTile topic={topic} />;
 
@@ -27,7 +28,7 @@ export function TopicsPane({ containerType, containerId }) {
 
     const isFiltered = Object.values(filter).some(Boolean);
     const canPost = Boolean(viewer && container) && !container.archived && mayPostTopics(viewer);
-    const words = isSharedTopic(place) ? 'topics.requests' : 'topics.plain';
+    const words = wordsFor(place);
     const empty = isFiltered ? (
         <Prompt
             icon="filter"

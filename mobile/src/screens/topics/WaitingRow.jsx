@@ -1,25 +1,34 @@
 import { useLinkTo } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { Row } from '../../components/Row';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Caption } from '../../components/AppText';
 import { ButtonPill } from '../../components/status/ButtonPill';
+import { besidePill } from '../../components/status/besidePill';
+import { Tappable } from '../../components/Tappable';
+import { radii, space } from '../../constants/theme';
 import { useMinute } from '../../hooks/useMinute';
 import { roughDuration } from '../../utils/statusWords';
 import { dotted } from './wording';
 
 export function WaitingRow({ item: { title, text, link, pill, since } }) {
     const linkTo = useLinkTo();
-    const detail = dotted(text, roughDuration(useMinute() - Date.parse(since)));
+    const time = roughDuration(useMinute() - Date.parse(since));
     return (
-        <Row
-            label={[title, pill?.label, detail].filter(Boolean).join(', ')}
-            title={title}
-            detail={detail}
-            end={<ButtonPill button={pill} style={styles.pill} />}
+        <Tappable
+            label={[title, pill?.label, dotted(text, time)].filter(Boolean).join(', ')}
             onPress={() => linkTo(link)}
-        />
+            style={[besidePill.row, styles.row]}
+        >
+            <View style={besidePill.words}>
+                <AppText variant="item" numberOfLines={2}>
+                    {title}
+                </AppText>
+                <Caption numberOfLines={2}>{dotted(text, time)}</Caption>
+            </View>
+            <ButtonPill button={pill} />
+        </Tappable>
     );
 }
 
 const styles = StyleSheet.create({
-    pill: { maxWidth: '50%' },
+    row: { rowGap: space.xs, padding: space.md, borderRadius: radii.control },
 });

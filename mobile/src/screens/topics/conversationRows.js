@@ -1,9 +1,10 @@
+import { isUnposted } from '../../hooks/useComments';
 import { CHANGE_PREFIX } from '../../hooks/useReadReceipts';
 
 /** Guests get no `noteCount`. */
 export const answersTo = (topic) => topic.commentCount + (topic.noteCount ?? 0);
 
-const isQueued = (item) => Boolean(item.unsent || item.isPending);
+const isQueued = (item) => isUnposted(item) || Boolean(item.isPending);
 
 /** What is still on its way comes last, whatever the device's clock says. */
 const inOrder = ({ item: a }, { item: b }) =>

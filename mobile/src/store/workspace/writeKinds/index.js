@@ -1,4 +1,5 @@
 import { chatKinds } from './chat';
+import { editKinds } from './edits';
 import { fileKinds } from './files';
 import { statusKinds } from './status';
 import { taskKinds } from './tasks';
@@ -18,6 +19,6 @@ const usual = {
     isBookkeeping: false,
 };
 
-const KINDS = { ...chatKinds, ...fileKinds, ...statusKinds, ...taskKinds, ...topicKinds };
+const KINDS = { ...chatKinds, ...editKinds, ...fileKinds, ...statusKinds, ...taskKinds, ...topicKinds };
 
 export const kindOf = (write) => ({ ...usual, ...KINDS[write.kind] });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { editsAfter, mergeEdit } from './taskEdits.js';
+import { editsAfter, mergeEdit } from './edits.js';
 import { datesAreInOrder } from './tasks.js';
 
 const BASE = { title: 'Tiles', notes: '', startDate: '2027-06-10', endDate: '2027-06-25', version: 1, edits: {} };
