@@ -115,6 +115,8 @@ test("a message becomes a topic, and a press shows live on another device's chat
     team,
 }) => {
     const { admin, project } = team;
+    // The wanted project is the oldest, and so beyond the first page.
+    for (let n = 1; n <= 51; n++) await admin.post('/projects', { name: `Job ${n}` });
     const thread = await admin.post('/threads', { type: 'group', name: 'Site', memberIds: [team.sam.id, team.jo.id] });
     await team.jo.post(`/threads/${thread.id}/messages`, { text: 'Water behind the east wall' });
     const path = `/chat/${thread.id}`;
@@ -124,6 +126,10 @@ test("a message becomes a topic, and a press shows live on another device's chat
     await expect(mina.field('Title')).toHaveValue('Water behind the east wall');
     await mina.button('Post topic').click();
     await expect(mina.text('Choose where it belongs')).toBeVisible();
+    await mina
+        .field(/Post in/)
+        .and(mina.page.locator('input'))
+        .fill('river');
     await mina.role('radio', project.name).click();
     await mina.role('radio', 'Sam Lee').click();
     await mina.button('Post topic').click();
@@ -137,6 +143,43 @@ test("a message becomes a topic, and a press shows live on another device's chat
     await admin.post(`/threads/${thread.id}/messages`, { text: 'After the card' });
     await expect(jo.message('After the card')).toBeVisible();
     await expect(shown(jo, 'topic-card')).toBeHidden();
+});
+
+test('staff write down a phoned request and edit it offline, and the guest signs it off @phone', async ({
+    open,
+    server,
+}) => {
+    const { admin, guest, space, ...team } = await teamWithSpace(server);
+    const sam = await open(team.sam, `/spaces/${space.id}`);
+    await sam.tab('Topics').click();
+    await sam.button('New request').click();
+    await sam.fill({ Title: 'Tap drips' });
+    await sam.role('radiogroup', 'Requested by').getByRole('radio', { name: 'Ana Ruiz (guest)' }).click();
+    await sam.button('Send request').click();
+    await sam.button('Take this request').click();
+    await expect(shown(sam, 'opening-post')).toContainText(/Requested by Ana Ruiz.*Owner: Sam Lee(?!.*pending)/);
+
+    await sam.setOffline(true);
+    await sam.button('Request options').click();
+    await sam.button('Edit').click();
+    await sam.fill({ Title: 'Bar tap drips', Details: 'Since Monday' });
+    await sam.button('Save').click();
+    await expect(shown(sam, 'opening-post')).toContainText(/Bar tap drips.*pending/);
+    const [request] = await admin.all('/topics');
+    await admin.patch(`/topics/${request.id}`, { title: 'Sink tap drips' });
+    await sam.setOffline(false);
+    await expect(shown(sam, 'opening-post')).toContainText(/Sink tap drips.*Since Monday/);
+    await expect(sam.text('A later edit by Mina Park replaced yours. You had:')).toBeVisible();
+    await sam.button('Use mine').click();
+    await expect(shown(sam, 'opening-post')).toContainText('Bar tap drips');
+
+    for (const label of ['In progress', 'Ready to sign off']) await pressLabel(team.sam, request, label);
+    const ana = await open(guest, '/waiting', { viewport: { width: 360, height: 640 } });
+    const pill = ana.text('Ready for your sign-off');
+    expect(await pill.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
+    await pill.click();
+    await ana.button('Signed off').click();
+    await expect(shown(sam, 'status-panel')).toContainText('Signed off');
 });
 
 test('case 11: a guest reports with a photo and signs off, seeing only their space @phone', async ({

@@ -44,6 +44,14 @@ test('a topic moves on the board by its pill and by a drag, and gets buttons of 
     await drag('grip 1', { translationY: -60 });
     await tap('Save');
     await see('Mina Park changed the buttons, now at');
+    await tap('Back');
+    await tap('Own buttons · 1', 'radio');
+    await within(await screen.findByLabelText('Done')).findByRole('button', { name: /^#1 Leak/ });
+    await tap('Status: Done');
+    await tap('Open');
+    await within(screen.getByLabelText('Open')).findByRole('button', { name: 'Status: Open' });
+
+    await tap(/^#1 Leak/);
     await tap('Change buttons');
     await tap('Save as a set');
     await fill({ Name: 'Backwards' });

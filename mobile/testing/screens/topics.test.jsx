@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { fill, launchApp, see, tap } from '../support/app';
+import { settles } from '../support/Phone';
 import { runServer, smallTeam } from '../support/server';
 
 const server = runServer();
 
-test('a member posts a topic with buttons of its own, edits it past a clash, and comments', async () => {
+test('a member posts a topic with buttons of its own, edits it after someone else, and comments', async () => {
     const { admin, sam, project } = await smallTeam(server.current);
     await launchApp(sam);
     await tap('Projects', 'tab');
@@ -26,9 +27,10 @@ test('a member posts a topic with buttons of its own, edits it past a clash, and
     await admin.patch(`/topics/${topic.id}`, { body: 'Sage or white?' });
     await fill({ Details: 'Sage or blue?' });
     await tap('Save');
-    await see(/^Someone else changed this/);
-    await tap('Save');
     await see(/ · edited$/);
+    await settles(async () =>
+        expect(await admin.all('/lost-edits')).toMatchObject([{ values: { body: 'Sage or white?' } }]),
+    );
     await see('Sage or blue?');
 
     await admin.post(`/topics/${topic.id}/comments`, { body: 'Sage, please' });

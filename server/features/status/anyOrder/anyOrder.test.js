@@ -93,7 +93,10 @@ function checkStep(plan, before, after, isAccepted) {
         const set = after.sets.get(item.statusSetId);
         assert.ok(set ? set.buttons.some(({ id }) => id === item.statusId) : !item.statusId, 'inside its set');
         if (item.type === 'task') assert.equal(item.statusSetId, after.containers[0].statusSetId);
-        else if (set && !set.topicId) tally[set.id] = (tally[set.id] ?? 0) + 1;
+        else if (set) {
+            const board = set.topicId ? 'own' : set.id;
+            tally[board] = (tally[board] ?? 0) + 1;
+        }
 
         const earlier = before.items.find(({ id }) => id === item.id);
         if (!earlier) {
