@@ -1,10 +1,9 @@
 #!/usr/bin/env node
 import { readFileSync } from 'node:fs';
 import { program } from 'commander';
-import { startServer } from './app.js';
-import { signInCodeCommand } from './commands/signInCode.js';
+import { serveCommand } from './commands/serve.js';
 import { addSiteCommand } from './commands/site.js';
-import { describeSettings, readConfig } from './config.js';
+import { describeSettings } from './config.js';
 
 const { version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url)));
 
@@ -14,20 +13,13 @@ program
     .description('Team Collaboration Builder: a self-hosted workspace.')
     .addHelpText('after', () => `\nSettings, as environment variables:\n${describeSettings()}`);
 
-program
-    .command('serve')
-    .description('serve the API and the web app')
-    .action(async () => {
-        const server = await startServer(readConfig(process.env));
-        for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, server.close);
-        console.log(`Team Collaboration Builder is running at ${server.url}`);
-    });
+program.command('serve').description('serve the API and the web app').action(serveCommand);
 
 program
     .command('sign-in-code')
     .description('issue a code with which someone signs in or resets their password')
     .argument('<email>', "the account's address")
-    .action(signInCodeCommand);
+    .action(async (email) => (await import('./commands/signInCode.js')).signInCodeCommand(email));
 
 program
     .command('backup')

@@ -79,15 +79,15 @@ async function sendMessages(tx, calls) {
         if (earlier) answers.set(call, await answerRepeat(tx, earlier));
         else {
             const thread = openThread(tx.viewer, threads.get(call.body.threadId));
-            fresh.push({ call, sender: tx.viewer, draft: await draftMessage(tx, thread, call.body) });
+            fresh.push({ call, draft: await draftMessage(tx, thread, call.body) });
         }
     }
     const rows = await appendMessages(
         tx,
         fresh.map(({ draft }) => draft),
     );
-    for (const [index, { call, sender, draft }] of fresh.entries()) {
-        tx.viewer = sender;
+    for (const [index, { call, draft }] of fresh.entries()) {
+        await tx.actAs(draft.senderId);
         await alertToNewMessage(tx, draft.thread, rows[index]);
         answers.set(call, presentMessage(rows[index]));
     }
