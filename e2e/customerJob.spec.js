@@ -17,12 +17,6 @@ async function addPlan(device, content) {
     await (await chooser).setFiles({ name: 'Plan.txt', mimeType: 'text/plain', buffer: Buffer.from(content) });
 }
 
-async function askAnaToApprove(device) {
-    await press(device, 'Plan.txt', 'Ask for approval');
-    await device.role('checkbox', 'Ana Ruiz').click();
-    await press(device, 'Ask', 'Back');
-}
-
 test('staff, a customer and a partner take a job from request to handover @phone', async ({ open, server }) => {
     test.slow();
     const { admin, guest, partner, space, partnerSpace } = await teamWithPartner(server);
@@ -57,7 +51,9 @@ test('staff, a customer and a partner take a job from request to handover @phone
         await press(mina, 'Upload version 2');
         await press(ana, 'Plan.txt');
         await expect(ana.text('Version 2 · current')).toBeVisible();
-        await askAnaToApprove(mina);
+        await press(mina, 'Plan.txt', 'Ask for approval');
+        await mina.role('checkbox', 'Ana Ruiz').click();
+        await press(mina, 'Ask', 'Back');
         await press(ana, 'Request changes');
         await ana.fill({ 'What should change': 'Move the pendants' });
         await press(ana, 'Send');
@@ -67,7 +63,8 @@ test('staff, a customer and a partner take a job from request to handover @phone
         await mina.fill({ 'What changed': 'Pendants moved' });
         await press(mina, 'Upload version 3');
         await expect(ana.text('Version 3 · current')).toBeVisible();
-        await askAnaToApprove(mina);
+        // Ana, who was asked last time, is chosen already.
+        await press(mina, 'Plan.txt', 'Ask for approval', 'Ask', 'Back');
         await press(ana, 'Approve v3', 'Approve version 3');
         await expect(mina.text('Approved')).toBeVisible();
         await press(ana, 'Back');

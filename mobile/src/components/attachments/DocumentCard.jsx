@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '../../constants/theme';
 import { useFileActions, useQueuedUpload } from '../../hooks/useFileContent';
@@ -7,15 +6,13 @@ import { AppText, Caption } from '../AppText';
 import { RoundButton } from '../RoundButton';
 import { Tappable } from '../Tappable';
 import { Thumbnail } from './Thumbnail';
-import { TransferBar, useTransferButton } from './TransferBar';
+import { TransferBar, useSaveButton } from './TransferBar';
 
 /** A file that is not shown as a picture. A tap opens it, and the button saves it. */
 export function DocumentCard({ file, onLongPress }) {
-    const { t } = useTranslation();
-    const { open, save } = useFileActions();
+    const { open } = useFileActions();
     const isQueued = Boolean(useQueuedUpload(file.id));
-    const saving = { icon: 'download', label: t('files.saveNamed', file), onPress: () => save(file) };
-    const button = useTransferButton(file) ?? saving;
+    const button = useSaveButton(file);
     return (
         <View style={styles.card}>
             <Tappable

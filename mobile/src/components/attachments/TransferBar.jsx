@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useQueuedUpload, useTransferOf } from '../../hooks/useFileContent';
+import { useFileActions, useQueuedUpload, useTransferOf } from '../../hooks/useFileContent';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { cancelUpload } from '../../store/files/uploads';
 import { showError } from '../../utils/feedback';
@@ -26,4 +26,13 @@ export function useTransferButton(file) {
     if (!write && !transfer) return null;
     const onPress = () => (write ? cancelUpload(workspace, write).catch(showError) : transfer.cancel());
     return { icon: 'x', label: t('files.cancelTransfer', file), onPress };
+}
+
+/** The same, for a button that saves the file the rest of the time. */
+export function useSaveButton(file) {
+    const { t } = useTranslation();
+    const { save } = useFileActions();
+    return (
+        useTransferButton(file) ?? { icon: 'download', label: t('files.saveNamed', file), onPress: () => save(file) }
+    );
 }

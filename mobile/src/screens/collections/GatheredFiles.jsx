@@ -6,12 +6,11 @@ import { filesApi } from '../../api/files';
 import { PictureTile } from '../../components/attachments/PictureTile';
 import { PictureViewer } from '../../components/attachments/PictureViewer';
 import { Thumbnail } from '../../components/attachments/Thumbnail';
-import { TransferBar, useTransferButton } from '../../components/attachments/TransferBar';
+import { TransferBar, useSaveButton } from '../../components/attachments/TransferBar';
 import { Prompt } from '../../components/Prompt';
 import { QueryList } from '../../components/QueryList';
 import { RoundButton } from '../../components/RoundButton';
 import { space } from '../../constants/theme';
-import { useFileActions } from '../../hooks/useFileContent';
 import { useIsWide } from '../../hooks/useLayout';
 import { useList } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecords';
@@ -31,11 +30,8 @@ function Nothing({ icon, kind }) {
 }
 
 function GatheredRow({ file }) {
-    const { t } = useTranslation();
     const openOrigin = useOpenOrigin();
-    const { save } = useFileActions();
     const home = useRecord(file.containerType === 'extranet' ? 'space' : 'project', file.containerId);
-    const saving = { icon: 'download', label: t('files.saveNamed', file), onPress: () => save(file) };
     return (
         <EntryRow
             start={<Thumbnail file={file} />}
@@ -43,7 +39,7 @@ function GatheredRow({ file }) {
             detail={[file.origin?.title ?? home?.name, sizeLabel(file.sizeBytes), briefTime(file.createdAt)]
                 .filter(Boolean)
                 .join(' · ')}
-            end={<RoundButton look="plain" {...(useTransferButton(file) ?? saving)} />}
+            end={<RoundButton look="plain" {...useSaveButton(file)} />}
             onPress={() => openOrigin(file)}
         >
             <TransferBar file={file} />

@@ -30,6 +30,7 @@ function BinnedRow({ file, canRestore }) {
         <Row
             start={<Thumbnail file={file} />}
             title={file.name}
+            lines={2}
             detail={`${sizeLabel(file.sizeBytes)} · ${t('files.daysLeft', { count })}`}
             end={
                 canRestore && (

@@ -5,7 +5,7 @@ import { spacesApi } from '../../api/spaces';
 import { invitesApi } from '../../api/invites';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Chip, chipRow } from '../../components/Chip';
+import { ChoiceChips } from '../../components/ChoiceChips';
 import { InviteHandover } from '../../components/InviteHandover';
 import { Sheet } from '../../components/Sheet';
 import { space } from '../../constants/theme';
@@ -52,24 +52,19 @@ function InviteButtons({ invite, sendsMail, onRevoked }) {
 export function GuestInvitesSheet({ invites, isNew, onClose }) {
     const { t } = useTranslation();
     const sendsMail = useSession((session) => session.account?.sendsMail);
-    const [chosen, setChosen] = useState(invites[0]);
-    const invite = useRecord('invite', chosen.id) ?? chosen;
+    const [chosenId, setChosenId] = useState(invites[0].id);
+    const invite = useRecord('invite', chosenId) ?? invites.find(({ id }) => id === chosenId);
     const isExpired = hasExpired(invite, useToday());
     const about = (isExpired && 'spaces.linkExpired') || (sendsMail ? 'spaces.mailedTo' : 'spaces.handOver');
     return (
         <Sheet title={t('spaces.inviteCount', { count: invites.length })} onClose={onClose}>
             {invites.length > 1 && (
-                <View role="radiogroup" aria-label={t('spaces.guests')} style={chipRow}>
-                    {invites.map((each) => (
-                        <Chip
-                            key={each.id}
-                            role="radio"
-                            title={each.email}
-                            isOn={each === chosen}
-                            onPress={() => setChosen(each)}
-                        />
-                    ))}
-                </View>
+                <ChoiceChips
+                    label={t('spaces.guests')}
+                    options={invites.map(({ id, email }) => ({ value: id, label: email }))}
+                    value={chosenId}
+                    onChange={setChosenId}
+                />
             )}
             <AppText>{t(about, invite)}</AppText>
             {!isExpired && <InviteHandover invite={{ ...invite, expiresAt: linkEndOf(invite) }} />}

@@ -80,7 +80,7 @@ export function CurrentVersion({ library: { may }, file, history, show }) {
                         <Button
                             look={file.approval ? 'tinted' : 'primary'}
                             title={t('files.askApproval')}
-                            onPress={() => show(AskApprovalSheet, { file, shares: history.shares })}
+                            onPress={() => show(AskApprovalSheet, { file, history })}
                             style={styles.button}
                         />
                     )}

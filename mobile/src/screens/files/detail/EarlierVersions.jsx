@@ -5,7 +5,7 @@ import { RowCard } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
-import { calendarDate } from '../../../utils/dates';
+import { dayName } from '../../../utils/dates';
 import { ApprovalPill } from '../ApprovalPill';
 import { ApprovalLine, VersionHeading } from './VersionFacts';
 
@@ -42,7 +42,8 @@ export function EarlierVersions({ file, history, show }) {
                     <Row
                         key={version.versionNumber}
                         title={t('files.version', { number: version.versionNumber })}
-                        detail={[calendarDate(version.createdAt), version.note].filter(Boolean).join(' · ')}
+                        lines={2}
+                        detail={[dayName(version.createdAt), version.note].filter(Boolean).join(' · ')}
                         end={<ApprovalPill state={standingOf(version)} />}
                         onPress={() => show(EarlierVersionSheet, { file, version, approvals: approvalsOf(version) })}
                     />

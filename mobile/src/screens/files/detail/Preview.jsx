@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { PictureViewer } from '../../../components/attachments/PictureViewer';
 import { Thumbnail } from '../../../components/attachments/Thumbnail';
-import { TransferBar, useTransferButton } from '../../../components/attachments/TransferBar';
+import { TransferBar, useSaveButton } from '../../../components/attachments/TransferBar';
 import { RoundButton } from '../../../components/RoundButton';
 import { Tappable } from '../../../components/Tappable';
 import { fileSizes } from '../../../constants/files';
@@ -18,10 +18,9 @@ const WIDEST = 3;
 /** A tap opens a picture in the viewer, and anything else in the platform's. */
 export function Preview({ file }) {
     const { t } = useTranslation();
-    const { open, save } = useFileActions();
+    const { open } = useFileActions();
     const [isViewing, setIsViewing] = useState(false);
-    const saving = { icon: 'download', label: t('files.saveNamed', file), onPress: () => save(file) };
-    const button = useTransferButton(file) ?? saving;
+    const button = useSaveButton(file);
     // Whole, since it may be what someone approves.
     const shape = file.hasThumbnail
         ? { aspectRatio: Math.min(WIDEST, file.width / file.height), maxHeight: fileSizes.tallestPreview }

@@ -10,8 +10,15 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSpaces } from '../../../hooks/useSpaces';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 
-/** Those in the file's own place, and the guests of its `shares`, who are each asked in their space. */
-export function AskApprovalSheet({ library: { home }, file, shares, onClose }) {
+/** A revision usually goes back to those who were asked about the version before. `approvals` come newest first. */
+function askedLastTime(approvals, versionNumber) {
+    const lastAsked = approvals[0]?.versionNumber;
+    const earlier = approvals.filter((approval) => approval.versionNumber === lastAsked && lastAsked < versionNumber);
+    return earlier.map(({ approverId }) => approverId);
+}
+
+/** Those in the file's own place, and the guests of its shares, who are each asked in their space. */
+export function AskApprovalSheet({ library: { home, spaceId }, file, history: { shares, approvals }, onClose }) {
     const { t } = useTranslation();
     const { perform, memberId } = useWorkspace();
     const spaces = useSpaces().items;
@@ -28,10 +35,13 @@ export function AskApprovalSheet({ library: { home }, file, shares, onClose }) {
         .filter(({ id }) => fileIdOf.has(id))
         .sort((a, b) => b.isGuest - a.isGuest);
 
-    const form = useSchemaForm(approvalAskSchema, { versionNumber, approverIds: [], message: '' }, async (values) => {
+    const askedBefore = askedLastTime(approvals, versionNumber);
+    const approverIds = people.map(({ id }) => id).filter((id) => askedBefore.includes(id));
+
+    const form = useSchemaForm(approvalAskSchema, { versionNumber, approverIds, message: '' }, async (values) => {
         for (const fileId of new Set(values.approverIds.map((id) => fileIdOf.get(id)))) {
-            const approverIds = values.approverIds.filter((id) => fileIdOf.get(id) === fileId);
-            await perform(filesApi.askApproval(fileId, { ...values, approverIds }));
+            const askedThere = values.approverIds.filter((id) => fileIdOf.get(id) === fileId);
+            await perform(filesApi.askApproval(fileId, { ...values, approverIds: askedThere }));
         }
         onClose();
     });
@@ -46,6 +56,7 @@ export function AskApprovalSheet({ library: { home }, file, shares, onClose }) {
                 name="approverIds"
                 label={t('files.approvers')}
                 people={people}
+                hint={!spaceId && shares.length === 0 && t('files.shareToAsk')}
                 emptyHint={t('files.nobodyToAsk')}
             />
             <TextField

@@ -17,6 +17,7 @@ function CurrentOf({ file }) {
             <Row
                 start={<Thumbnail file={file} />}
                 title={file.name}
+                lines={2}
                 detail={t('files.version', { number: file.versionNumber })}
             />
             {Boolean(note) && <AppText style={styles.note}>{note}</AppText>}

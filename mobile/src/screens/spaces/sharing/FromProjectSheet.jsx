@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { spacesApi } from '../../../api/spaces';
 import { Caption } from '../../../components/AppText';
 import { Awaiting } from '../../../components/Awaiting';
 import { Button } from '../../../components/Button';
-import { Chip, chipRow } from '../../../components/Chip';
+import { ChoiceChips } from '../../../components/ChoiceChips';
 import { Sheet } from '../../../components/Sheet';
 import { useAction } from '../../../hooks/useAction';
 import { useProjects } from '../../../hooks/useProjects';
@@ -31,11 +30,12 @@ function Picker({ space, kind, onClose }) {
     }
     return (
         <>
-            <View role="radiogroup" aria-label={t('projects.one')} style={chipRow}>
-                {projects.items.map(({ id, name }) => (
-                    <Chip key={id} role="radio" title={name} isOn={id === projectId} onPress={() => setPickedId(id)} />
-                ))}
-            </View>
+            <ChoiceChips
+                label={t('projects.one')}
+                options={projects.items.map(({ id, name }) => ({ value: id, label: name }))}
+                value={projectId}
+                onChange={setPickedId}
+            />
             {projects.hasMore && <Button look="plain" title={t('common.seeAll')} onPress={projects.loadMore} />}
             <ItemChoices
                 key={projectId}

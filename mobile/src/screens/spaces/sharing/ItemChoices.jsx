@@ -39,6 +39,7 @@ export function ItemChoices({ kind, projectId, spaceId, chosenIds, onChange }) {
                 role="checkbox"
                 aria-checked={isChosen}
                 label={row.title}
+                lines={2}
                 end={
                     <Glyph
                         name={isChosen ? 'check-circle' : 'circle'}
@@ -59,7 +60,7 @@ export function ItemChoices({ kind, projectId, spaceId, chosenIds, onChange }) {
             <View style={styles.rows}>
                 {matches.filter(({ id }, place) => place < MOST_ROWS || chosenIds.includes(id)).map(renderItem)}
             </View>
-            {matches.length === 0 && !needsMore && <Caption>{t('spaces.noMatch')}</Caption>}
+            {matches.length === 0 && !needsMore && <Caption>{t('common.nothingMatches')}</Caption>}
             {matches.length > MOST_ROWS && unchosenIds.length > 0 && <Caption>{t('spaces.typeForMore')}</Caption>}
             {unchosenIds.length > 1 && !hasMore && matches.length <= MOST_CHOSEN_AT_ONCE && (
                 <Button
