@@ -14,7 +14,7 @@ import { useSpace } from '../../hooks/useSpaces';
 import { dayName, timeOfDay } from '../../utils/dates';
 
 /** Each feature words its own verbs, under `activity` in its locale file. */
-const FEATURES = ['spaces', 'files', 'tasks', 'progress', 'topics', 'forms'];
+const FEATURES = ['spaces', 'files', 'progress', 'forms'];
 
 const FACE = 40;
 
