@@ -10,4 +10,5 @@ export const LIMITS = {
     inviteUses: 10_000,
     jsonBytes: MEGABYTE,
     pageSize: { usual: 50, max: 200 },
+    waitingPerType: 50,
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mayManageFile, mayViewFiles } from '@tcb/domain/files';
+import { LIMITS } from '@tcb/domain/limits';
 import { STATUS_COLORS } from '@tcb/domain/status';
 import { pick, rowsById } from '../../platform/database/rows.js';
 import { conflict, forbidden, invalid } from '../../platform/errors.js';
@@ -10,8 +11,6 @@ import { insertReceipts } from './receipts.js';
 import { loadWithFile } from './record.js';
 import { spaceIdOf } from './rows.js';
 import { logInSpace, withVersion } from './telling.js';
-
-const MOST_WAITING = 50;
 
 const FIELDS = [
     'id',
@@ -65,7 +64,7 @@ export const approvalType = {
             .select(['fileApprovals.id', 'askedAt as since'])
             .where('approverId', '=', scope.viewer.id)
             .orderBy('askedAt')
-            .limit(MOST_WAITING)
+            .limit(LIMITS.waitingPerType)
             .execute(),
     async countInSpaces(scope, spaceIds) {
         const rows = await pendingInSight(scope)

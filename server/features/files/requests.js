@@ -1,4 +1,5 @@
 import { mayViewFiles } from '@tcb/domain/files';
+import { LIMITS } from '@tcb/domain/limits';
 import { STATUS_COLORS } from '@tcb/domain/status';
 import { pick, rowsById } from '../../platform/database/rows.js';
 import { forbidden, invalid } from '../../platform/errors.js';
@@ -7,8 +8,6 @@ import { findOpenContainer } from '../projects/containers.js';
 import { logActivity } from '../spaces/activity.js';
 import { findPlace, isNotArchived } from './finding.js';
 import { ifViewable } from './listing.js';
-
-const MOST_WAITING = 50;
 
 const FIELDS = [
     'id',
@@ -50,7 +49,7 @@ export const requestType = {
             .select(['id', 'createdAt as since'])
             .where('guestId', '=', scope.viewer.id)
             .orderBy('createdAt')
-            .limit(MOST_WAITING)
+            .limit(LIMITS.waitingPerType)
             .execute(),
     countInSpaces: (scope, spaceIds) =>
         stillAsked(scope)

@@ -1,8 +1,8 @@
 import { can } from '@tcb/domain/access';
 import { mayUseForms } from '@tcb/domain/forms';
+import { LIMITS } from '@tcb/domain/limits';
 import { someoneElseApproves } from './approvers.js';
 
-const MOST_WAITING = 50;
 const NEWEST_FIRST = { by: 'createdAt', direction: 'desc' };
 
 const inSight = (scope) => scope.db.selectFrom('formSubmissions').where('audience', 'in', scope.audiences);
@@ -57,7 +57,7 @@ export async function waitingSubmissionIds(scope) {
             .where((eb) => eb('submitterId', '!=', viewer.id).or(eb.not(someoneElseApproves(scope, eb))))
             .where((eb) => eb.not(isInArchivedSpace(eb)))
             .orderBy('createdAt')
-            .limit(MOST_WAITING)
+            .limit(LIMITS.waitingPerType)
             .execute()
     );
 }

@@ -1,11 +1,10 @@
 import { audiences } from '@tcb/domain/audiences';
+import { LIMITS } from '@tcb/domain/limits';
 import { canSteerProgress } from '@tcb/domain/progress';
 import { STATUS_COLORS } from '@tcb/domain/status';
 import { groupRows, pick } from '../../platform/database/rows.js';
 import { idsOf } from '../tasks/rows.js';
 import { seesTasks } from './sharedTaskRecord.js';
-
-const MOST_WAITING = 50;
 
 const FIELDS = [
     'id',
@@ -125,7 +124,7 @@ export const taskReportType = {
             .where(isStillWaiting)
             .where('spaces.archived', '=', false)
             .orderBy(since)
-            .limit(MOST_WAITING)
+            .limit(LIMITS.waitingPerType)
             .execute();
     },
 };
