@@ -4,8 +4,9 @@ import { belongsTo, createTable, key, optional, required, version, withDefault }
 /** Few messages have these marks, so each index holds only those that do, and a plain send updates none. */
 const MARKS = {
     replyToId: ['replyToId'],
-    pinnedAt: ['threadId', 'seq'],
-    hasLink: ['threadId', 'seq'],
+    // SQLite prefers these two to the index of all messages only while they hold every column that a list reads.
+    pinnedAt: ['threadId', 'seq', 'id', 'pinnedAt'],
+    hasLink: ['threadId', 'seq', 'id', 'hasLink'],
     isAwaited: ['threadId'],
 };
 
