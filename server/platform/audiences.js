@@ -1,17 +1,20 @@
-import { groupRows, inChunks } from './database/rows.js';
+import { sql } from 'kysely';
+import { prepared } from './database/prepared.js';
+import { inChunks } from './database/rows.js';
+
+// One row for each audience, since a row costs far more to hand over than an id.
+const selectMembers = prepared((db, p) =>
+    db
+        .selectFrom('audienceMembers')
+        .select(['audience', sql`string_agg("memberId", ' ')`.as('memberIds')])
+        .where('audience', 'in', p.audiences)
+        .groupBy('audience'),
+);
 
 /** The members of several audiences, as a function from audience to member ids. */
 export async function membersOfAudiences(db, audiences) {
-    const rows = await db
-        .selectFrom('audienceMembers')
-        .select(['audience', 'memberId'])
-        .where('audience', 'in', audiences)
-        .execute();
-    const rowsOf = groupRows(rows, 'audience');
-    return (audience) =>
-        rowsOf(audience)
-            .map((row) => row.memberId)
-            .sort();
+    const idsOf = new Map((await selectMembers(db, { audiences })).map((row) => [row.audience, row.memberIds]));
+    return (audience) => idsOf.get(audience)?.split(' ').sort() ?? [];
 }
 
 export const membersOfAudience = async (db, audience) => (await membersOfAudiences(db, [audience]))(audience);

@@ -1,4 +1,16 @@
-export const rowsById = (db, table, ids) => db.selectFrom(table).selectAll().where('id', 'in', ids).execute();
+import { prepared } from './prepared.js';
+
+const selectsByTable = new Map();
+
+export async function rowsById(db, table, ids) {
+    if (ids.length === 0) return [];
+    if (!selectsByTable.has(table))
+        selectsByTable.set(
+            table,
+            prepared((all, p) => all.selectFrom(table).selectAll().where('id', 'in', p.ids)),
+        );
+    return selectsByTable.get(table)(db, { ids });
+}
 
 /** Rows grouped by one column. A key with no rows gives an empty list. */
 export function groupRows(rows, column) {
