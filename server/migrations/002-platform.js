@@ -23,6 +23,7 @@ export async function createPlatform(db, dialect) {
         workspaceId: key,
         position: withDefault('bigint', 0),
         accessChangedAt: withDefault('bigint', 0),
+        rulesChangedAt: withDefault('bigint', 0),
     });
     await createTable(
         db,

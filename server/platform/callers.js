@@ -9,7 +9,7 @@ const selectMemberships = prepared((db, p) =>
         .leftJoin('members', (join) => join.onRef('members.userId', '=', 'devices.userId').on('active', '=', true))
         .leftJoin('feeds', 'feeds.workspaceId', 'members.workspaceId')
         .select(['members.id as memberId', 'members.accessEndsOn'])
-        .select(['feeds.workspaceId', 'feeds.position', 'feeds.accessChangedAt'])
+        .select(['feeds.workspaceId', 'feeds.position', 'feeds.accessChangedAt', 'feeds.rulesChangedAt'])
         .where('devices.id', '=', p.deviceId),
 );
 

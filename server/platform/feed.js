@@ -18,7 +18,7 @@ const upsertFeed = prepared((db, p) =>
 const updateFeed = prepared((db, p) =>
     db
         .updateTable('feeds')
-        .set({ position: p.position, accessChangedAt: p.accessChangedAt })
+        .set({ position: p.position, accessChangedAt: p.accessChangedAt, rulesChangedAt: p.rulesChangedAt })
         .where('workspaceId', '=', p.workspaceId),
 );
 
@@ -39,8 +39,9 @@ export const lockFeed = async (db, workspaceId) => (await upsertFeed(db, { works
  * Records a batch's changes and returns the feed row after them. A record keeps only its latest entry
  * per audience. Positions follow the clock, so a cursor never tells how much happened out of sight.
  */
-export async function appendToFeed(db, feed, { changes, accessChangedIds, accessLostIds }) {
-    if (changes.length === 0 && accessChangedIds.length === 0) return feed;
+export async function appendToFeed(db, feed, { changes, accessChangedIds, accessLostIds, rulesChanged }) {
+    const accessChanged = rulesChanged || accessChangedIds.length > 0;
+    if (changes.length === 0 && !accessChanged) return feed;
     const { workspaceId } = feed;
     const position = Math.max(feed.position + changes.length + 1, Date.now() * 1000);
     const rows = changes.map(({ type, id, audience }, index) => ({
@@ -54,7 +55,12 @@ export async function appendToFeed(db, feed, { changes, accessChangedIds, access
     for (const [column, ids] of Object.entries({ accessChangedAt: accessChangedIds, accessLostAt: accessLostIds })) {
         if (ids.length > 0) await db.updateTable('members').set(column, position).where('id', 'in', ids).execute();
     }
-    const next = { ...feed, position, accessChangedAt: accessChangedIds.length > 0 ? position : feed.accessChangedAt };
+    const next = {
+        ...feed,
+        position,
+        ...(accessChanged && { accessChangedAt: position }),
+        ...(rulesChanged && { rulesChangedAt: position }),
+    };
     await updateFeed(db, next);
     return next;
 }
@@ -71,7 +77,7 @@ export async function loadChanged(db, records, changes, readerIds) {
 }
 
 /** One page of what the scope's viewer missed between `cursor` and the feed's position. */
-export async function changesSince({ db, viewer, services, audiences }, { position }, cursor) {
+export async function changesSince({ db, viewer, services, audiences }, { position, rulesChangedAt }, cursor) {
     const usable = cursor <= position && cursor >= viewer.accessLostAt && position - cursor < OLDEST_CURSOR;
     if (!usable) return { items: [], cursor: String(position), more: false, reset: true, refetch: false };
 
@@ -92,6 +98,6 @@ export async function changesSince({ db, viewer, services, audiences }, { positi
         cursor: String(more ? changes.at(-1).position : position),
         more,
         reset: false,
-        refetch: cursor < viewer.accessChangedAt,
+        refetch: cursor < Math.max(viewer.accessChangedAt, rulesChangedAt),
     };
 }

@@ -32,16 +32,18 @@ export async function loadViewer(db, workspaceId, memberId) {
 export function createViewers() {
     const workspaces = new LRUCache({ max: 1000 });
 
-    async function currentCache(db, { workspaceId, accessChangedAt }) {
+    async function currentCache(db, { workspaceId, accessChangedAt, rulesChangedAt }) {
         if (!workspaces.has(workspaceId)) workspaces.set(workspaceId, { accessChangedAt, viewers: new Map() });
         const cache = workspaces.get(workspaceId);
         if (accessChangedAt > cache.accessChangedAt) {
+            const isForEveryone = rulesChangedAt > cache.accessChangedAt;
             const changed = await db
                 .selectFrom('members')
                 .select('id')
                 .where('workspaceId', '=', workspaceId)
                 .where('accessChangedAt', '>', cache.accessChangedAt)
                 .execute();
+            if (isForEveryone) cache.viewers.clear();
             for (const { id } of changed) cache.viewers.delete(id);
             cache.accessChangedAt = Math.max(cache.accessChangedAt, accessChangedAt);
         }

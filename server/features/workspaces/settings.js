@@ -1,4 +1,4 @@
-import { can, RESOURCES } from '@tcb/domain/access';
+import { LEVELS, RESOURCES } from '@tcb/domain/access';
 
 /** Node still lists these under names that their cities have dropped. */
 const RENAMED_ZONES = {
@@ -14,20 +14,25 @@ export function listTimeZones() {
     return { items: [...new Set(zones)].sort(), next: null };
 }
 
-const activeMembers = (tx) =>
-    tx.db
+/** The active staff whose level may view something under the matrix `before`, but not under `after`. */
+async function thoseWhoLoseSight(tx, before, after) {
+    const losesSight = (level) => RESOURCES.some((each) => level >= before[each].view && level < after[each].view);
+    const levels = Array.from({ length: LEVELS.admin }, (_, n) => n + 1).filter(losesSight);
+    if (levels.length === 0) return [];
+    const staff = await tx.db
         .selectFrom('members')
-        .select(['id', 'level', 'isGuest'])
-        .where((eb) => eb.and({ workspaceId: tx.workspaceId, active: true }))
+        .select('id')
+        .where((eb) => eb.and({ workspaceId: tx.workspaceId, active: true, isGuest: false }))
+        .where('level', 'in', levels)
         .execute();
-
-const idsOf = (members) => members.map(({ id }) => id);
+    return staff.map(({ id }) => id);
+}
 
 export async function editWorkspace(tx, { body }) {
     const before = await tx.row('workspace', tx.workspaceId);
     const after = await tx.update('workspaces', 'workspace', before, body);
     // Every viewer carries the zone, and every list that depends on "today" has to be read again.
-    if (after.timeZone !== before.timeZone) tx.accessGained(idsOf(await activeMembers(tx)));
+    if (after.timeZone !== before.timeZone) tx.rulesChanged();
     return after.id;
 }
 
@@ -39,10 +44,7 @@ export async function editPermissions(tx, { body }) {
     );
     await tx.update('workspaces', 'workspace', workspace, { permissions: after });
 
-    const staff = (await activeMembers(tx)).filter((member) => !member.isGuest);
-    const sees = (member, permissions, resource) => can({ ...member, permissions }, 'view', resource);
-    const losesSight = (member) => RESOURCES.some((each) => sees(member, before, each) && !sees(member, after, each));
-    tx.accessGained(idsOf(staff));
-    tx.accessLost(idsOf(staff.filter(losesSight)));
+    tx.rulesChanged();
+    tx.accessLost(await thoseWhoLoseSight(tx, before, after));
     return workspace.id;
 }

@@ -41,8 +41,11 @@ export class Room {
     }
 
     /** Access comes first, so that nothing in this commit reaches someone whom it removed. */
-    async deliver({ feed, accessChangedIds, frames, changes }) {
-        for (const memberId of accessChangedIds) await this.#renewAccess(feed, memberId);
+    async deliver({ feed, accessChangedIds, rulesChanged, frames, changes }) {
+        const renewedIds = rulesChanged
+            ? new Set([...this.connections].map(({ viewer }) => viewer.id))
+            : accessChangedIds;
+        for (const memberId of renewedIds) await this.#renewAccess(feed, memberId);
         for (const { audience, frame } of frames) this.broadcast(audience, { ...frame, at: feed.position });
         await this.#pushChanges(
             feed,

@@ -73,6 +73,12 @@ export class Transaction extends Scope {
         this.effects.lost.push(...memberIds);
     }
 
+    /** For what every viewer carries, such as the permission matrix. All devices refetch their lists. */
+    rulesChanged() {
+        this.#batch.accessTouched = true;
+        this.effects.rulesChanged = true;
+    }
+
     devicesEnded(deviceIds) {
         this.effects.endedDeviceIds.push(...deviceIds);
     }

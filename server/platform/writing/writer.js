@@ -26,6 +26,7 @@ function mergeEffects(transactions) {
         frames: all('frames'),
         accessChangedIds: [...new Set([...all('gained'), ...all('lost')])],
         accessLostIds: all('lost'),
+        rulesChanged: all('rulesChanged').includes(true),
         endedDeviceIds: all('endedDeviceIds'),
         callbacks: all('callbacks'),
     };
@@ -77,12 +78,13 @@ export function createWriter(writerDb, services) {
         const effects = mergeEffects(succeeded);
         await services.searchIndex.store(db, effects.searchEntries);
         const feed = await appendToFeed(db, batch.feed, effects);
-        const { changes, frames, accessChangedIds, endedDeviceIds, callbacks } = effects;
+        const { changes, frames, accessChangedIds, rulesChanged, endedDeviceIds, callbacks } = effects;
         const event = {
             feed,
             changes: changes.filter(({ quiet }) => !quiet),
             frames,
             accessChangedIds,
+            rulesChanged,
             endedDeviceIds,
         };
         const isNews = feed !== batch.feed || frames.length > 0 || endedDeviceIds.length > 0;
