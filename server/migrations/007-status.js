@@ -12,7 +12,7 @@ export const statusColumns = {
 };
 
 export const STATUS_INDEXES = [
-    ['statusId', 'statusAt', 'id'],
+    ['statusId', 'statusAt', 'id', 'audience'],
     ['audience', 'statusId', 'statusAt', 'id'],
 ];
 
@@ -101,15 +101,15 @@ export async function createStatus(db) {
             note: required('text'),
             attachments: required('json'),
             overruledId: optional('text'),
-            // The button that a topic left by a press, and when the item had come to it.
+            // The button that a topic left by a press that was not undone, and when the item had come to it.
             leftId: optional('text'),
             enteredAt: optional('text'),
         },
         {
             unique: [['itemId', 'seq']],
             indexes: [
-                ['leftId', 'at'],
-                ['audience', 'leftId', 'at'],
+                ['leftId', 'at', 'audience', 'enteredAt'],
+                ['audience', 'leftId', 'at', 'enteredAt'],
             ],
         },
     );

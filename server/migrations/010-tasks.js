@@ -38,8 +38,8 @@ export async function createTasks(db) {
     await createTable(
         db,
         'taskAssignees',
-        { taskId: belongsTo('tasks'), memberId: belongsTo('members') },
-        { primaryKey: ['taskId', 'memberId'], indexes: [['memberId', 'taskId']] },
+        { taskId: belongsTo('tasks'), memberId: belongsTo('members'), doneAt: optional('text') },
+        { primaryKey: ['taskId', 'memberId'], indexes: [['memberId', 'doneAt', 'taskId']] },
     );
     await createTable(
         db,

@@ -12,8 +12,14 @@ export async function createProgress(db) {
     await createTable(
         db,
         'sharedTasks',
-        { ...inSpace, taskId: belongsTo('tasks') },
-        { unique: [['taskId', 'spaceId']], indexes: [['spaceId'], ['audience', 'createdAt', 'id']] },
+        { ...inSpace, taskId: belongsTo('tasks'), doneAt: optional('text') },
+        {
+            unique: [['taskId', 'spaceId']],
+            indexes: [
+                ['spaceId', 'doneAt'],
+                ['audience', 'createdAt', 'id'],
+            ],
+        },
     );
     await createTable(
         db,
@@ -35,7 +41,7 @@ export async function createProgress(db) {
         },
         {
             indexes: [
-                ['taskId', 'createdAt'],
+                ['taskId', 'createdAt', 'id', 'audience'],
                 ['sharedTaskId'],
                 ['spaceId', 'createdAt', 'id'],
                 ['audience', 'waitsOn'],

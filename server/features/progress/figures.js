@@ -4,15 +4,9 @@ import { percentDone } from '@tcb/domain/tasks';
 export const countTasks = (db, spaceIds) =>
     db
         .selectFrom('sharedTasks')
-        .innerJoin('tasks', 'tasks.id', 'sharedTasks.taskId')
-        .innerJoin('statusButtons', 'statusButtons.id', 'tasks.statusId')
-        .select((eb) => [
-            'sharedTasks.spaceId',
-            eb.fn.countAll().as('tasks'),
-            eb.fn.countAll().filterWhere('statusButtons.isDone', '=', true).as('tasksDone'),
-        ])
-        .where('sharedTasks.spaceId', 'in', spaceIds)
-        .groupBy('sharedTasks.spaceId')
+        .select(({ fn }) => ['spaceId', fn.countAll().as('tasks'), fn.count('doneAt').as('tasksDone')])
+        .where('spaceId', 'in', spaceIds)
+        .groupBy('spaceId')
         .execute();
 
 export async function percentOfSpace(db, spaceId) {

@@ -11,14 +11,15 @@ const NEWEST_FIRST = { by: 'createdAt', direction: 'desc' };
 const findSpace = (scope, id) => findContainer(scope, 'extranet', id);
 
 export async function listSharedTasks(scope, { query }) {
-    const { projectId, spaceId, assigneeId } = query;
+    const { projectId, spaceId, assigneeId, dueFrom, dueTo, current } = query;
     // A guest must not learn which project a task is from, or who else works on it.
     if (projectId || (assigneeId && assigneeId !== scope.viewer.id)) throw notFound();
-    const audiences = spaceId ? [(await findSpace(scope, spaceId)).audience] : scope.audiences;
+    const inSight = spaceId ? ['=', (await findSpace(scope, spaceId)).audience] : ['in', scope.audiences];
+    const isFiltered = Boolean(assigneeId || dueFrom || dueTo || current);
     const shares = scope.db
         .selectFrom('sharedTasks')
-        .innerJoin('tasks', 'tasks.id', 'sharedTasks.taskId')
-        .where('sharedTasks.audience', 'in', audiences);
+        .$if(isFiltered, (all) => all.innerJoin('tasks', 'tasks.id', 'sharedTasks.taskId'))
+        .where('sharedTasks.audience', ...inSight);
     const order = { by: 'sharedTasks.createdAt', idColumn: 'sharedTasks.id' };
     return scope.page('sharedTask', filterTasks(scope.db, shares, query), query, order);
 }

@@ -1,5 +1,6 @@
 import { can } from '@tcb/domain/access';
 import { STATUS_FIELDS } from '@tcb/domain/status';
+import { prepared } from '../../platform/database/prepared.js';
 import { pick } from '../../platform/database/rows.js';
 import { forbidden } from '../../platform/errors.js';
 import { statusPill, withButtons } from '../status/items.js';
@@ -14,16 +15,19 @@ const FROM_TASK = ['title', 'startDate', 'endDate', ...STATUS_FIELDS];
 
 export const seesTasks = (viewer) => viewer.isGuest || can(viewer, 'view', 'task');
 
-async function loadSharedTasks(db, ids) {
-    const rows = await tasksWithContainers(db)
+const selectSharedTasks = prepared((db, p) =>
+    tasksWithContainers(db)
         .innerJoin('sharedTasks', 'sharedTasks.taskId', 'tasks.id')
         .innerJoin('spaces', 'spaces.id', 'sharedTasks.spaceId')
         .selectAll('sharedTasks')
         .select(FROM_TASK.map((column) => `tasks.${column}`))
         .select(['tasks.audience as taskAudience', 'projects.archived as isProjectArchived'])
         .select(['spaces.name as spaceName', 'spaces.archived as isSpaceArchived'])
-        .where('sharedTasks.id', 'in', ids)
-        .execute();
+        .where('sharedTasks.id', 'in', p.ids),
+);
+
+async function loadSharedTasks(db, ids) {
+    const rows = await selectSharedTasks(db, { ids });
     const assigneesOf = await assigneesOfTasks(
         db,
         rows.map((row) => row.taskId),
@@ -76,13 +80,13 @@ export const sharedTaskType = {
             .innerJoin('sharedTasks', 'sharedTasks.taskId', 'tasks.id')
             .innerJoin('spaces', 'spaces.id', 'sharedTasks.spaceId')
             .select('sharedTasks.id')
-            .where('tasks.id', 'in', assignedTo(db, viewer.id))
+            .where('tasks.id', 'in', assignedTo(db, viewer.id).where('doneAt', 'is', null))
             .where('sharedTasks.audience', 'in', audiences)
             .where('spaces.archived', '=', false)
             .execute();
     },
 
-    async containerChanged(tx, container) {
+    async archivingChanged(tx, container) {
         for (const { id, audience } of await sharesIn(tx.db, container.id)) tx.changed('sharedTask', id, audience);
     },
     containerDeleted: async (tx, container) => removeShares(tx, await sharesIn(tx.db, container.id)),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { notify, refreshNotices, retract } from '../notifications/notify.js';
 import { hideStatusInSpace, showStatusInSpace } from '../status/items.js';
+import { copyDoneAt } from '../tasks/doneAt.js';
 import { idsOf } from '../tasks/rows.js';
 import { eraseReports, reportsChanged } from './reportRows.js';
 import { updatesChanged } from './updateRows.js';
@@ -12,6 +13,7 @@ const isFromProject = (share) => share.id !== share.taskId;
 export async function addShare(tx, task, space, id = randomUUID()) {
     const share = { id, taskId: task.id, spaceId: space.id, audience: space.audience, createdAt: tx.now };
     await tx.db.insertInto('sharedTasks').values(share).execute();
+    await copyDoneAt(tx, 'sharedTasks', [task.id]);
     if (isFromProject(share)) await showStatusInSpace(tx, task, space.audience);
     tx.changed('sharedTask', id, share.audience);
     tx.index('sharedTask', { ...share, title: task.title });

@@ -44,7 +44,7 @@ export async function editProject(tx, { params, body: { addMemberIds, removeMemb
     if (statusSetId !== project.statusSetId) await changeContainerSet(tx, project, { statusSetId, reassign });
     const edited = await tx.update('projects', 'project', project, fields);
     if (archived !== project.archived) await archiveThread(tx, threadOf(project), archived);
-    if (archived !== project.archived || edited.name !== project.name) await containerChanged(tx, edited);
+    await containerChanged(tx, project, edited);
     if (fields.name) await renameThread(tx, threadOf(project), fields.name);
     await changeThreadMembers(tx, threadOf(project), { add: addMemberIds, remove: removeMemberIds });
     const leaverIds = removeMemberIds.filter((id) => project.memberIds.includes(id));

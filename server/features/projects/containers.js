@@ -1,3 +1,4 @@
+import { membersOfAudiences } from '../../platform/audiences.js';
 import { forbidden } from '../../platform/errors.js';
 
 /** Topics, tasks and files live in a project or in an extranet space. */
@@ -19,8 +20,27 @@ const tellRecordTypes =
         for (const type of tx.services.records.types) await type[hook]?.(tx, ...about);
     };
 
-/** For record types that show their container's name, or whether it is archived. */
-export const containerChanged = tellRecordTypes('containerChanged');
+/** When more records than this change at once, it is quicker for devices to fetch afresh what they show. */
+export const MOST_TOLD_ONE_BY_ONE = 200;
+
+export const startAfresh = async (tx, audiences) =>
+    tx.accessLost(audiences.flatMap(await membersOfAudiences(tx.db, audiences)));
+
+async function holdsMany({ db }, { audience }) {
+    const tallies = await db.selectFrom('statusTallies').select('count').where('audience', '=', audience).execute();
+    return tallies.reduce((sum, { count }) => sum + count, 0) > MOST_TOLD_ONE_BY_ONE;
+}
+
+/**
+ * After an edit. The hook `containerChanged` is for record types that show their container's name, or whether
+ * it is archived, to the people in it. `archivingChanged` is for shares, which others may see.
+ */
+export async function containerChanged(tx, before, after) {
+    if (after.archived !== before.archived) await tellRecordTypes('archivingChanged')(tx, after);
+    else if (after.name === before.name) return;
+    if (await holdsMany(tx, after)) await startAfresh(tx, [after.audience]);
+    else await tellRecordTypes('containerChanged')(tx, after);
+}
 
 /** Each record type removes what it kept in the container. */
 export const containerDeleted = tellRecordTypes('containerDeleted');

@@ -55,7 +55,7 @@ export async function editSpace(tx, { params, body }) {
     tx.demand('edit', 'extranet');
     await changeContainerSet(tx, space, { statusSetId: fields.statusSetId, reassign });
     const edited = await tx.update('spaces', 'space', space, { ...fields, archived });
-    if (edited.name !== space.name || edited.archived !== space.archived) await containerChanged(tx, edited);
+    await containerChanged(tx, space, edited);
     if (edited.name !== space.name) await logActivity(tx, space.id, { verb: 'renamedSpace', subject: edited.name });
     if (edited.archived !== space.archived) {
         await logActivity(tx, space.id, { verb: archived ? 'archived' : 'reopened', subject: edited.name });

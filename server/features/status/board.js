@@ -24,21 +24,33 @@ export async function audiencesOnBoard(scope, { containerType, containerId }) {
 
 /** How many topics there are for each value of `column`, a button's `id` or `setId`. It reads tallies, not topics. */
 async function countBy(db, audiences, column) {
-    const rows = await db
+    const atEachButton = db
         .selectFrom('statusTallies')
-        .innerJoin('statusButtons', 'statusButtons.id', 'statusTallies.statusId')
+        .select((eb) => ['statusId', eb.cast(eb.fn.sum('count'), 'integer').as('count')])
+        .where('audience', 'in', audiences)
+        .where('itemType', '=', 'topic')
+        .groupBy('statusId');
+    const rows = await db
+        .selectFrom(atEachButton.as('tallies'))
+        .innerJoin('statusButtons', 'statusButtons.id', 'tallies.statusId')
         .innerJoin('statusSets', 'statusSets.id', 'statusButtons.setId')
         .select((eb) => [`statusButtons.${column} as key`, eb.fn.sum('count').as('count')])
-        .where('statusTallies.audience', 'in', audiences)
-        .where('itemType', '=', 'topic')
         .where('topicId', 'is', null)
         .groupBy(`statusButtons.${column}`)
         .execute();
     return Object.fromEntries(rows.map(({ key, count }) => [key, count]));
 }
 
+const MOST_READ_APART = 20;
+
+/** A few containers are each read by their own index. For more, the cast has SQLite walk the button's instead. */
+const isOnBoard = (audiences) => (eb) => {
+    if (audiences.length === 1) return eb('audience', '=', audiences[0]);
+    return eb(audiences.length > MOST_READ_APART ? eb.cast('audience', 'text') : 'audience', 'in', audiences);
+};
+
 const topicsAt = (db, audiences, button) =>
-    db.selectFrom('topics').where('statusId', '=', button.id).where('audience', 'in', audiences);
+    db.selectFrom('topics').where('statusId', '=', button.id).where(isOnBoard(audiences));
 
 const stuckAt = (db, audiences, button) =>
     topicsAt(db, audiences, button).where('statusAt', '<', stuckBefore(button, Date.now()) ?? '');
@@ -85,24 +97,17 @@ function medianOf(values) {
     return sorted.length > 0 ? Math.round((sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2) : null;
 }
 
-/** A stay ends with a press. One whose press was undone goes on. */
+/** A stay ends with a press. */
 export const chartSet = perButton(async (db, audiences, button) => {
-    const undoOfIt = (eb) =>
-        eb
-            .selectFrom('statusChanges as next')
-            .select('next.kind')
-            .whereRef('next.itemId', '=', 'stay.itemId')
-            .where('next.seq', '=', eb('stay.seq', '+', 1));
     const stays = await db
-        .selectFrom('statusChanges as stay')
-        .select((eb) => ['enteredAt', 'at', undoOfIt(eb).as('followedBy')])
+        .selectFrom('statusChanges')
+        .select(['enteredAt', 'at'])
         .where('leftId', '=', button.id)
-        .where('audience', 'in', audiences)
+        .where(isOnBoard(audiences))
         .orderBy('at', 'desc')
         .limit(STAYS_IN_A_MEDIAN)
         .execute();
-    const ended = stays.filter((stay) => stay.followedBy !== 'undo');
-    return { medianMs: medianOf(ended.map((stay) => Date.parse(stay.at) - Date.parse(stay.enteredAt))) };
+    return { medianMs: medianOf(stays.map((stay) => Date.parse(stay.at) - Date.parse(stay.enteredAt))) };
 });
 
 export const pageOfColumn = (scope, topics, query) =>

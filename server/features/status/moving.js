@@ -1,39 +1,37 @@
 import { randomUUID } from 'node:crypto';
-import { membersOfAudiences } from '../../platform/audiences.js';
+import { insertRows, prepared } from '../../platform/database/prepared.js';
 import { groupRows, inChunks, pick } from '../../platform/database/rows.js';
-
-// Past this, devices are told to catch up page by page instead of being sent every item in one frame.
-const MOST_PUSHED_LIVE = 200;
+import { MOST_TOLD_ONE_BY_ONE, startAfresh } from '../projects/containers.js';
 
 export const itemTypes = (scope) => scope.services.records.types.filter((type) => type.status?.table);
 
 /** What a record type declared under `status`. */
 export const statusOfType = (scope, name) => itemTypes(scope).find((type) => type.name === name).status;
 
+const TALLY_COLUMNS = { itemType: 'text', audience: 'text', statusId: 'text', count: 'integer' };
+
+const upsertTallies = prepared((db, p) =>
+    insertRows(db, 'statusTallies', p.rows, TALLY_COLUMNS).onConflict((conflict) =>
+        conflict
+            .columns(['audience', 'itemType', 'statusId'])
+            .doUpdateSet((eb) => ({ count: eb('statusTallies.count', '+', eb.ref('excluded.count')) })),
+    ),
+);
+
 export async function addToTally(tx, itemType, { audience, statusId }, count) {
     if (!statusId) return;
-    await tx.db
-        .insertInto('statusTallies')
-        .values({ itemType, audience, statusId, count })
-        .onConflict((conflict) =>
-            conflict
-                .columns(['audience', 'itemType', 'statusId'])
-                .doUpdateSet((eb) => ({ count: eb('statusTallies.count', '+', count) })),
-        )
-        .execute();
+    await upsertTallies(tx.db, { rows: [{ itemType, audience, statusId, count }] });
 }
 
 const copyOf = (button) => (button ? pick(button, ['id', 'label', 'guestLabel', 'color']) : null);
 
 async function announce(tx, type, entries) {
-    const quiet = entries.length > MOST_PUSHED_LIVE;
+    if (entries.length > MOST_TOLD_ONE_BY_ONE)
+        return startAfresh(tx, [...new Set(entries.map((entry) => entry.audience))]);
     for (const { id, itemId, audience } of entries) {
-        tx.changed(type, itemId, audience, { quiet });
-        tx.changed('statusChange', id, audience, { quiet });
+        tx.changed(type, itemId, audience);
+        tx.changed('statusChange', id, audience);
     }
-    if (!quiet) return;
-    const audiences = [...new Set(entries.map((entry) => entry.audience))];
-    tx.accessGained(audiences.flatMap(await membersOfAudiences(tx.db, audiences)));
 }
 
 /**
@@ -79,9 +77,18 @@ export async function moveItems(tx, type, items, { from, to, entry, statusAt = t
         .execute();
 
     const itemsIn = groupRows(items, 'audience');
-    for (const audience of new Set(items.map((item) => item.audience))) {
-        await addToTally(tx, type, { audience, statusId: from?.id }, -itemsIn(audience).length);
-        await addToTally(tx, type, { audience, statusId: to?.id }, itemsIn(audience).length);
+    const audiences = [...new Set(items.map((item) => item.audience))];
+    for (const [button, sign] of [
+        [from, -1],
+        [to, 1],
+    ].filter(([each]) => each)) {
+        const tallyOf = (audience) => ({
+            itemType: type,
+            audience,
+            statusId: button.id,
+            count: sign * itemsIn(audience).length,
+        });
+        await upsertTallies(tx.db, { rows: audiences.map(tallyOf) });
     }
     await announce(tx, type, entries);
     await afterMove?.(tx, items, { fromId: from?.id ?? null, toId: to?.id ?? null });

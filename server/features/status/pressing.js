@@ -74,6 +74,8 @@ export async function undoPress(tx, type, item, { pressId, undoId = randomUUID()
 
     const entry = { id: undoId, kind: 'undo' };
     await moveItems(tx, type, [item], { from, to, entry, statusAt: last.enteredAt });
+    // The stay that the press had ended goes on, so the chart must not count it.
+    await tx.db.updateTable('statusChanges').set({ leftId: null }).where('id', '=', last.id).execute();
     await retract(tx, { type: 'statusChange', id: last.id });
     await tellOfMove(tx, type, item, to, entry);
 }

@@ -1,8 +1,9 @@
 import { can } from '@tcb/domain/access';
 import { audiences } from '@tcb/domain/audiences';
 import { hasRules, NO_RULES, wordingFor } from '@tcb/domain/status';
+import { prepared } from '../../platform/database/prepared.js';
 import { groupRows, pick, rowsById } from '../../platform/database/rows.js';
-import { spacesUsing } from './guestUses.js';
+import { spacesOfGuestsUsing } from './guestUses.js';
 
 const SHOWN = ['id', 'color', 'isDone', 'order'];
 const STAFF_FIELDS = [...SHOWN, ...Object.keys(NO_RULES), 'guestLabel'];
@@ -14,16 +15,14 @@ const presentButton = (button, viewer) => ({
     hasRules: hasRules(button),
 });
 
+const selectButtons = prepared((db, p) =>
+    db.selectFrom('statusButtons').selectAll().where('setId', 'in', p.ids).orderBy('order'),
+);
+
 /** Sets with their buttons in order, whoever may see them. */
 export async function loadSets(db, ids) {
     const sets = await rowsById(db, 'statusSets', ids);
-    const buttons = await db
-        .selectFrom('statusButtons')
-        .selectAll()
-        .where('setId', 'in', ids)
-        .orderBy('order')
-        .execute();
-    const buttonsOf = groupRows(buttons, 'setId');
+    const buttonsOf = groupRows(await selectButtons(db, { ids }), 'setId');
     return sets.map((set) => ({ ...set, buttons: buttonsOf(set.id) }));
 }
 
@@ -31,8 +30,8 @@ export const loadSet = async (db, id) => (id ? (await loadSets(db, [id]))[0] : u
 
 export const setType = {
     name: 'statusSet',
-    async load(db, ids) {
-        const spacesOf = await spacesUsing(db, ids);
+    async load(db, ids, readerIds) {
+        const spacesOf = await spacesOfGuestsUsing(db, ids, readerIds);
         return (await loadSets(db, ids)).map((set) => ({ ...set, spaceAudiences: spacesOf(set.id) }));
     },
     reaches: (viewer, row) => row.spaceAudiences.some((audience) => viewer.audiences.has(audience)),
@@ -46,6 +45,12 @@ export const setType = {
 export function listSets(scope, { query }) {
     const { db, viewer } = scope;
     const sets = db.selectFrom('statusSets').where('audience', '=', audiences.staff(viewer.workspaceId));
-    const used = db.selectFrom('statusSetUses').select('statusSetId').where('audience', 'in', scope.audiences);
-    return scope.page('statusSet', viewer.isGuest ? sets.where('id', 'in', used) : sets, query, { by: 'createdAt' });
+    const isUsed = ({ exists, selectFrom }) =>
+        exists(
+            selectFrom('statusSetUses')
+                .select('holderId')
+                .whereRef('statusSetId', '=', 'statusSets.id')
+                .where('statusSetUses.audience', 'in', scope.audiences),
+        );
+    return scope.page('statusSet', viewer.isGuest ? sets.where(isUsed) : sets, query, { by: 'createdAt' });
 }

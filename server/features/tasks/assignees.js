@@ -1,9 +1,14 @@
+import { prepared } from '../../platform/database/prepared.js';
 import { groupRows } from '../../platform/database/rows.js';
+import { copyDoneAt } from './doneAt.js';
+
+const selectAssignees = prepared((db, p) =>
+    db.selectFrom('taskAssignees').select(['taskId', 'memberId']).where('taskId', 'in', p.taskIds),
+);
 
 /** The assignees of several tasks, as a function from task id to member ids. */
 export async function assigneesOfTasks(db, taskIds) {
-    const rows = await db.selectFrom('taskAssignees').selectAll().where('taskId', 'in', taskIds).execute();
-    const rowsOf = groupRows(rows, 'taskId');
+    const rowsOf = groupRows(await selectAssignees(db, { taskIds }), 'taskId');
     return (taskId) =>
         rowsOf(taskId)
             .map((row) => row.memberId)
@@ -17,6 +22,7 @@ export async function storeAssignees(tx, taskId, memberIds) {
         .insertInto('taskAssignees')
         .values(memberIds.map((memberId) => ({ taskId, memberId })))
         .execute();
+    await copyDoneAt(tx, 'taskAssignees', [taskId]);
 }
 
 /** For `where('tasks.id', 'in', ...)`. */

@@ -1,9 +1,10 @@
 import { can } from '@tcb/domain/access';
+import { audiences as audienceOf } from '@tcb/domain/audiences';
 import { DAY_MS } from '@tcb/domain/dates';
 import { DAYS_KEPT_IN_TODOS } from '@tcb/domain/tasks';
 import { findContainer } from '../projects/containers.js';
 import { assignedTo } from './assignees.js';
-import { isInOpenContainer, tasksWithContainers } from './rows.js';
+import { idsOf, isInOpenContainer, tasksWithContainers } from './rows.js';
 
 const MOST_WAITING = 50;
 
@@ -11,16 +12,20 @@ const openButtons = (db) => db.selectFrom('statusButtons').select('statusButtons
 
 /** Narrows a query on `tasks` by all of a list's filters but the container. */
 export function filterTasks(db, tasks, { assigneeId, dueFrom, dueTo, current }) {
+    const lately = new Date(Date.now() - DAYS_KEPT_IN_TODOS * DAY_MS).toISOString();
+    const assigned = assignedTo(db, assigneeId).$if(Boolean(current), (all) =>
+        all.where((eb) => eb('doneAt', 'is', null).or('doneAt', '>', lately)),
+    );
     const isCurrent = (eb) =>
         eb.or([
-            eb('tasks.statusAt', '>', new Date(Date.now() - DAYS_KEPT_IN_TODOS * DAY_MS).toISOString()),
+            eb('tasks.statusAt', '>', lately),
             eb.exists(openButtons(db).whereRef('statusButtons.id', '=', 'tasks.statusId')),
         ]);
     return tasks
-        .$if(Boolean(assigneeId), (query) => query.where('tasks.id', 'in', assignedTo(db, assigneeId)))
+        .$if(Boolean(assigneeId), (query) => query.where('tasks.id', 'in', assigned))
         .$if(Boolean(dueFrom), (query) => query.where('tasks.dueDate', '>=', dueFrom))
         .$if(Boolean(dueTo), (query) => query.where('tasks.dueDate', '<=', dueTo))
-        .$if(Boolean(current), (query) => query.where(isCurrent));
+        .$if(Boolean(current && !assigneeId), (query) => query.where(isCurrent));
 }
 
 export async function listTasks(scope, { query }) {
@@ -57,9 +62,16 @@ export const tasksOnTurn = (db, turns) =>
 /** What is assigned to me is in my to-dos. This is what I asked for and must now answer. */
 export async function waitingTasks({ db, viewer, audiences }) {
     if (!can(viewer, 'view', 'task')) return [];
+    // Naming the buttons first spares a walk through every task that I ever made.
+    const buttons = await openButtons(db)
+        .innerJoin('statusSets', 'statusSets.id', 'statusButtons.setId')
+        .where('statusSets.audience', '=', audienceOf.staff(viewer.workspaceId))
+        .where('turn', '=', 'requester')
+        .execute();
     return tasksOnTurn(db, ['requester'])
+        .where('tasks.statusId', 'in', idsOf(buttons))
         .select('tasks.id')
         .where('tasks.createdBy', '=', viewer.id)
-        .where('tasks.audience', 'in', audiences)
+        .where((eb) => eb(eb.cast('tasks.audience', 'text'), 'in', audiences))
         .execute();
 }

@@ -7,6 +7,7 @@ import { shareTask, unshareTask } from '../progress/sharing.js';
 import { sharesChanged, tellAssignedGuests } from '../progress/shares.js';
 import { statusPill } from '../status/items.js';
 import { eraseTasks, findOpenTask, progressMoved } from './commands.js';
+import { copyDoneAt } from './doneAt.js';
 import { waitingTasks } from './lists.js';
 import { idsOf, loadTasks, tasksIn } from './rows.js';
 
@@ -64,6 +65,7 @@ export const taskType = {
             // A device leaves old finished tasks out of its to-dos, so it must hear when one counts again.
             if (fromId === toId) for (const { id, audience } of tasks) tx.changed('task', id, audience);
             progressMoved(tx, tasks);
+            for (const table of ['taskAssignees', 'sharedTasks']) await copyDoneAt(tx, table, idsOf(tasks));
             await sharesChanged(tx, idsOf(tasks));
             if (fromId !== toId) await tellAssignedGuests(tx, idsOf(tasks));
         },
@@ -77,8 +79,8 @@ export const taskType = {
         const ids = idsOf(await tasksIn(tx.db, container.id));
         for (const id of ids) tx.changed('task', id, container.audience);
         await refreshNotices(tx, { type: 'task', ids });
-        await sharesChanged(tx, ids);
     },
+    archivingChanged: async (tx, container) => sharesChanged(tx, idsOf(await tasksIn(tx.db, container.id))),
     containerDeleted: async (tx, container) =>
         eraseTasks(tx, await loadTasks(tx.db, idsOf(await tasksIn(tx.db, container.id)))),
 };

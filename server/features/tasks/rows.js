@@ -1,3 +1,4 @@
+import { prepared } from '../../platform/database/prepared.js';
 import { groupRows } from '../../platform/database/rows.js';
 import { withButtons } from '../status/items.js';
 import { assigneesOfTasks } from './assignees.js';
@@ -11,21 +12,22 @@ export const tasksWithContainers = (db) =>
 
 export const isInOpenContainer = (eb) => eb.or([eb('projects.archived', '=', false), eb('home.archived', '=', false)]);
 
-export async function loadTasks(db, ids) {
-    const rows = await tasksWithContainers(db)
+const selectTasks = prepared((db, p) =>
+    tasksWithContainers(db)
         .selectAll('tasks')
         .select(['projects.name as projectName', 'projects.archived as isProjectArchived'])
         .select(['home.name as spaceName', 'home.archived as isSpaceArchived'])
-        .where('tasks.id', 'in', ids)
-        .execute();
+        .where('tasks.id', 'in', p.ids),
+);
+
+const selectShares = prepared((db, p) =>
+    db.selectFrom('sharedTasks').selectAll().where('taskId', 'in', p.ids).orderBy('spaceId'),
+);
+
+export async function loadTasks(db, ids) {
+    const rows = await selectTasks(db, { ids });
     const assigneesOf = await assigneesOfTasks(db, ids);
-    const shares = await db
-        .selectFrom('sharedTasks')
-        .selectAll()
-        .where('taskId', 'in', ids)
-        .orderBy('spaceId')
-        .execute();
-    const sharesOf = groupRows(shares, 'taskId');
+    const sharesOf = groupRows(await selectShares(db, { ids }), 'taskId');
     return withButtons(
         db,
         rows.map((row) => ({

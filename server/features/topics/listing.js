@@ -56,7 +56,7 @@ async function countUpToLimit({ db }, query) {
     return count;
 }
 
-export const talliesOf = ({ db }, inSight) =>
+const talliesOf = ({ db }, inSight) =>
     db
         .selectFrom('statusTallies')
         .innerJoin('statusButtons', 'statusButtons.id', 'statusTallies.statusId')
@@ -99,7 +99,9 @@ const unreadByContainer = (scope, inSight) =>
         .groupBy('containerId')
         .execute();
 
-export const countUnread = async (scope) => ({ count: sumOf(await unreadByContainer(scope, topicAudiences(scope))) });
+export const countUnread = async (scope) => ({
+    count: await countUpToLimit(scope, unreadMarksOf(scope, topicAudiences(scope))),
+});
 
 /** For the list of spaces: what is unread in each, and whose turn its requests are. */
 export async function countTopicsInSpaces(scope, spaceIds) {

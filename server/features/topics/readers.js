@@ -1,4 +1,5 @@
 import { mayReadTopics } from '@tcb/domain/topics';
+import { prepared } from '../../platform/database/prepared.js';
 import { groupRows } from '../../platform/database/rows.js';
 
 // "Read by n/m" counts the active people who can see a post today, less its author.
@@ -25,21 +26,15 @@ export async function readersOf({ db, viewer }, post) {
     return people.filter(readsTopics(viewer, post));
 }
 
-/**
- * Adds to comments what `countReaders` needs. People are counted by level, so that a page stays small
- * in a project of any size. An author has a receipt too, which tells whether they are still among them.
- */
-export async function withReadStandings(db, comments, readerIds) {
-    const ids = comments.map(({ id }) => id);
-    const counted = (query) =>
-        query.select((eb) => ['level', 'isGuest', eb.fn.countAll().as('count')]).groupBy(['level', 'isGuest']);
+const counted = (query) =>
+    query.select((eb) => ['level', 'isGuest', eb.fn.countAll().as('count')]).groupBy(['level', 'isGuest']);
 
-    const people = await counted(activePeople(db))
-        .select('audience')
-        .where('audience', 'in', [...new Set(comments.map(({ audience }) => audience))])
-        .groupBy('audience')
-        .execute();
-    const receipts = await counted(db.selectFrom('comments'))
+const countPeople = prepared((db, p) =>
+    counted(activePeople(db)).select('audience').where('audience', 'in', p.audiences).groupBy('audience'),
+);
+
+const countReceipts = prepared((db, p) =>
+    counted(db.selectFrom('comments'))
         .innerJoin('readReceipts', 'readReceipts.itemId', 'comments.id')
         .innerJoin('members', 'members.id', 'readReceipts.memberId')
         .innerJoin('audienceMembers', (join) =>
@@ -48,16 +43,28 @@ export async function withReadStandings(db, comments, readerIds) {
                 .onRef('audienceMembers.memberId', '=', 'members.id'),
         )
         .select((eb) => ['itemId', eb.fn.countAll().filterWhereRef('members.id', '=', 'authorId').as('authors')])
-        .where('comments.id', 'in', ids)
+        .where('comments.id', 'in', p.ids)
         .where('members.active', '=', true)
-        .groupBy('itemId')
-        .execute();
-    const own = await db
+        .groupBy('itemId'),
+);
+
+const selectOwnReceipts = prepared((db, p) =>
+    db
         .selectFrom('readReceipts')
         .select(['itemId', 'memberId'])
-        .where('itemId', 'in', ids)
-        .where('memberId', 'in', readerIds)
-        .execute();
+        .where('itemId', 'in', p.ids)
+        .where('memberId', 'in', p.readerIds),
+);
+
+/**
+ * Adds to comments what `countReaders` needs. People are counted by level, so that a page stays small
+ * in a project of any size. An author has a receipt too, which tells whether they are still among them.
+ */
+export async function withReadStandings(db, comments, readerIds) {
+    const ids = comments.map(({ id }) => id);
+    const people = await countPeople(db, { audiences: [...new Set(comments.map(({ audience }) => audience))] });
+    const receipts = await countReceipts(db, { ids });
+    const own = await selectOwnReceipts(db, { ids, readerIds });
 
     const peopleIn = groupRows(people, 'audience');
     const [receiptsOf, ownOf] = [groupRows(receipts, 'itemId'), groupRows(own, 'itemId')];

@@ -1,5 +1,6 @@
 import { STATUS_FIELDS } from '@tcb/domain/status';
 import { isSharedTopic, mayReadTopics } from '@tcb/domain/topics';
+import { prepared } from '../../platform/database/prepared.js';
 import { groupRows, pick } from '../../platform/database/rows.js';
 import { forbidden } from '../../platform/errors.js';
 import { statusPill, withButtons } from '../status/items.js';
@@ -34,29 +35,38 @@ export const asParent = ({ id, audience }) => ({ type: 'topic', id, audience });
 
 export const headingOf = ({ number, title, deletedAt }) => `#${number} ${deletedAt ? 'Deleted topic' : title}`;
 
-async function personalRows(db, table, topicIds, memberIds) {
-    const rows = await db
-        .selectFrom(table)
-        .selectAll()
-        .where('topicId', 'in', topicIds)
-        .where('memberId', 'in', memberIds)
-        .execute();
+const selectPersonal = (table, columns) =>
+    prepared((db, p) =>
+        db
+            .selectFrom(table)
+            .select(['topicId', 'memberId', ...columns])
+            .where('topicId', 'in', p.ids)
+            .where('memberId', 'in', p.readerIds),
+    );
+
+const selectFollowers = selectPersonal('topicFollowers', ['isFollowing']);
+const selectUnread = selectPersonal('unreadTopics', []);
+
+function byMember(rows) {
     const rowsOf = groupRows(rows, 'topicId');
     return (topicId) => new Map(rowsOf(topicId).map((row) => [row.memberId, row]));
 }
 
-async function load(db, ids, readerIds) {
-    const rows = await db
+const selectTopics = prepared((db, p) =>
+    db
         .selectFrom('topics')
         .leftJoin('projects', 'projects.id', 'topics.containerId')
         .leftJoin('spaces', 'spaces.id', 'topics.containerId')
         .selectAll('topics')
         .select(['projects.name as projectName', 'projects.archived as isProjectArchived'])
         .select(['spaces.name as spaceName', 'spaces.archived as isSpaceArchived'])
-        .where('topics.id', 'in', ids)
-        .execute();
-    const followersOf = await personalRows(db, 'topicFollowers', ids, readerIds);
-    const unreadOf = await personalRows(db, 'unreadTopics', ids, readerIds);
+        .where('topics.id', 'in', p.ids),
+);
+
+async function load(db, ids, readerIds) {
+    const rows = await selectTopics(db, { ids });
+    const followersOf = byMember(await selectFollowers(db, { ids, readerIds }));
+    const unreadOf = byMember(await selectUnread(db, { ids, readerIds }));
     return withButtons(
         db,
         rows.map((row) => ({

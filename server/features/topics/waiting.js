@@ -1,5 +1,5 @@
-import { audienceKind } from '@tcb/domain/audiences';
-import { talliesOf, topicAudiences, topicsOf } from './listing.js';
+import { audienceKind, audiences as audienceOf } from '@tcb/domain/audiences';
+import { topicAudiences, topicsOf } from './listing.js';
 import { NO_OWNER } from './tallies.js';
 
 const MOST_WAITING = 50;
@@ -17,6 +17,16 @@ function unarchivedContainers(scope) {
             .where('audience', 'in', topicAudiences(scope));
     return openIn('projects').unionAll(openIn('spaces')).execute();
 }
+
+/** Those of the workspace's sets, and of the topics in sight that have their own. */
+const buttonsWithATurn = ({ db, viewer }, inSight) =>
+    db
+        .selectFrom('statusSets')
+        .innerJoin('statusButtons', 'statusButtons.setId', 'statusSets.id')
+        .select(['statusButtons.id as statusId', 'turn'])
+        .where('audience', 'in', [audienceOf.staff(viewer.workspaceId), ...inSight])
+        .where('turn', 'is not', null)
+        .execute();
 
 /** A condition: the member in one column is not, or no longer, in the audience in another. */
 const isAbsent = (memberColumn, audienceColumn) => (eb) =>
@@ -54,7 +64,7 @@ export async function waitingTopicIds(scope) {
     const { db, viewer } = scope;
     const containers = await unarchivedContainers(scope);
     const inSight = audiencesOf(containers);
-    const inUse = await talliesOf(scope, inSight).select(['statusId', 'turn']).execute();
+    const inUse = await buttonsWithATurn(scope, inSight);
     const statusIdsFor = (turn) => inUse.filter((each) => each.turn === turn).map(({ statusId }) => statusId);
     const onTurnOf = (turn, audiences = inSight) =>
         topicsOf(db, audiences)
