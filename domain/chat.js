@@ -18,6 +18,13 @@ export const isAdHoc = (thread) => thread.type === 'group' && !thread.refId;
 export const canRemoveOthers = (viewer, thread) =>
     isAdHoc(thread) && (thread.createdBy === viewer.id || viewer.level >= LEVELS.manager);
 
+/** Why its sender may not edit a message, or null if they may. */
+export function whyNotEditable({ forwardedFromId, meetingUrl, topicId, notice }) {
+    if (forwardedFromId) return "A forwarded message holds someone else's words, so it cannot be edited";
+    if (meetingUrl || topicId) return 'A card cannot be edited';
+    return notice?.confirmations.length > 0 ? 'Someone has confirmed this notice as it is. Send a new one.' : null;
+}
+
 /** `reactions` are `[{ emoji, memberIds }]`, in the order in which they first appeared. */
 export function withReaction(reactions, { emoji, memberId, isOn }) {
     const all = reactions.some((each) => each.emoji === emoji) ? reactions : [...reactions, { emoji, memberIds: [] }];

@@ -60,6 +60,8 @@ export async function createAccounts(db) {
             level: required('integer'),
             isGuest: required('boolean'),
             active: required('boolean'),
+            // Set for someone who left by themselves, whom a later invite lets back in.
+            leftAt: optional('text'),
             accessChangedAt: withDefault('bigint', 0),
             accessLostAt: withDefault('bigint', 0),
             createdAt: required('text'),

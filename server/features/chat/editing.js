@@ -1,4 +1,4 @@
-import { ERASED, mayHoldLink, MOST_KINDS_OF_REACTION, quoteOf, withReaction } from '@tcb/domain/chat';
+import { ERASED, mayHoldLink, MOST_KINDS_OF_REACTION, quoteOf, whyNotEditable, withReaction } from '@tcb/domain/chat';
 import { conflict, forbidden, invalid } from '../../platform/errors.js';
 import { setAttachments } from '../files/attachments.js';
 import { refreshNotices, retract } from '../notifications/notify.js';
@@ -20,10 +20,8 @@ async function rewrite(tx, message, values) {
 export async function editMessage(tx, { params, body: { text, editedAt: claimedAt } }) {
     const message = await findLiveMessage(tx, params.id);
     demandSender(tx, message, 'edit');
-    if (message.forwardedFromId)
-        throw forbidden("A forwarded message holds someone else's words, so it cannot be edited");
-    if (message.notice?.confirmations.length > 0)
-        throw forbidden('Someone has confirmed this notice as it is. Send a new one.');
+    const obstacle = whyNotEditable(message);
+    if (obstacle) throw forbidden(obstacle);
     if (!text && !message.attachments?.length) throw invalid('text', 'Write a message, or delete this one');
 
     const editedAt = claimedAt && claimedAt < tx.now ? claimedAt : tx.now;

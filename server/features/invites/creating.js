@@ -1,7 +1,10 @@
 import { addDays } from '@tcb/domain/dates';
+import { invalid } from '../../platform/errors.js';
 import { randomCode } from '../../platform/randomCode.js';
 
 const USES_OF_A_SHARED_LINK = 25;
+
+export const WAS_DEACTIVATED = 'was deactivated. Restore them in Members instead.';
 
 /** The same time of day, that many days on. */
 export const daysAfter = (instant, days) => addDays(instant.slice(0, 10), days) + instant.slice(10);
@@ -37,5 +40,17 @@ export async function insertInvite(tx, { validDays, ...fields }) {
     return fields.id;
 }
 
-export const createInvite = (tx, { body }) =>
-    insertInvite(tx, { ...body, maxUses: body.maxUses ?? (body.email ? 1 : USES_OF_A_SHARED_LINK) });
+const isDeactivated = ({ db, workspaceId }, email) =>
+    db
+        .selectFrom('users')
+        .innerJoin('members', 'members.userId', 'users.id')
+        .select('members.id')
+        .where((eb) => eb.and({ 'users.email': email, workspaceId, active: false }))
+        .where('leftAt', 'is', null)
+        .executeTakeFirst();
+
+export async function createInvite(tx, { body }) {
+    const { email, maxUses = email ? 1 : USES_OF_A_SHARED_LINK } = body;
+    if (email && (await isDeactivated(tx, email))) throw invalid('email', `${email} ${WAS_DEACTIVATED}`);
+    return insertInvite(tx, { ...body, maxUses });
+}

@@ -7,7 +7,7 @@ import { writeAs } from '../../platform/writing/writeAs.js';
 import { findOpenContainer } from '../projects/containers.js';
 import { logActivity } from '../spaces/activity.js';
 import { demandComingDate } from '../spaces/guests.js';
-import { daysAfter, insertInvite, mailInvite } from './creating.js';
+import { daysAfter, insertInvite, mailInvite, WAS_DEACTIVATED } from './creating.js';
 import { openInvites } from './record.js';
 import { revokeGuestInvites } from './revoking.js';
 
@@ -16,13 +16,14 @@ const VALID_DAYS = 14;
 async function demandOutsiders(tx, space, field, emails) {
     const known = await tx.db
         .selectFrom('members')
-        .select(['id', 'email', 'isGuest', 'active'])
+        .select(['id', 'email', 'isGuest', 'active', 'leftAt'])
         .where('workspaceId', '=', tx.workspaceId)
         .where('email', 'in', emails)
         .execute();
-    for (const { id, email, isGuest, active } of known) {
+    for (const { id, email, isGuest, active, leftAt } of known) {
         const obstacle =
-            (!active && 'left or was deactivated. Restore them in Members first.') ||
+            (!active && !leftAt && WAS_DEACTIVATED) ||
+            (!active && !isGuest && 'was on your staff. Invite them as a colleague, or at another address.') ||
             (!isGuest && 'is on your staff. Add them to the space as a colleague.') ||
             (space.guestIds.includes(id) && 'is already a guest here.');
         if (obstacle) throw invalid(field, `${email} ${obstacle}`);

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { addColleague, Client, signUp, signUpAdmin } from '../../testing/client.js';
+import { addColleague, Client, signUp, signUpAdmin, smallTeam } from '../../testing/client.js';
 import { startMailbox } from '../../testing/mailbox.js';
 import { useServer } from '../../testing/server.js';
+import { teamWithSpace } from '../../testing/spaces.js';
 
 const mailbox = await startMailbox();
 after(mailbox.close);
@@ -42,6 +43,52 @@ test('joining twice uses the invite once and changes no level', async () => {
     assert.equal((await admin.post('/workspaces/join', { code })).level, 10);
     const sam = await signUp(server);
     assert.deepEqual(await sam.post('/workspaces/join', { code }), await sam.post('/workspaces/join', { code }));
+});
+
+const tryJoining = (person, { code }) => person.status('POST', '/workspaces/join', { code });
+
+test('someone who left comes back by a later invite, at its level, and not by an earlier one', async () => {
+    const { admin, sam, threadId } = await smallTeam(server);
+    await admin.patch(`/members/${sam.id}`, { level: 10 });
+    const earlier = await admin.post('/invites');
+    await sam.post('/workspace/leave');
+    const [fresh, revoked] = [await admin.post('/invites', { maxUses: 1 }), await admin.post('/invites')];
+    await admin.delete(`/invites/${revoked.id}`);
+    assert.deepEqual([await tryJoining(sam, earlier), await tryJoining(sam, revoked)], [400, 400]);
+    assert.equal(await sam.status('GET', '/threads'), 404);
+
+    const { id, level, active, leftAt } = await sam.post('/workspaces/join', fresh);
+    assert.deepEqual([id, level, active, leftAt], [sam.id, 3, true, null]);
+    assert.deepEqual(
+        [await sam.status('GET', `/threads/${threadId}`), await sam.status('GET', '/invites')],
+        [200, 403],
+    );
+    assert.equal((await join(fresh.code)).status, 400);
+});
+
+test('no invite lets a deactivated member back in, even one who once left', async () => {
+    const { admin, sam } = await smallTeam(server);
+    await sam.post('/workspace/leave');
+    const open = await admin.post('/invites');
+    await sam.post('/workspaces/join', open);
+    await admin.patch(`/members/${sam.id}`, { active: false });
+    assert.deepEqual([await tryJoining(sam, open), await tryJoining(sam, await admin.post('/invites'))], [403, 403]);
+    await assert.rejects(admin.post('/invites', { email: sam.email }), /Restore them/);
+});
+
+test('a guest who left gets back only the space of the new invite, and former staff do not become guests', async () => {
+    const { admin, sam, guest } = await teamWithSpace(server);
+    const other = await admin.post('/spaces', { name: 'Tilers' });
+    const invite = (email) => admin.post(`/spaces/${other.id}/invites`, { email });
+    for (const person of [guest, sam]) await person.post('/workspace/leave');
+    await assert.rejects(invite(sam.email), /was on your staff/);
+    const fresh = await invite(guest.email);
+    assert.deepEqual([await tryJoining(sam, fresh), await sam.status('GET', '/threads')], [400, 404]);
+    await guest.post('/workspaces/join', fresh);
+    assert.deepEqual(
+        (await guest.all('/spaces')).map(({ name }) => name),
+        ['Tilers'],
+    );
 });
 
 test('a revoked, expired or mistyped invite says which it is', async (t) => {

@@ -1,7 +1,7 @@
 import { audiences } from '@tcb/domain/audiences';
 import { dateIn } from '@tcb/domain/dates';
 import { forbidden, invalid } from '../../platform/errors.js';
-import { addMember, findMemberOfUser } from '../members/commands.js';
+import { addMember, findMemberOfUser, readmit } from '../members/commands.js';
 import { addGuest, findGuest, placesOfGuest, removeGuest } from '../spaces/guests.js';
 
 async function findInvite(db, code) {
@@ -45,7 +45,7 @@ function spend(tx, invite) {
 async function admitGuest(tx, invite, userId, member) {
     const { spaceId, level, accessEndsOn } = invite;
     if (member && !member.isGuest) {
-        throw invalid('code', 'This invite is for a guest, and you are on the staff of this workspace.');
+        throw invalid('code', 'This invite is for a guest, and your account belongs to the staff of this workspace.');
     }
     if (member && (await findGuest(tx.db, spaceId, member.id))) return member.id;
     await spend(tx, invite);
@@ -55,7 +55,7 @@ async function admitGuest(tx, invite, userId, member) {
 }
 
 async function admitStaff(tx, invite, userId, member) {
-    if (member && !member.isGuest) return member.id;
+    if (member?.active && !member.isGuest) return member.id;
     await spend(tx, invite);
     if (!member) return addMember(tx, { userId, level: invite.level });
 
@@ -67,13 +67,20 @@ async function admitStaff(tx, invite, userId, member) {
     return member.id;
 }
 
+/** Only someone who left by themselves comes back by invite, and only by one that was made since. */
+function demandWelcomeBack({ leftAt }, invite) {
+    if (!leftAt) throw forbidden('You were deactivated in this workspace. Ask an admin to restore you.');
+    if (invite.createdAt < leftAt) throw invalid('code', 'This invite is from before you left. Ask for a new one.');
+}
+
 export async function joinWorkspace(services, { caller: { userId }, body }) {
     const { workspaceId } = await findInvite(services.db, body.code);
     const { result } = await services.write(workspaceId, async (tx) => {
         const invite = await findInvite(tx.db, body.code);
         const member = await findMemberOfUser(tx, userId);
         if (member && !member.active) {
-            throw forbidden('You left this workspace or were deactivated in it. Ask an admin to restore you.');
+            demandWelcomeBack(member, invite);
+            await readmit(tx, member.id);
         }
         await tx.actAs(await (invite.spaceId ? admitGuest : admitStaff)(tx, invite, userId, member));
         return { ...(await tx.record('member', tx.viewer.id)), ...(invite.spaceId && { spaceId: invite.spaceId }) };

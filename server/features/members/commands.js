@@ -5,6 +5,7 @@ import { invalid, Refusal } from '../../platform/errors.js';
 import { findUser } from '../auth/users.js';
 import { revokeInvitesBy, revokeInvitesTo } from '../invites/revoking.js';
 import { peopleLeft } from '../projects/containers.js';
+import { placesOfGuest, removeGuest } from '../spaces/guests.js';
 
 export const findMemberOfUser = (tx, userId) =>
     tx.db
@@ -32,8 +33,11 @@ export function updateMember(tx, member, values) {
     return tx.update('members', 'member', member, values);
 }
 
+/** Whoever the viewer is, or with none. */
+const loadMember = async (tx, id) => (await tx.services.records.load(tx.db, 'member', [id], [])).get(id);
+
 export async function renameMember(tx, memberId, displayName) {
-    const member = (await tx.services.records.load(tx.db, 'member', [memberId], [])).get(memberId);
+    const member = await loadMember(tx, memberId);
     await updateMember(tx, member, { displayName });
     tx.index('member', { ...member, displayName });
 }
@@ -60,7 +64,7 @@ async function demandAnotherAdmin(tx, memberId) {
     if (!other) throw new Refusal(400, 'last_admin', 'A workspace needs an admin. Make someone else level 10 first.');
 }
 
-async function changeStanding(tx, member, { level = member.level, active = member.active }) {
+async function changeStanding(tx, member, { level = member.level, active = member.active, leftAt = null }) {
     if (level === member.level && active === member.active) return;
     if (member.active && isAdmin(member) && !(active && level === LEVELS.admin)) {
         await demandAnotherAdmin(tx, member.id);
@@ -69,7 +73,7 @@ async function changeStanding(tx, member, { level = member.level, active = membe
     if (member.isGuest && level !== member.level) throw invalid('level', 'A guest has no level');
     // A link works for whoever opens it, so it would let them back in under another account.
     if (!active) await revokeInvitesTo(tx, member.email);
-    await updateMember(tx, member, { level, active });
+    await updateMember(tx, member, { level, active, ...(active !== member.active && { leftAt }) });
     if (!active || level < member.level) tx.accessLost([member.id]);
     else tx.accessGained([member.id]);
     if (!active) await peopleLeft(tx, [member.id]);
@@ -80,6 +84,12 @@ export async function editMember(tx, { params, body }) {
     return params.id;
 }
 
+/** A guest also leaves their spaces, so that an invite to one never reopens another. */
 export async function leaveWorkspace(tx) {
-    await changeStanding(tx, await tx.row('member', tx.viewer.id), { active: false });
+    for (const place of await placesOfGuest(tx.db, tx.viewer.id)) await removeGuest(tx, place, 'left');
+    await changeStanding(tx, await loadMember(tx, tx.viewer.id), { active: false, leftAt: tx.now });
+}
+
+export async function readmit(tx, memberId) {
+    await changeStanding(tx, await loadMember(tx, memberId), { active: true });
 }

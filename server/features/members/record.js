@@ -15,6 +15,7 @@ const FIELDS = [
     'groupIds',
     'isGuest',
     'active',
+    'leftAt',
     'createdAt',
     'version',
 ];
