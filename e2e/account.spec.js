@@ -45,14 +45,18 @@ test('an account follows an invite into a second workspace and switches back @ph
     await sam.page.goto((await other.post('/invites')).url);
     await sam.button('I already have an account').click();
     await sam.fill({ Email: team.sam.email, Password: team.sam.password });
-    await sam.button('Sign in').click();
-    await sam.button('Join workspace').click();
+    await sam.button('Sign in and join').click();
     await expect(sam.text('No projects yet')).toBeVisible();
+    await expect(sam.text('Harbour Cafe')).toBeVisible();
 
     await sam.button('Profile').click();
     await sam.button(/Acme/).click();
     await sam.tab('Projects').click();
     await expect(sam.text('Riverside fit-out')).toBeVisible();
+
+    await sam.page.goto((await other.post('/invites')).url);
+    await sam.button('Use another account').click();
+    await expect(sam.button('Sign up and join')).toBeVisible();
 });
 
 test('a deactivated member is put out at once, and the last admin is kept @phone', async ({ open, team }) => {
@@ -62,7 +66,7 @@ test('a deactivated member is put out at once, and the last admin is kept @phone
         await mina.button(new RegExp(name)).click();
         await mina.role('radio', 'Deactivated').click();
         await mina.button('Save').click();
-        await expect(sam.button('Create workspace')).toBeVisible();
+        await expect(sam.text('You are no longer a member of Acme.')).toBeVisible();
     }
     await expect(mina.role('alert')).toHaveText(/needs an admin/);
     await expect.poll(() => sam.page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Riverside');

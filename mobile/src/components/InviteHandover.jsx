@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
 import { copyText } from '../device/clipboard';
+import { shareText } from '../device/links';
 import { useAction } from '../hooks/useAction';
 import { calendarDate } from '../utils/dates';
 import { showDone } from '../utils/feedback';
@@ -16,6 +17,7 @@ export function InviteHandover({ invite }) {
         await copyText(invite.url);
         showDone(t('members.linkCopied'));
     });
+    const share = useAction(() => shareText(invite.url));
     return (
         <>
             <View style={styles.handover}>
@@ -28,11 +30,18 @@ export function InviteHandover({ invite }) {
                 </Caption>
                 <Caption>{t('members.worksUntil', { date: calendarDate(invite.expiresAt) })}</Caption>
             </View>
-            <Button icon="copy" title={t('members.copyLink')} {...copy} />
+            <View style={styles.buttons}>
+                <Button icon="copy" title={t('members.copyLink')} style={styles.button} {...copy} />
+                {shareText && (
+                    <Button look="tinted" icon="share-2" title={t('members.share')} style={styles.button} {...share} />
+                )}
+            </View>
         </>
     );
 }
 
 const styles = StyleSheet.create({
     handover: { alignItems: 'center', gap: space.xs },
+    buttons: { flexDirection: 'row', gap: space.sm },
+    button: { flexGrow: 1 },
 });

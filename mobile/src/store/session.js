@@ -26,6 +26,8 @@ export const useSession = create(() => ({
     /** Where the app was asked to go, kept until it can get there. */
     startPath: null,
     wasSignedOut: false,
+    /** The name of a workspace that the account has just lost, until the person has been told. */
+    lostWorkspace: null,
     /** A sign-out that the server has not heard of yet. */
     owesSignOut: false,
     addressProofPutOff: false,
@@ -87,7 +89,13 @@ function dropSignIn() {
 
 async function endSession(prefixesToWipe, changes) {
     const closing = dropSignIn();
-    await updateSession({ account: null, workspaceId: null, addressProofPutOff: false, ...changes });
+    await updateSession({
+        account: null,
+        workspaceId: null,
+        lostWorkspace: null,
+        addressProofPutOff: false,
+        ...changes,
+    });
     await closing;
     await Promise.all(prefixesToWipe.map(storage.removeUnder));
 }
@@ -103,7 +111,8 @@ export async function refreshAccount(changes) {
     const { user, workspaces, sendsMail } = (await send(accountApi.read())).data;
     if (accessToken !== askedUnder) return;
     const lost = getState().account?.workspaces.filter((old) => !workspaces.some(({ id }) => id === old.id)) ?? [];
-    await updateSession({ account: { user, workspaces, sendsMail }, ...changes });
+    const news = lost.length > 0 && { lostWorkspace: lost[0].name };
+    await updateSession({ account: { user, workspaces, sendsMail }, ...news, ...changes });
     if (accessToken !== askedUnder) return;
     await enterChosenWorkspace();
     const { serverUrl } = getState();
@@ -152,7 +161,11 @@ export async function resumeInBackground() {
 }
 
 /** A guest starts in the space that they were invited to. */
-const arrivalOf = ({ workspaceId, spaceId }) => ({ workspaceId, startPath: spaceId ? `/spaces/${spaceId}` : null });
+const arrivalOf = ({ workspaceId, spaceId }) => ({
+    workspaceId,
+    lostWorkspace: null,
+    startPath: spaceId ? `/spaces/${spaceId}` : null,
+});
 
 /** Signs in by any call that answers with tokens, and follows the invite if there is one. */
 export async function signInBy(call, inviteCode) {
@@ -167,8 +180,8 @@ export async function signInBy(call, inviteCode) {
 
 export const countUnsent = async () => (await storage.keysUnder(prefixOf('outbox', owner()))).length;
 
-export async function signOut() {
-    await endSession(allPrefixesOf(owner()), { owesSignOut: true, startPath: null });
+export async function signOut(startPath = null) {
+    await endSession(allPrefixesOf(owner()), { owesSignOut: true, startPath });
     await tellServerOfSignOut();
 }
 
@@ -187,7 +200,7 @@ export async function leaveWorkspace(workspaceId) {
 
 export async function createWorkspace(fields) {
     const { data: workspace } = await send(workspacesApi.create(fields));
-    await refreshAccount({ workspaceId: workspace.id, startPath: null });
+    await refreshAccount(arrivalOf({ workspaceId: workspace.id }));
 }
 
 export async function joinWorkspace(code) {

@@ -1,11 +1,11 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '../../../assets/mark.png';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { HeaderBackdrop } from '../../components/HeaderBackdrop';
 import { colors, sizes, space } from '../../constants/theme';
+import { KeyboardAwareScrollView } from '../../device/keyboard';
 
 const CARD_OVERLAP = 56;
 

@@ -8,6 +8,7 @@ import { Prompt } from '../../components/Prompt';
 import { tones } from '../../constants/theme';
 import { useAccountCall } from '../../hooks/useAccountCall';
 import { useAction } from '../../hooks/useAction';
+import { useSignOut } from '../../hooks/useSignOut';
 import { joinWorkspace, useSession } from '../../store/session';
 import { EntryPage } from './EntryPage';
 import { SignInForm } from './SignInForm';
@@ -32,6 +33,7 @@ export function JoinScreen({ navigation, route }) {
             navigation.navigate('Space', { id: member.spaceId });
     }
     const joining = useAction(join);
+    const switchAccount = useSignOut(`/join/${code}`);
 
     // Guests keep their invite mail as the way back. A spent link admits nobody new, and lets them through.
     const comeBack = useEffectEvent(() => join().catch(() => {}));
@@ -62,8 +64,15 @@ export function JoinScreen({ navigation, route }) {
     }
 
     function renderLinks() {
-        if (user) return <Button look="plain" title={t('common.notNow')} onPress={leave} />;
-        if (!spaceName) return <Button look="plain" title={t('entry.haveAccount')} onPress={leave} />;
+        if (user) {
+            return (
+                <>
+                    {preview.isLoaded && <Button look="plain" title={t('entry.otherAccount')} {...switchAccount} />}
+                    <Button look="plain" title={t('common.notNow')} onPress={leave} />
+                </>
+            );
+        }
+        if (!preview.isLoaded) return <Button look="plain" title={t('entry.haveAccount')} onPress={leave} />;
         return (
             <>
                 <Button

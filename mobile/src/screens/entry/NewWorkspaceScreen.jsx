@@ -10,6 +10,7 @@ import { deviceTimeZone } from '../../device/timeZone';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSignOut } from '../../hooks/useSignOut';
 import { createWorkspace, joinWorkspace } from '../../store/session';
+import { LostWorkspaceNote } from '../profile/LostWorkspaceNote';
 import { EntryPage } from './EntryPage';
 
 export function NewWorkspaceScreen({ navigation }) {
@@ -30,6 +31,7 @@ export function NewWorkspaceScreen({ navigation }) {
     );
     return (
         <EntryPage title={t('entry.workspaceTitle')} subtitle={t('entry.workspaceSubtitle')} links={leave}>
+            <LostWorkspaceNote />
             <Form form={creating} action={t('entry.createWorkspace')}>
                 <TextField name="name" label={t('entry.workspaceName')} hint={t('entry.workspaceHint')} isLast />
             </Form>

@@ -29,15 +29,13 @@ export function GroupSheet({ group, onClose }) {
         onClose();
     });
     const remove = useAction(async () => {
-        if (
-            !(await confirm({
-                title: t('groups.deleteTitle', { name }),
-                message: t('groups.deleteNote'),
-                action: t('groups.delete'),
-                isDestructive: true,
-            }))
-        )
-            return;
+        const isSure = await confirm({
+            title: t('groups.deleteTitle', { name }),
+            message: t('groups.deleteNote'),
+            action: t('groups.delete'),
+            isDestructive: true,
+        });
+        if (!isSure) return;
         await perform(groupsApi.remove(id));
         onClose();
     });

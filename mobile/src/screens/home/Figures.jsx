@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Glyph } from '../../components/Glyph';
 import { colors, radii, space } from '../../constants/theme';
 import { useTodaysEvents } from '../../hooks/useEvents';
-import { useOpenScreen } from '../../hooks/useLayout';
+import { useIsWide, useOpenScreen } from '../../hooks/useLayout';
 import { useDueTasks } from '../../hooks/useTasks';
 import { useUnreadTopicCount } from '../../hooks/useTopics';
 
@@ -13,12 +13,13 @@ import { useUnreadTopicCount } from '../../hooks/useTopics';
 function Figure({ count, name, icon, color, screen, params }) {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
+    const isWide = useIsWide();
     const title = t(`home.${name}`);
     return (
         <Card
             label={count === undefined ? title : `${title}: ${count}`}
             onPress={() => openScreen(screen, params)}
-            style={styles.figure}
+            style={[styles.figure, isWide && styles.inOneRow]}
         >
             <View style={styles.top}>
                 <AppText variant="figure" color={colors.primary}>
@@ -83,5 +84,6 @@ const styles = StyleSheet.create({
         paddingVertical: space.sm,
         borderRadius: radii.control,
     },
+    inOneRow: { flexBasis: '20%' },
     top: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -29,6 +29,9 @@ export function HomeHeader({ children }) {
     const accountName = useSession((session) => session.account?.user.displayName);
     const name = useMemberName(useWorkspace().memberId) || accountName;
     const now = useMinute();
+    const workspaceName = useSession(({ account, workspaceId }) =>
+        account?.workspaces.length > 1 ? account.workspaces.find(({ id }) => id === workspaceId)?.name : null,
+    );
     return (
         <View style={{ paddingTop: useSafeAreaInsets().top + space.xl }}>
             <HeaderBackdrop style={styles.backdrop} />
@@ -39,6 +42,11 @@ export function HomeHeader({ children }) {
                         <AppText variant="title" color={colors.onDark} role="heading" numberOfLines={1}>
                             {name}
                         </AppText>
+                        {Boolean(workspaceName) && (
+                            <AppText variant="caption" color={colors.onDark} numberOfLines={1}>
+                                {workspaceName}
+                            </AppText>
+                        )}
                     </View>
                     <SearchButton />
                     <InboxBell />

@@ -1,14 +1,18 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { RefusedWork } from '../../components/RefusedWork';
 import { colors, sizes, space } from '../../constants/theme';
 import { systemAlerts } from '../../device/alerts';
+import { useAction } from '../../hooks/useAction';
 import { useFootRoom } from '../../hooks/useFootRoom';
+import { useCan } from '../../hooks/useViewer';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import { CheckInCard } from '../attendance/CheckInCard';
 import { TodaysEvents } from '../calendar/TodaysEvents';
 import { AlertPermissionCard } from '../notifications/AlertPermissionCard';
+import { LostWorkspaceNote } from '../profile/LostWorkspaceNote';
 import { MyTodos } from '../tasks/MyTodos';
 import { WaitingOnMe } from '../topics/WaitingOnMe';
 import { NewSiteRequests } from '../website/NewSiteRequests';
@@ -21,10 +25,19 @@ import { Shortcuts } from './Shortcuts';
 export function HomeScreen() {
     const { top } = useSafeAreaInsets();
     const [isScrolled, setIsScrolled] = useState(false);
+    const { connection, sync } = useWorkspace();
+    const canStartProjects = useCan('create', 'project');
+    const refresh = useAction(() => {
+        connection.tryNow();
+        return sync.catchUp();
+    });
     return (
         <View style={styles.page}>
             <ScrollView
                 contentContainerStyle={{ paddingBottom: useFootRoom() }}
+                refreshControl={
+                    <RefreshControl refreshing={refresh.isBusy} onRefresh={refresh.onPress} progressViewOffset={top} />
+                }
                 scrollEventThrottle={50}
                 onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > space.xl)}
             >
@@ -33,10 +46,12 @@ export function HomeScreen() {
                 </HomeHeader>
                 <View style={styles.sections}>
                     <OfflineBanner style={styles.banner} />
+                    <LostWorkspaceNote />
                     <RefusedWork style={styles.banner} />
+                    {canStartProjects && <FirstProject />}
                     <Shortcuts />
-                    <FirstProject />
                     <CheckInCard />
+                    {!canStartProjects && <FirstProject />}
                     {systemAlerts.areEssential && <AlertPermissionCard onlyToAsk />}
                     <AddressReminder />
                     <WaitingOnMe />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { can } from '@tcb/domain/access';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -8,18 +8,26 @@ import { CountBadge } from '../../components/CountBadge';
 import { Glyph } from '../../components/Glyph';
 import { Tappable } from '../../components/Tappable';
 import { radii, shadows, sizes, space, tones } from '../../constants/theme';
-import { useOpenScreen } from '../../hooks/useLayout';
+import { useIsWide, useOpenScreen } from '../../hooks/useLayout';
 import { useIsAdmin, useViewer } from '../../hooks/useViewer';
 import { InviteSheet } from '../members/InviteSheet';
 import { SHORTCUTS } from './shortcutList';
 
+/** Below this width, five names side by side would be cut. */
+const FIVE_FIT_FROM = 380;
+
 const useNoCount = () => 0;
 
-function Shortcut({ icon, title, count, onPress }) {
+function useColumns(count) {
+    const { width } = useWindowDimensions();
+    return useIsWide() || (count === 5 && width >= FIVE_FIT_FROM) ? count : 4;
+}
+
+function Shortcut({ icon, title, count, width, onPress }) {
     const { t } = useTranslation();
     const label = count > 0 ? t('home.withCount', { title, count }) : title;
     return (
-        <Tappable label={label} onPress={onPress} style={styles.shortcut}>
+        <Tappable label={label} onPress={onPress} style={[styles.shortcut, { width }]}>
             <View style={styles.tile}>
                 <Glyph name={icon} size={22} />
                 <CountBadge count={count} isOnCorner />
@@ -31,10 +39,12 @@ function Shortcut({ icon, title, count, onPress }) {
     );
 }
 
-function ScreenShortcut({ screen, title, icon, useCount = useNoCount }) {
+function ScreenShortcut({ screen, title, icon, width, useCount = useNoCount }) {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
-    return <Shortcut icon={icon} title={t(title)} count={useCount()} onPress={() => openScreen(screen)} />;
+    return (
+        <Shortcut icon={icon} title={t(title)} count={useCount()} width={width} onPress={() => openScreen(screen)} />
+    );
 }
 
 export function Shortcuts() {
@@ -42,15 +52,26 @@ export function Shortcuts() {
     const viewer = useViewer();
     const isAdmin = useIsAdmin();
     const [isInviting, setIsInviting] = useState(false);
-    if (!viewer) return null;
     const isOffered = ({ resource, isForAdmins }) =>
         (!resource || can(viewer, 'view', resource)) && (!isForAdmins || isAdmin);
+    const offered = viewer ? SHORTCUTS.filter(isOffered) : [];
+    const columns = useColumns(offered.length + Number(isAdmin));
+    // Rounded down, so that the last of a row never wraps.
+    const width = `${Math.floor(1000 / columns) / 10}%`;
+    if (!viewer) return null;
     return (
         <Card style={styles.card}>
-            {SHORTCUTS.filter(isOffered).map((shortcut) => (
-                <ScreenShortcut key={shortcut.screen} {...shortcut} />
+            {offered.map((shortcut) => (
+                <ScreenShortcut key={shortcut.screen} {...shortcut} width={width} />
             ))}
-            {isAdmin && <Shortcut icon="user-plus" title={t('members.invite')} onPress={() => setIsInviting(true)} />}
+            {isAdmin && (
+                <Shortcut
+                    icon="user-plus"
+                    title={t('members.invite')}
+                    width={width}
+                    onPress={() => setIsInviting(true)}
+                />
+            )}
             {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
         </Card>
     );
@@ -64,8 +85,7 @@ const styles = StyleSheet.create({
         paddingVertical: space.md,
         columnGap: 0,
     },
-    // Five to a row on a phone, and all in one row on a tablet.
-    shortcut: { width: '20%', minWidth: 68, maxWidth: 80, alignItems: 'center', gap: space.xs },
+    shortcut: { alignItems: 'center', gap: space.xs },
     tile: {
         width: sizes.field,
         height: sizes.field,

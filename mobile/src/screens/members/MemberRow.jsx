@@ -7,6 +7,7 @@ import { tones } from '../../constants/theme';
 
 export function StandingPill({ member }) {
     const { t } = useTranslation();
+    if (member.leftAt) return <Pill label={t('members.left')} tone={tones.amber} />;
     if (!member.active) return <Pill label={t('members.deactivated')} tone={tones.red} />;
     if (member.isGuest) return <Pill label={t('members.guest')} tone={tones.violet} />;
     return (

@@ -47,7 +47,7 @@ export function MemberSheet({ member, onClose }) {
     });
     const standings = [
         { value: true, label: t('members.active') },
-        { value: false, label: t('members.deactivated') },
+        { value: false, label: t(member.leftAt ? 'members.left' : 'members.deactivated') },
     ];
     return (
         <FormSheet title={member.displayName} form={form} onClose={onClose}>
@@ -59,7 +59,12 @@ export function MemberSheet({ member, onClose }) {
                     <RankField />
                 </>
             )}
-            <ChoiceField name="active" label={t('members.access')} hint={t('members.accessHint')} options={standings} />
+            <ChoiceField
+                name="active"
+                label={t('members.access')}
+                hint={t(member.leftAt ? 'members.leftHint' : 'members.accessHint')}
+                options={standings}
+            />
         </FormSheet>
     );
 }

@@ -11,6 +11,7 @@ import { usePlacements } from '../../hooks/useOrganisation';
 import { useList } from '../../hooks/useQuery';
 import { useIsAdmin } from '../../hooks/useViewer';
 import { byName } from '../../utils/people';
+import { PersonSheet } from '../search/PersonSheet';
 import { InviteSheet } from './InviteSheet';
 import { MemberRow } from './MemberRow';
 import { MemberSheet } from './MemberSheet';
@@ -21,7 +22,8 @@ export function MembersScreen() {
     const isAdmin = useIsAdmin();
     const members = useList(membersApi.all());
     const [query, setQuery] = useState('');
-    const [edited, setEdited] = useState(null);
+    const [chosen, setChosen] = useState(null);
+    const close = () => setChosen(null);
     const [isInviting, setIsInviting] = useState(false);
     const listed = useMemo(
         () => members.items.filter(({ active }) => active || isAdmin).sort(byName),
@@ -40,11 +42,7 @@ export function MembersScreen() {
                 list={{ ...members, items: query.trim() ? listed.filter(matches) : listed }}
                 header={isAdmin && !query ? <OpenInvites /> : null}
                 renderRow={(member) => (
-                    <MemberRow
-                        member={member}
-                        placement={placementOf(member)}
-                        onPress={isAdmin ? () => setEdited(member) : undefined}
-                    />
+                    <MemberRow member={member} placement={placementOf(member)} onPress={() => setChosen(member)} />
                 )}
                 empty={<Prompt icon="search" title={t('common.nobodyMatches')} />}
             />
@@ -52,7 +50,12 @@ export function MembersScreen() {
                 <AddButton icon="user-plus" label={t('members.inviteTitle')} onPress={() => setIsInviting(true)} />
             )}
             {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
-            {edited && <MemberSheet member={edited} onClose={() => setEdited(null)} />}
+            {chosen &&
+                (isAdmin ? (
+                    <MemberSheet member={chosen} onClose={close} />
+                ) : (
+                    <PersonSheet person={chosen} onClose={close} />
+                ))}
         </Page>
     );
 }

@@ -18,6 +18,7 @@ function DeviceRow({ device: { id, name, lastSeenAt, isThisOne }, onRevoked }) {
     const revoke = useAction(async () => {
         const question = {
             title: t('account.revokeTitle', { name }),
+            message: t('account.revokeWarning'),
             action: t('account.signOut'),
             isDestructive: true,
         };

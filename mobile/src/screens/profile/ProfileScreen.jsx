@@ -31,10 +31,14 @@ function WhoIAm({ user: { displayName, email } }) {
                 <AppText variant="subheading" numberOfLines={2}>
                     {displayName}
                 </AppText>
-                <Caption numberOfLines={1}>{email}</Caption>
+                <Caption>{email}</Caption>
                 {Boolean(placement) && <Caption>{placement}</Caption>}
+                {viewer && (
+                    <View style={styles.standing}>
+                        <StandingPill member={viewer} />
+                    </View>
+                )}
             </View>
-            {viewer && <StandingPill member={viewer} />}
         </Card>
     );
 }
@@ -83,4 +87,5 @@ export function ProfileScreen() {
 const styles = StyleSheet.create({
     me: { flexDirection: 'row', alignItems: 'center', gap: space.md },
     words: { flex: 1 },
+    standing: { flexDirection: 'row', marginTop: space.xs },
 });
