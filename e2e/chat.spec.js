@@ -4,6 +4,14 @@ import { expect, expectAccessible, test } from './support/fixtures.js';
 const bothInThread = (open, { admin, sam, threadId }) =>
     Promise.all([admin, sam].map((person) => open(person, `/chat/${threadId}`)));
 
+/** How many points down its middle really take a tap, whatever overlaps it. */
+const tappableHeightOf = (target) =>
+    target.evaluate((element) => {
+        const { x, y, width, height } = element.getBoundingClientRect();
+        const takesTap = (_, down) => element.contains(document.elementFromPoint(x + width / 2, y + down));
+        return Array.from({ length: Math.round(height) }).filter(takesTap).length;
+    });
+
 test('two people mention, reply, react, edit, pin, forward and delete', async ({ open, team }) => {
     const direct = await team.sam.post('/threads', { type: 'direct', memberIds: [team.jo.id] });
     const [mina, sam] = await bothInThread(open, team);
@@ -15,6 +23,7 @@ test('two people mention, reply, react, edit, pin, forward and delete', async ({
     await mina.field('Message').press('Enter');
     await expect(sam.message('Leak at example.com/wall @Sam Lee')).toBeVisible();
     await expect(sam.role('link', 'example.com/wall')).toHaveAttribute('href', 'http://example.com/wall');
+    await expect.poll(() => tappableHeightOf(mina.button(/Read by 1$/))).toBeGreaterThanOrEqual(44);
     await mina.button(/Read by 1$/).click();
     await expect(mina.role('list', 'Read')).toContainText('Sam Lee');
     await mina.button('Close').click();
@@ -131,9 +140,38 @@ test('case 6: Enter ends a composition first, and then sends one whole message @
         .poll(() => team.sam.all(`/threads/${team.threadId}/messages`))
         .toMatchObject([{ text: '안녕하세요' }, { text: 'one\ntwo' }]);
 
+    const long = `https://example.com/${'a'.repeat(200)}`;
+    await sam.say(long);
+    const { x, width } = await sam.role('link', long).boundingBox();
+    expect(x + width).toBeLessThan(sam.page.viewportSize().width);
+
     await sam.say('x'.repeat(10_001));
     await expect(sam.role('alert')).toHaveText('Use at most 10,000 characters');
     await expect(sam.field('Message')).toHaveValue('x'.repeat(10_001));
+});
+
+test('the keyboard chooses a mention, cancels a reply and edits the last message @phone', async ({ open, team }) => {
+    await team.admin.patch(`/projects/${team.project.id}`, { addMemberIds: [team.jo.id] });
+    const path = `/threads/${team.threadId}/messages`;
+    await team.admin.post(path, { text: 'Who has the key?' });
+    const sam = await open(team.sam, `/chat/${team.threadId}`);
+    const { keyboard } = sam.page;
+    await chooseOn(sam, 'the key', 'Reply');
+    await expect(sam.field('Message')).toBeFocused();
+    await keyboard.press('Escape');
+    await keyboard.type('@');
+    await keyboard.press('Enter');
+    await keyboard.type('or @');
+    for (const key of ['ArrowDown', 'Tab', 'Enter']) await keyboard.press(key);
+    await expect(sam.message('@Jo Okafor or @Mina Park')).toContainText('sent');
+
+    await keyboard.press('ArrowUp');
+    await expect(sam.field('Text')).toBeFocused();
+    await keyboard.type(' has it');
+    await keyboard.press('Enter');
+    await expect.poll(async () => (await team.sam.all(path))[1].text).toBe('@Jo Okafor or @Mina Park has it');
+    expect((await team.sam.all(path))[1].quote).toBeUndefined();
+    await expect(sam.field('Message')).toBeFocused();
 });
 
 test('offline work is pending, a late message says so, and a refused one keeps its text @phone', async ({

@@ -38,6 +38,34 @@ test('a thread opens at the first unread message, and is read on every device as
     await expect(sam.button('Jump to the latest message')).toBeHidden();
 });
 
+test("what was missed starts at its first message, and an alert's link waits for catch-up @phone", async ({
+    open,
+    team,
+}) => {
+    const { admin, threadId } = team;
+    await fillThread(admin, threadId, 1, () => 'Before the tunnel');
+    const sam = await open(team.sam, `/chat/${threadId}`);
+    const unreadCount = async () => (await team.sam.get(`/threads/${threadId}`)).unreadCount;
+    await expect.poll(unreadCount).toBe(0);
+    await sam.setOffline(true);
+    await fillThread(admin, threadId, 60, varied);
+    await sam.setOffline(false);
+    await expect(sam.text('60 new messages')).toBeInViewport();
+    await expect.poll(unreadCount).toBeLessThan(60);
+    expect(await unreadCount()).toBeGreaterThan(30);
+
+    await expect.poll(() => sam.stored()).toContain('Message 60.');
+    await sam.page.goto('about:blank');
+    const missed = await fillThread(admin, threadId, 100, (n) => `Later ${n}.`);
+    const held = [];
+    await sam.page.route('**/api/**', (route) => held.push(route));
+    await sam.page.goto(`/chat/${threadId}?seq=${missed[39].seq}`);
+    await sam.field('Message').waitFor();
+    await sam.page.unrouteAll({ behavior: 'ignoreErrors' });
+    await Promise.allSettled(held.map((route) => route.continue()));
+    await expect(sam.message('Later 40.')).toBeInViewport();
+});
+
 test('a search hit and a quote open in context, and the thread pages both ways', async ({ open, team }) => {
     const sent = await fillThread(team.sam, team.threadId, 300, (n) => (n === 120 ? '주간회의를 합니다' : varied(n)));
     await team.sam.post(`/threads/${team.threadId}/messages`, { text: 'As I said', replyToId: sent[9].id });
@@ -47,7 +75,7 @@ test('a search hit and a quote open in context, and the thread pages both ways',
 
     await chooseOption(sam, 'Search this chat');
     await sam.fill({ 'Words in a message': '회의' });
-    await sam.button(/주간회의를/).click();
+    await sam.role('link', /주간회의를/).click();
     await expect(sam.message('주간회의를')).toBeInViewport();
     await scrollTo(sam, 'Message 85.', -400);
     await scrollTo(sam, 'Message 165.', 400);

@@ -1,6 +1,6 @@
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LIMITS } from '@tcb/domain/limits';
 import { text as textSchema } from '@tcb/domain/schemas/fields';
@@ -12,6 +12,7 @@ import { useAttachmentTray, useDroppedFiles } from '../hooks/useAttachmentTray';
 import { useMentionPicker } from '../hooks/useMentions';
 import { useWorkspace, useWorkspaceState } from '../hooks/useWorkspace';
 import { messageOf } from '../utils/feedback';
+import { plainKeyOf } from '../utils/keys';
 import { AttachButton } from './attachments/AttachButton';
 import { AttachmentTray } from './attachments/AttachmentTray';
 import { FieldError } from './forms/Labelled';
@@ -20,10 +21,13 @@ import { RoundButton } from './RoundButton';
 
 const schema = textSchema(LIMITS.messageLength);
 
-/** The box at the foot of a conversation. Its text is a draft under `draftId` until `onSend` has kept it. */
-export function Composer({ draftId, placeholder, people, above, focusKey, onType, onSend }) {
+/**
+ * The box at the foot of a conversation. Its text is a draft under `draftId` until `onSend` has kept it.
+ * Escape calls `onCancel`, and the up arrow in an empty box `onEditLast`.
+ */
+export function Composer({ draftId, placeholder, people, above, focusKey, onType, onSend, onCancel, onEditLast }) {
     const { t } = useTranslation();
-    const { drafts } = useWorkspace();
+    const { drafts, store } = useWorkspace();
     const draft = useWorkspaceState((state) => state.drafts[draftId] ?? '');
     const [error, setError] = useState(null);
     const input = useRef(null);
@@ -44,13 +48,11 @@ export function Composer({ draftId, placeholder, people, above, focusKey, onType
 
     const mentions = useMentionPicker(draft, change, people);
 
-    function pickMention(person) {
-        mentions.pick(person);
-        input.current.focus();
-    }
+    // Two taps can come before the next render.
+    const currentDraft = () => store.getState().drafts[draftId] ?? '';
 
     async function send() {
-        const parsed = schema.safeParse(draft);
+        const parsed = schema.safeParse(currentDraft());
         if (!parsed.success) return setError(parsed.error.issues[0].message);
         const hasFiles = tray.items.length > 0;
         if (isQueueingFiles.current || !(parsed.data || hasFiles)) return;
@@ -62,15 +64,26 @@ export function Composer({ draftId, placeholder, people, above, focusKey, onType
             await onSend({ text: parsed.data, attachments: hasFiles ? await tray.queue() : [] });
             if (hasFiles) tray.clear();
         } catch (failure) {
-            change(draft);
+            change([parsed.data, currentDraft()].filter(Boolean).join('\n'));
             setError(messageOf(failure));
         }
         isQueueingFiles.current = false;
     }
 
+    function onKeyPress(event) {
+        if (mentions.takesKey(event)) return;
+        if (takesEnter(event)) send();
+        if (plainKeyOf(event) === 'Escape') onCancel?.();
+        if (plainKeyOf(event) === 'ArrowUp' && !draft) onEditLast?.();
+    }
+
     return (
         <View style={[styles.composer, { paddingBottom: useSafeAreaInsets().bottom + space.md }]}>
-            <MentionSuggestions suggestions={mentions.suggestions} onPick={pickMention} />
+            {mentions.chosen && (
+                <ScrollView keyboardShouldPersistTaps="always">
+                    <MentionSuggestions picker={mentions} onPicked={() => input.current.focus()} />
+                </ScrollView>
+            )}
             {above}
             <AttachmentTray tray={tray} />
             <FieldError message={error} />
@@ -88,9 +101,7 @@ export function Composer({ draftId, placeholder, people, above, focusKey, onType
                     onChangeText={mentions.onChangeText}
                     style={styles.input}
                     {...composerProps}
-                    onKeyPress={(event) =>
-                        takesEnter(event) && (mentions.suggestions[0] ? mentions.pick(mentions.suggestions[0]) : send())
-                    }
+                    onKeyPress={onKeyPress}
                 />
                 <RoundButton look="solid" icon="send" label={t('common.send')} onPress={send} />
             </View>
@@ -100,6 +111,8 @@ export function Composer({ draftId, placeholder, people, above, focusKey, onType
 
 const styles = StyleSheet.create({
     composer: {
+        // Above a keyboard on a small phone, the suggestions give way.
+        flexShrink: 1,
         paddingHorizontal: space.lg,
         paddingTop: space.md,
         gap: space.sm,
@@ -122,5 +135,6 @@ const styles = StyleSheet.create({
         borderRadius: sizes.touch / 2,
         backgroundColor: colors.page,
         color: colors.text,
+        outlineColor: colors.primary,
     },
 });

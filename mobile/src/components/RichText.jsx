@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
     line: { flexDirection: 'row', gap: space.xs },
     paragraph: { marginTop: space.sm },
     marker: { maxWidth: '50%' },
-    words: { flexShrink: 1 },
+    // Without the least width, a browser lets a long address run out of its bubble.
+    words: { flexShrink: 1, minWidth: 0 },
     italic: { fontStyle: 'italic' },
     link: { textDecorationLine: 'underline' },
     code: { ...monospace, backgroundColor: colors.wash },

@@ -48,5 +48,5 @@ export function UnsentState({ write }) {
 
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    failed: { alignItems: 'flex-end', gap: space.xs },
+    failed: { flexShrink: 1, alignItems: 'flex-end', gap: space.xs },
 });

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { EVERYONE, mayMention, mentionableNames } from '@tcb/domain/mentions';
+import { takesEnter } from '../device/inputs';
 import { entriesOf, recordsIn } from '../store/workspace/records';
+import { plainKeyOf } from '../utils/keys';
 import { filterPeople } from '../utils/people';
 import { useWorkspaceState } from './useWorkspace';
 
@@ -25,25 +27,55 @@ function untouchedTail(before, after) {
     return length;
 }
 
-/** Suggests `people` while an @name is being typed. Give the input the returned `onChangeText`. */
+/** Everyone comes last, so that a hasty Enter never alerts the whole chat. */
+function suggestionsFor(typed, people) {
+    const startsAlike = ({ displayName }) => Number(displayName.toLowerCase().startsWith(typed.toLowerCase()));
+    const everyone = people.length > 1 ? [{ id: EVERYONE, displayName: EVERYONE }].filter(startsAlike) : [];
+    // Without their addresses, which would match where the name does not.
+    const named = people.map(({ id, displayName }) => ({ id, displayName }));
+    const matches = filterPeople(named, typed).sort((a, b) => startsAlike(b) - startsAlike(a));
+    return typed.toLowerCase() === EVERYONE && everyone.length > 0
+        ? [...everyone, ...matches].slice(0, MOST_SUGGESTIONS)
+        : [...matches.slice(0, MOST_SUGGESTIONS - everyone.length), ...everyone];
+}
+
+/** Suggests `people` while an @name is being typed. Give the input `onChangeText`, and its keys to `takesKey` first. */
 export function useMentionPicker(text, setText, people = []) {
     const [tail, setTail] = useState(null);
+    const [place, setPlace] = useState(0);
     const head = tail === null ? '' : text.slice(0, text.length - tail);
     const typed = head.match(BEING_TYPED)?.[2];
-    const everyone = people.length > 1 ? [{ id: EVERYONE, displayName: EVERYONE }] : [];
-    const candidates =
-        typed === undefined ? [] : [...everyone, ...people.map(({ id, displayName }) => ({ id, displayName }))];
-    const matches = filterPeople(candidates, typed ?? '');
-    const startsAlike = ({ displayName }) => Number(displayName.toLowerCase().startsWith(typed.toLowerCase()));
+    const suggestions = typed === undefined ? [] : suggestionsFor(typed, people);
+    const chosen = suggestions[place] ?? suggestions[0];
+
+    function pick({ displayName }) {
+        setTail(null);
+        setText(`${head.slice(0, head.length - typed.length)}${displayName} ${text.slice(head.length)}`);
+    }
+
+    const move = (by) => setPlace((place + by + suggestions.length) % suggestions.length);
+    const keys = {
+        ArrowDown: () => move(1),
+        ArrowUp: () => move(-1),
+        Tab: () => pick(chosen),
+        Escape: () => setTail(null),
+    };
+
     return {
-        suggestions: matches.sort((a, b) => startsAlike(b) - startsAlike(a)).slice(0, MOST_SUGGESTIONS),
+        suggestions,
+        chosen,
+        pick,
         onChangeText(next) {
             setTail(untouchedTail(text, next));
+            setPlace(0);
             setText(next);
         },
-        pick({ displayName }) {
-            setTail(null);
-            setText(`${head.slice(0, head.length - typed.length)}${displayName} ${text.slice(head.length)}`);
+        takesKey(event) {
+            const act = chosen && (takesEnter(event) ? keys.Tab : keys[plainKeyOf(event)]);
+            if (!act) return false;
+            event.preventDefault();
+            act();
+            return true;
         },
     };
 }

@@ -17,6 +17,8 @@ export function dayName(instant) {
     return `${moment(instant).format('ddd')} ${calendarDate(instant)}`;
 }
 
+export const dayAndTime = (instant) => `${dayName(instant)} ${timeOfDay(instant)}`;
+
 /** As short as a list needs: the time today, the weekday this week, and otherwise the date. */
 export function briefTime(instant) {
     const days = daysAgo(instant);

@@ -1,13 +1,15 @@
+import { View } from 'react-native';
+import { takesEnter } from '../../device/inputs';
 import { useMentionPicker } from '../../hooks/useMentions';
 import { MentionSuggestions } from '../MentionSuggestions';
 import { useField } from './Form';
 import { Labelled } from './Labelled';
 import { TextBox } from './TextBox';
 
-/** Several lines of text in which an @ suggests `people`. */
-export function MentionField({ name, label, hint, people, ...props }) {
-    const { value, onChange, focusRef, error } = useField(name);
-    const { suggestions, onChangeText, pick } = useMentionPicker(value, onChange, people);
+/** Several lines of text in which an @ suggests `people`. With `submitsOnEnter`, Enter acts as in a composer. */
+export function MentionField({ name, label, hint, people, submitsOnEnter, ...props }) {
+    const { value, onChange, focusRef, error, submit } = useField(name);
+    const mentions = useMentionPicker(value, onChange, people);
     return (
         <Labelled label={label} hint={hint} error={error}>
             <TextBox
@@ -15,11 +17,16 @@ export function MentionField({ name, label, hint, people, ...props }) {
                 multiline
                 label={label}
                 value={value}
-                onChangeText={onChangeText}
+                onChangeText={mentions.onChangeText}
+                onKeyPress={(event) => mentions.takesKey(event) || (submitsOnEnter && takesEnter(event) && submit())}
                 isInvalid={Boolean(error)}
                 {...props}
             />
-            <MentionSuggestions suggestions={suggestions} onPick={pick} />
+            {mentions.chosen && (
+                <View>
+                    <MentionSuggestions picker={mentions} />
+                </View>
+            )}
         </Labelled>
     );
 }

@@ -8,15 +8,18 @@ import { FormSheet } from '../../components/forms/FormSheet';
 import { PeopleField } from '../../components/forms/PeopleField';
 import { TextField } from '../../components/forms/TextField';
 import { newId } from '../../device/ids';
+import { useDirectChat } from '../../hooks/useDirectChat';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useColleagues } from '../../hooks/useMembers';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
 
-/** One person makes a direct thread; several make a group, which needs a name. */
+/** One person makes a direct thread; several make a group. */
 const formSchema = z.preprocess(
     ({ name, memberIds }) =>
-        memberIds.length > 1 ? { type: 'group', name, memberIds } : { type: 'direct', memberIds },
+        memberIds.length > 1
+            ? { type: 'group', name: name.trim() || undefined, memberIds }
+            : { type: 'direct', memberIds },
     newThreadSchema,
 );
 
@@ -24,9 +27,12 @@ export function NewThreadSheet({ onClose }) {
     const { t } = useTranslation();
     const { perform, memberId } = useWorkspace();
     const openScreen = useOpenScreen();
+    const directChatWith = useDirectChat();
     const [id] = useState(newId);
     const form = useSchemaForm(formSchema, { name: '', memberIds: [] }, async (fields) => {
-        const thread = await perform(threadsApi.create({ id, ...fields }));
+        const thread = await (fields.type === 'direct'
+            ? directChatWith(fields.memberIds[0])
+            : perform(threadsApi.create({ id, ...fields })));
         onClose();
         openScreen('Thread', { id: thread.id });
     });
@@ -39,7 +45,7 @@ export function NewThreadSheet({ onClose }) {
                 people={useColleagues(memberId)}
                 emptyHint={t('members.nobodyYet')}
             />
-            {isGroup && <TextField name="name" label={t('chat.groupName')} isLast />}
+            {isGroup && <TextField name="name" label={t('chat.groupName')} hint={t('chat.groupNameHint')} isLast />}
         </FormSheet>
     );
 }

@@ -1,36 +1,39 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { quoteOf } from '@tcb/domain/chat';
+import { quoteOf, whyNotEditable } from '@tcb/domain/chat';
 import { messagesApi } from '../../api/messages';
-import { Caption } from '../../components/AppText';
 import { Composer } from '../../components/Composer';
 import { RoundButton } from '../../components/RoundButton';
 import { space } from '../../constants/theme';
 import { newId } from '../../device/ids';
-import { useFootRoom } from '../../hooks/useFootRoom';
+import { canHover } from '../../device/inputs';
 import { useRecord } from '../../hooks/useRecords';
 import { useAnnounceTyping } from '../../hooks/useTyping';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { entriesOf } from '../../store/workspace/records';
+import { messagesOf } from '../../store/workspace/timelines';
+import { useConversation } from './messages/ConversationContext';
 import { Quote } from './messages/Quote';
 
-export function ThreadComposer({ thread, people, replyToId, onReplyDone }) {
+export function ThreadComposer({ threadId, people, isCovered, replyToId, onReplyDone }) {
     const { t } = useTranslation();
-    const { outbox } = useWorkspace();
+    const { outbox, store, memberId } = useWorkspace();
+    const { show } = useConversation();
     const replyTo = useRecord('message', replyToId) ?? undefined;
-    const announceTyping = useAnnounceTyping(thread.id);
-    const footRoom = useFootRoom();
+    const announceTyping = useAnnounceTyping(threadId);
+    // On a touch screen the focus raises a keyboard over what there is to read, so only a reply asks for it.
+    const focusKey = canHover ? !isCovered : replyToId;
 
-    if (thread.archived) {
-        return (
-            <Caption isCentered style={{ paddingBottom: footRoom }}>
-                {t('chat.archived')}
-            </Caption>
-        );
+    function editLast() {
+        const last = messagesOf(entriesOf(store.getState(), 'message'), threadId)
+            .filter((message) => message.senderId === memberId && !message.deletedAt && !whyNotEditable(message))
+            .pop();
+        if (last) show('edit', last);
     }
 
     function send(content) {
         onReplyDone();
-        return outbox.add(messagesApi.send(newId(), thread.id, { ...content, replyTo }));
+        return outbox.add(messagesApi.send(newId(), threadId, { ...content, replyTo }));
     }
 
     const replying = replyTo && (
@@ -41,13 +44,15 @@ export function ThreadComposer({ thread, people, replyToId, onReplyDone }) {
     );
     return (
         <Composer
-            draftId={thread.id}
+            draftId={threadId}
             placeholder={t('chat.message')}
             people={people}
             above={replying}
-            focusKey={replyToId}
+            focusKey={focusKey}
             onType={announceTyping}
             onSend={send}
+            onCancel={onReplyDone}
+            onEditLast={editLast}
         />
     );
 }

@@ -1,9 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Caption } from '../../components/AppText';
 import { Page } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
+import { space } from '../../constants/theme';
+import { KeyboardAvoidingView } from '../../device/keyboard';
+import { useFootRoom } from '../../hooks/useFootRoom';
 import { useActiveMembers } from '../../hooks/useMembers';
 import { useQuietFor } from '../../hooks/useQuietFor';
 import { useReadPositions } from '../../hooks/useReadPositions';
@@ -15,6 +18,7 @@ import { NoticeBanner } from './NoticeBanner';
 import { ConversationSheet } from './sheets/ConversationSheet';
 import { useStartMeeting } from './sheets/MeetingSheet';
 import { ThreadComposer } from './ThreadComposer';
+import { useClosedBecause } from './useClosedBecause';
 import { useReadingPlace } from './useReadingPlace';
 import { useSubtitle } from './useSubtitle';
 import { withThread } from './withThread';
@@ -25,13 +29,19 @@ function useSteadyIds(ids) {
     return useMemo(() => (joined ? joined.split(',') : []), [joined]);
 }
 
+const ClosedNote = ({ text }) => (
+    <Caption isCentered style={[styles.closed, { paddingBottom: useFootRoom() }]}>
+        {text}
+    </Caption>
+);
+
 export const ThreadScreen = withThread(function Conversation({ thread, route }) {
     const { t } = useTranslation();
     const { memberId, drafts } = useWorkspace();
     const members = useActiveMembers(useSteadyIds(thread.memberIds));
     const people = useMemo(() => members.filter(({ id }) => id !== memberId), [members, memberId]);
     const readPositions = useReadPositions(thread.id);
-    const { start, unread, jumpTo, jumpToLatest } = useReadingPlace(thread, route.params);
+    const { start, unread, jumpTo, jumpToLatest, onNearEnd } = useReadingPlace(thread, route.params);
     const [sheet, setSheet] = useState(null);
     const replyKey = `${thread.id}|reply`;
     const replyToId = useWorkspaceState((state) => state.drafts[replyKey]);
@@ -41,13 +51,15 @@ export const ThreadScreen = withThread(function Conversation({ thread, route }) 
     useQuietFor(`thread:${thread.id}`);
 
     const isDirect = thread.type === 'direct';
+    const closedBecause = useClosedBecause()(thread);
+    const isClosed = Boolean(closedBecause);
     const conversation = useMemo(
-        () => ({ memberIds: members.map(({ id }) => id), isDirect, readPositions, jumpTo, show }),
-        [members, isDirect, readPositions, jumpTo, show],
+        () => ({ memberIds: members.map(({ id }) => id), isDirect, isClosed, readPositions, jumpTo, show }),
+        [members, isDirect, isClosed, readPositions, jumpTo, show],
     );
     const actions = (
         <>
-            {!thread.archived && (
+            {!isClosed && (
                 <RoundButton
                     icon="video"
                     label={t('chat.startMeeting')}
@@ -60,7 +72,7 @@ export const ThreadScreen = withThread(function Conversation({ thread, route }) 
     );
     return (
         <ConversationContext value={conversation}>
-            <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+            <KeyboardAvoidingView style={styles.screen}>
                 <Page title={useThreadName(thread)} subtitle={useSubtitle(thread, members.length)} actions={actions}>
                     <NoticeBanner thread={thread} />
                     <MessageList
@@ -69,13 +81,19 @@ export const ThreadScreen = withThread(function Conversation({ thread, route }) 
                         start={start}
                         unread={unread}
                         onJumpToLatest={jumpToLatest}
+                        onNearEnd={onNearEnd}
                     />
-                    <ThreadComposer
-                        thread={thread}
-                        people={people}
-                        replyToId={replyToId}
-                        onReplyDone={() => setReplyToId(undefined)}
-                    />
+                    {isClosed ? (
+                        <ClosedNote text={closedBecause} />
+                    ) : (
+                        <ThreadComposer
+                            threadId={thread.id}
+                            people={people}
+                            isCovered={Boolean(sheet)}
+                            replyToId={replyToId}
+                            onReplyDone={() => setReplyToId(undefined)}
+                        />
+                    )}
                 </Page>
             </KeyboardAvoidingView>
             {sheet && (
@@ -92,4 +110,5 @@ export const ThreadScreen = withThread(function Conversation({ thread, route }) 
 
 const styles = StyleSheet.create({
     screen: { flex: 1 },
+    closed: { padding: space.lg },
 });

@@ -1,26 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { threadsApi } from '../../api/threads';
 import { AppText } from '../../components/AppText';
 import { MenuSheet } from '../../components/MenuSheet';
-import { newId } from '../../device/ids';
+import { useDirectChat } from '../../hooks/useDirectChat';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useSpaces } from '../../hooks/useSpaces';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { showError } from '../../utils/feedback';
 
-/** Where to meet someone whom a search found: in a direct chat, or in a space that you share. */
+/** Where to meet someone: in a direct chat, or in a space that you share. */
 export function PersonSheet({ person, onClose }) {
     const { t } = useTranslation();
-    const { perform, isGuest, memberId } = useWorkspace();
+    const { isGuest, memberId } = useWorkspace();
+    const directChatWith = useDirectChat();
     const openScreen = useOpenScreen();
     const shared = useSpaces().items.filter(({ memberIds }) => memberIds.includes(person.id));
     const canChat = !isGuest && !person.isGuest && person.active && person.id !== memberId;
 
-    const openChat = () =>
-        perform(threadsApi.create({ id: newId(), type: 'direct', memberIds: [person.id] })).then(
-            ({ id }) => openScreen('Thread', { id }),
-            showError,
-        );
+    const openChat = () => directChatWith(person.id).then(({ id }) => openScreen('Thread', { id }), showError);
 
     const items = [
         canChat && { icon: 'message-circle', title: t('search.message'), onPress: openChat },

@@ -16,6 +16,7 @@ import { useActiveMembers } from '../../../hooks/useMembers';
 import { useThread } from '../../../hooks/useThreads';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { confirm } from '../../../store/confirm';
+import { PersonSheet } from '../../search/PersonSheet';
 import { LinkedRoomSheet } from '../sheets/MeetingSheet';
 import { GroupThreadSheet } from './GroupThreadSheet';
 
@@ -25,17 +26,16 @@ export function PeoplePane({ thread }) {
     const { perform, memberId } = useWorkspace();
     const members = useActiveMembers(thread.memberIds);
     const [sheet, setSheet] = useState(null);
+    const [person, setPerson] = useState(null);
     const close = () => setSheet(null);
     const leave = useAction(async () => {
-        if (
-            !(await confirm({
-                title: t('chat.leaveTitle'),
-                message: t('chat.leaveWarning'),
-                action: t('chat.leave'),
-                isDestructive: true,
-            }))
-        )
-            return;
+        const isSure = await confirm({
+            title: t('chat.leaveTitle'),
+            message: t('chat.leaveWarning'),
+            action: t('chat.leave'),
+            isDestructive: true,
+        });
+        if (!isSure) return;
         await perform(threadsApi.edit(thread.id, { removeMemberIds: [memberId] }));
         navigate('Chat');
     });
@@ -66,10 +66,16 @@ export function PeoplePane({ thread }) {
             <QueryList
                 list={{ ...useThread(thread.id), items: members }}
                 header={header}
-                renderRow={({ displayName, email }) => (
-                    <Row start={<Avatar name={displayName} />} title={displayName} detail={email} />
+                renderRow={(member) => (
+                    <Row
+                        start={<Avatar name={member.displayName} />}
+                        title={member.displayName}
+                        detail={member.email}
+                        onPress={member.id === memberId ? undefined : () => setPerson(member)}
+                    />
                 )}
             />
+            {person && <PersonSheet person={person} onClose={() => setPerson(null)} />}
             {sheet === 'group' && <GroupThreadSheet thread={thread} onClose={close} />}
             {sheet === 'room' && <LinkedRoomSheet thread={thread} onClose={close} />}
         </>

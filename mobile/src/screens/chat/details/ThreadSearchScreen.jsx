@@ -29,7 +29,7 @@ export const ThreadSearchScreen = withThread(function ThreadSearch({ thread }) {
             {isLongEnough ? (
                 <QueryList
                     list={{ ...search, items }}
-                    renderRow={(message) => <MessageHit message={message} />}
+                    renderRow={(message) => <MessageHit message={message} query={query} />}
                     footer={
                         items.length === HITS_PER_TYPE ? (
                             <Caption isCentered>{t('chat.newestHits', { count: HITS_PER_TYPE })}</Caption>

@@ -4,11 +4,14 @@ import { useStore } from 'zustand';
 import { Caption } from '../../../components/AppText';
 import { Tappable } from '../../../components/Tappable';
 import { UnsentState } from '../../../components/UnsentState';
-import { colors, space } from '../../../constants/theme';
+import { colors, sizes, space } from '../../../constants/theme';
 import { readersOf } from '../../../hooks/useReadPositions';
 import { useWorkspaceState } from '../../../hooks/useWorkspace';
-import { dayName, isSameDay, timeOfDay } from '../../../utils/dates';
+import { dayAndTime, isSameDay, timeOfDay } from '../../../utils/dates';
 import { useConversation } from './ConversationContext';
+
+/** The room under a sender's burst of messages. The delivery line's target reaches into it. */
+export const BURST_GAP = space.sm + space.xxs;
 
 function Delivery({ message }) {
     const { t } = useTranslation();
@@ -16,7 +19,7 @@ function Delivery({ message }) {
     const count = useStore(readPositions, (positions) => readersOf(positions, message, memberIds).length);
     const state = count === 0 ? t('common.sent') : t(isDirect ? 'chat.read' : 'chat.readBy', { count });
     return (
-        <Tappable onPress={() => show('readers', message)} hitSlop={space.md} style={styles.delivery}>
+        <Tappable onPress={() => show('readers', message)} style={styles.delivery}>
             <Caption>{`${timeOfDay(message.sentAt)} · ${state}`}</Caption>
         </Tappable>
     );
@@ -31,9 +34,7 @@ export function Footnote({ message, isMine, endsGroup }) {
         Boolean(unsent && (unsent.creates || unsent.failure || state.connection !== 'online')),
     );
     const marks = deletedAt ? [] : [editedAt && t('chat.edited'), pinnedAt && t('chat.pinned')].filter(Boolean);
-    const written =
-        writtenAt &&
-        (isSameDay(writtenAt, sentAt) ? timeOfDay(writtenAt) : `${dayName(writtenAt)} ${timeOfDay(writtenAt)}`);
+    const written = writtenAt && (isSameDay(writtenAt, sentAt) ? timeOfDay : dayAndTime)(writtenAt);
     return (
         <>
             {marks.length > 0 && <Caption>{marks.join(' · ')}</Caption>}
@@ -52,5 +53,5 @@ export function Footnote({ message, isMine, endsGroup }) {
 }
 
 const styles = StyleSheet.create({
-    delivery: { minHeight: space.xl, justifyContent: 'center' },
+    delivery: { minHeight: sizes.touch, marginVertical: -BURST_GAP, justifyContent: 'center' },
 });

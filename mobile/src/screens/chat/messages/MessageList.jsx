@@ -6,6 +6,7 @@ import { Awaiting } from '../../../components/Awaiting';
 import { Prompt } from '../../../components/Prompt';
 import { RoundButton } from '../../../components/RoundButton';
 import { colors, shadows, space } from '../../../constants/theme';
+import { keyboardDismissMode } from '../../../device/inputs';
 import { useTimeline } from '../../../hooks/useTimeline';
 import { ChatSkeleton } from './ChatSkeleton';
 import { MessageRow } from './MessageRow';
@@ -24,7 +25,7 @@ const renderRow = ({ item }) => <MessageRow {...item} />;
  * Opens at `start`: `{ seq, isEnd, isHighlighted }`. A jump mounts a new list, because a list
  * cannot scroll to a row whose neighbours it has not measured.
  */
-export function MessageList({ thread, start, unread, onJumpToLatest }) {
+export function MessageList({ thread, start, unread, onJumpToLatest, onNearEnd }) {
     const { t } = useTranslation();
     const timeline = useTimeline(thread, start.seq);
     const [highlightedSeq, setHighlightedSeq] = useState(start.isHighlighted ? start.seq : null);
@@ -41,10 +42,10 @@ export function MessageList({ thread, start, unread, onJumpToLatest }) {
     if (!timeline.isLoaded) return <Awaiting query={timeline} skeleton={<ChatSkeleton />} />;
     if (rows.length === 0)
         return <Prompt icon="message-circle" title={t('chat.noMessagesTitle')} message={t('chat.noMessages')} />;
-    return <Rows key={timeline.hasAnchor} {...{ thread, timeline, rows, start, onJumpToLatest }} />;
+    return <Rows key={timeline.hasAnchor} {...{ thread, timeline, rows, start, onJumpToLatest, onNearEnd }} />;
 }
 
-function Rows({ thread, timeline, rows, start, onJumpToLatest }) {
+function Rows({ thread, timeline, rows, start, onJumpToLatest, onNearEnd }) {
     const { t } = useTranslation();
     const list = useRef(null);
     const onViewableItemsChanged = useMarkRead(thread);
@@ -54,6 +55,7 @@ function Rows({ thread, timeline, rows, start, onJumpToLatest }) {
     const { isNearEnd, listProps } = useEndOfList(list, !timeline.hasNewer);
     const heldPlace = useHeldPlace(list, rows);
     const isAtLatest = isNearEnd && !timeline.hasNewer;
+    useEffect(() => onNearEnd(isNearEnd), [onNearEnd, isNearEnd]);
 
     const toLatest = () => (timeline.hasNewer ? onJumpToLatest() : list.current.scrollToEnd({ animated: false }));
 
@@ -94,7 +96,7 @@ function Rows({ thread, timeline, rows, start, onJumpToLatest }) {
                 viewabilityConfig={VIEWABILITY}
                 onViewableItemsChanged={onViewableItemsChanged}
                 keyboardShouldPersistTaps="handled"
-                ListFooterComponent={Foot}
+                keyboardDismissMode={keyboardDismissMode}
             />
             {!isAtLatest && (
                 <RoundButton
@@ -110,11 +112,8 @@ function Rows({ thread, timeline, rows, start, onJumpToLatest }) {
     );
 }
 
-const Foot = () => <View style={styles.foot} />;
-
 const styles = StyleSheet.create({
     list: { flex: 1 },
-    foot: { height: space.md },
     toLatest: {
         position: 'absolute',
         right: space.lg,

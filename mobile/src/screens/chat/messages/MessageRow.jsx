@@ -11,7 +11,7 @@ import { useOne } from '../../../hooks/useQuery';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { dayName, timeOfDay } from '../../../utils/dates';
 import { Bubble } from './Bubble';
-import { Footnote } from './Footnote';
+import { BURST_GAP, Footnote } from './Footnote';
 import { Reactions } from './Reactions';
 
 const AVATAR_SIZE = 36;
@@ -43,20 +43,23 @@ export const MessageRow = memo(function MessageRow({
     const isForOthers = !useOne(topicId && topicsApi.one(topicId)).record && Boolean(topicId);
     const side = isMine ? styles.mine : styles.theirs;
     return (
-        <View testID="message" style={[styles.row, startsGroup && styles.newGroup]}>
+        <View testID="message" style={[styles.row, endsGroup && styles.groupEnd, startsDay && styles.newDay]}>
             {startsDay && <Pill label={dayName(message.sentAt)} tone={tones.grey} style={styles.day} />}
             {unreadCount > 0 && <UnreadDivider count={unreadCount} />}
             <View style={[styles.body, isHighlighted && styles.highlighted, isForOthers && styles.hidden]}>
                 {!isMine && startsGroup && (
-                    <Caption numberOfLines={1} style={side}>
-                        {`${name} · ${timeOfDay(message.sentAt)}`}
-                    </Caption>
+                    <View style={[side, styles.byline]}>
+                        <Caption numberOfLines={1} style={styles.name}>
+                            {name}
+                        </Caption>
+                        <Caption style={styles.time}>{` · ${timeOfDay(message.sentAt)}`}</Caption>
+                    </View>
                 )}
                 <View style={side}>
                     {!isMine && endsGroup && <Avatar name={name} size={AVATAR_SIZE} style={styles.avatar} />}
                     <Bubble message={message} isMine={isMine} />
                 </View>
-                <View style={side}>
+                <View style={[side, styles.below, isMine && styles.belowMine]}>
                     {message.reactions?.length > 0 && <Reactions message={message} isMine={isMine} />}
                     <Footnote message={message} isMine={isMine} endsGroup={endsGroup} />
                 </View>
@@ -68,7 +71,13 @@ export const MessageRow = memo(function MessageRow({
 const styles = StyleSheet.create({
     // The list cannot measure a row of no height.
     row: { minHeight: 1, gap: space.sm },
-    newGroup: { paddingTop: space.sm },
+    groupEnd: { paddingBottom: BURST_GAP },
+    newDay: { paddingTop: space.sm },
+    byline: { flexDirection: 'row' },
+    name: { flexShrink: 1 },
+    time: { flexShrink: 0 },
+    below: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+    belowMine: { justifyContent: 'flex-end' },
     day: { alignSelf: 'center' },
     divider: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
     rule: { flex: 1, height: 1, backgroundColor: colors.errorText },

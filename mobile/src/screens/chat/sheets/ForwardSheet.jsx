@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { matchesQuery } from '@tcb/domain/search';
 import { messagesApi } from '../../../api/messages';
 import { Caption } from '../../../components/AppText';
 import { SearchBox } from '../../../components/forms/TextBox';
@@ -10,34 +8,42 @@ import { Sheet } from '../../../components/Sheet';
 import { space } from '../../../constants/theme';
 import { newId } from '../../../device/ids';
 import { useQueue } from '../../../hooks/useQueue';
-import { useThreadNamer, useThreads } from '../../../hooks/useThreads';
+import { useThreadName, useThreads } from '../../../hooks/useThreads';
 import { showDone } from '../../../utils/feedback';
 import { ThreadEmblem } from '../ThreadEmblem';
+import { useClosedBecause } from '../useClosedBecause';
+import { useThreadFinder } from '../useThreadFinder';
 
 const MOST_ROWS = 6;
 
+function Destination({ thread, onPick }) {
+    const { t } = useTranslation();
+    const name = useThreadName(thread);
+    return (
+        <Row
+            label={t('chat.forwardTo', { name })}
+            start={<ThreadEmblem type={thread.type} name={name} size={36} />}
+            title={name}
+            onPress={() => onPick(thread, name)}
+        />
+    );
+}
+
 function Destinations({ onPick }) {
     const { t } = useTranslation();
-    const [query, setQuery] = useState('');
-    const nameOf = useThreadNamer();
-    const threads = useThreads().items.filter((thread) => !thread.archived && matchesQuery(nameOf(thread), query));
+    const closedBecause = useClosedBecause();
+    const { found, boxProps } = useThreadFinder(useThreads().items.filter((thread) => !closedBecause(thread)));
     return (
         <>
-            <SearchBox label={t('chat.findChat')} value={query} onChangeText={setQuery} />
+            <SearchBox {...boxProps} />
             <View style={styles.rows}>
-                {threads.slice(0, MOST_ROWS).map((thread) => (
-                    <Row
-                        key={thread.id}
-                        label={t('chat.forwardTo', { name: nameOf(thread) })}
-                        start={<ThreadEmblem type={thread.type} name={nameOf(thread)} size={36} />}
-                        title={nameOf(thread)}
-                        onPress={() => onPick(thread, nameOf(thread))}
-                    />
+                {found.slice(0, MOST_ROWS).map((thread) => (
+                    <Destination key={thread.id} thread={thread} onPick={onPick} />
                 ))}
             </View>
-            {threads.length === 0 && <Caption>{t('chat.noChatMatches')}</Caption>}
-            {threads.length > MOST_ROWS && (
-                <Caption>{t('common.typeForMore', { count: threads.length - MOST_ROWS })}</Caption>
+            {found.length === 0 && <Caption>{t('chat.noChatMatches')}</Caption>}
+            {found.length > MOST_ROWS && (
+                <Caption>{t('common.typeForMore', { count: found.length - MOST_ROWS })}</Caption>
             )}
         </>
     );

@@ -1,15 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { whyNotEditable } from '@tcb/domain/chat';
 import { messagesApi } from '../../../api/messages';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { copyText } from '../../../device/clipboard';
+import { useMemberName } from '../../../hooks/useMembers';
 import { useQueue } from '../../../hooks/useQueue';
 import { useCan } from '../../../hooks/useViewer';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { confirm } from '../../../store/confirm';
+import { dayAndTime } from '../../../utils/dates';
 import { showDone, showError } from '../../../utils/feedback';
+import { useConversation } from '../messages/ConversationContext';
 import { ReactionPicker } from './ReactionPicker';
 
 export function MessageMenu({ message, thread, show, onReply, onClose }) {
+    const { isClosed } = useConversation();
+    const senderName = useMemberName(message.senderId);
     const { t } = useTranslation();
     const { memberId, connection, outbox } = useWorkspace();
     const queue = useQueue();
@@ -18,13 +24,7 @@ export function MessageMenu({ message, thread, show, onReply, onClose }) {
     const isMine = message.senderId === memberId;
     const isStored = Boolean(message.seq);
     const canWrite = isStored && !thread.archived;
-    const canEdit =
-        isMine &&
-        !thread.archived &&
-        !message.forwardedFromId &&
-        !meetingUrl &&
-        !message.topicId &&
-        !message.notice?.confirmations.length;
+    const canEdit = isMine && !thread.archived && !whyNotEditable(message);
 
     const item = (icon, name, onPress) => ({ icon, title: t(`chat.${name}`), onPress });
     const opens = (icon, sheet) => item(icon, `${sheet}Action`, () => show(sheet, message));
@@ -41,7 +41,7 @@ export function MessageMenu({ message, thread, show, onReply, onClose }) {
     }
 
     const items = [
-        canWrite && item('corner-up-left', 'reply', () => onReply(message)),
+        canWrite && !isClosed && item('corner-up-left', 'reply', () => onReply(message)),
         (meetingUrl || text) &&
             item('copy', 'copy', () => copyText(meetingUrl ?? text).then(() => showDone(t('chat.copied')), showError)),
         isStored && opens('corner-up-right', 'forward'),
@@ -57,7 +57,7 @@ export function MessageMenu({ message, thread, show, onReply, onClose }) {
         isMine && !thread.archived && { ...item('trash-2', 'delete', remove), isDanger: true },
     ];
     return (
-        <MenuSheet title={t('chat.message')} items={items} onClose={onClose}>
+        <MenuSheet title={`${senderName} · ${dayAndTime(message.sentAt)}`} items={items} onClose={onClose}>
             {canWrite && <ReactionPicker message={message} onPicked={onClose} />}
         </MenuSheet>
     );

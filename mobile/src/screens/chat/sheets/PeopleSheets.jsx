@@ -7,7 +7,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useAction } from '../../../hooks/useAction';
 import { readersOf } from '../../../hooks/useReadPositions';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import { dayName, timeOfDay } from '../../../utils/dates';
+import { dayAndTime } from '../../../utils/dates';
 import { showDone } from '../../../utils/feedback';
 import { useConversation } from '../messages/ConversationContext';
 
@@ -45,10 +45,7 @@ export function ConfirmationsSheet({ message, onClose }) {
         await perform(messagesApi.remind(message.id));
         showDone(t('chat.reminded'));
     });
-    function confirmedAt(id) {
-        const { at } = confirmations.find((each) => each.memberId === id);
-        return `${dayName(at)} ${timeOfDay(at)}`;
-    }
+    const confirmedAt = (id) => dayAndTime(confirmations.find((each) => each.memberId === id).at);
     return (
         <Sheet title={t('chat.confirmationsAction')} onClose={onClose}>
             <PeopleList title={t('chat.notConfirmed')} ids={stillWaitingIds} />

@@ -7,7 +7,7 @@ import { useThreadName } from '../../../hooks/useThreads';
 
 const MUTE_ICONS = { [MUTE.off]: 'bell', [MUTE.exceptMentions]: 'at-sign', [MUTE.all]: 'bell-off' };
 
-/** Pinning and muting, after any `items` of the screen that opened it. */
+/** Marking as read, pinning and muting, after any `items` of the screen that opened it. */
 export function ThreadMenu({ thread, items = [], onClose }) {
     const { t } = useTranslation();
     const queue = useQueue();
@@ -17,6 +17,11 @@ export function ThreadMenu({ thread, items = [], onClose }) {
         onPress: () => queue(threadsApi.changeSettings(thread.id, settings)),
     });
     const settings = [
+        thread.unreadCount > 0 && {
+            icon: 'check',
+            title: t('chat.markRead'),
+            onPress: () => queue(threadsApi.markRead(thread.id, thread.lastSeq)),
+        },
         setting('bookmark', t(thread.isPinned ? 'chat.unpinThread' : 'chat.pinThread'), { isPinned: !thread.isPinned }),
         ...Object.values(MUTE)
             .filter((mute) => mute !== thread.mute)
