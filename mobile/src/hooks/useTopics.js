@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { MOST_COUNTED } from '@tcb/domain/topics';
 import { projectsApi } from '../api/projects';
 import { spacesApi } from '../api/spaces';
 import { topicsApi } from '../api/topics';
@@ -39,7 +40,11 @@ export function useContainerPeople(container) {
 }
 
 /** Across all my projects and spaces. Undefined until it is known. */
-export const useUnreadTopicCount = () => useAnswer(topicsApi.unreadCount()).answer?.count;
+/** For showing: the server stops counting at `MOST_COUNTED`. */
+export function useUnreadTopicCount() {
+    const count = useAnswer(topicsApi.unreadCount()).answer?.count;
+    return count >= MOST_COUNTED ? `${MOST_COUNTED - 1}+` : count;
+}
 
 /** What waits on me, oldest first, in the shape of a `useList`. */
 export function useWaiting() {

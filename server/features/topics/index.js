@@ -76,7 +76,7 @@ export const topics = {
         {
             method: 'GET',
             path: '/topics/unread-count',
-            summary: 'Count my unread topics in all my projects and spaces',
+            summary: 'Count my unread topics in all my projects and spaces, up to 100',
             access: 'member',
             read: countUnread,
         },
