@@ -10,10 +10,13 @@ const RUN = new RegExp(`[${UNSPACED}]+|[^${UNSPACED}]+`, 'gu');
 const UNSPACED_RUN = new RegExp(`^[${UNSPACED}]`, 'u');
 const WORD = /[\p{L}\p{N}\p{M}]+/gu;
 const PLAIN_WORD = /^[a-z0-9]+$/;
+const BEYOND_ASCII = /[\u0080-\uffff]/;
 const ACCENTED = /([a-z\u00df-\u024f\u0370-\u03ff])[\u0300-\u036f]+/g;
 
 /** Removes what a search ignores: width, case, and accents on Latin and Greek letters. */
-export const foldText = (text) =>
+export const foldText = (text) => (BEYOND_ASCII.test(text) ? foldUnicode(text) : text.toLowerCase());
+
+const foldUnicode = (text) =>
     text.normalize('NFKD').toLowerCase().replace(ACCENTED, '$1').replace(/ς/g, 'σ').normalize('NFC');
 
 export const wordsOf = (text) => foldText(text).match(WORD) ?? [];

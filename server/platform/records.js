@@ -42,6 +42,7 @@ export function createRecords(types, config) {
     const records = {
         config,
         types,
+        existsFor,
         isVisible,
         present,
         load,

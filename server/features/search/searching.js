@@ -1,5 +1,6 @@
 import { HITS_PER_TYPE } from '@tcb/domain/search';
 import { excerptAround, SEARCH_GROUPS } from '@tcb/domain/searchHits';
+import { giveWay } from '../../platform/turns.js';
 
 /** A type may pass over some rows with `isSearchHit(viewer, row)`, or do its own lookup with `find(scope, query)`. */
 function findRows(scope, type, query) {
@@ -19,17 +20,18 @@ function describeHit(scope, type, row, query) {
     return { title, excerpt: excerptAround(rest, query), link };
 }
 
-async function findHits(scope, type, query) {
-    const rows = await findRows(scope, type, query);
-    return rows.map((row) => ({ ...scope.present(type.name, row), hit: describeHit(scope, type, row, query) }));
+async function findGroup(scope, group, query) {
+    const hits = [];
+    for (const type of scope.services.records.types.filter(({ searchGroup }) => searchGroup === group)) {
+        if (hits.length === HITS_PER_TYPE) break;
+        const rows = await findRows(scope, type, query);
+        await giveWay();
+        for (const row of rows.slice(0, HITS_PER_TYPE - hits.length)) {
+            hits.push({ ...scope.present(type.name, row), hit: describeHit(scope, type, row, query) });
+        }
+    }
+    return [group, hits];
 }
 
-export async function searchEverything(scope, { query: { q } }) {
-    const answer = Object.fromEntries(SEARCH_GROUPS.map((group) => [group, []]));
-    const types = scope.services.records.types.filter(({ searchGroup }) => searchGroup);
-    const found = await Promise.all(types.map((type) => findHits(scope, type, q)));
-    types.forEach(({ searchGroup }, index) => {
-        answer[searchGroup] = [...answer[searchGroup], ...found[index]].slice(0, HITS_PER_TYPE);
-    });
-    return answer;
-}
+export const searchEverything = async (scope, { query: { q } }) =>
+    Object.fromEntries(await Promise.all(SEARCH_GROUPS.map((group) => findGroup(scope, group, q))));

@@ -22,7 +22,11 @@ export function groupRows(rows, column) {
     return (key) => groups.get(key) ?? [];
 }
 
-export const pick = (row, fields) => Object.fromEntries(fields.map((field) => [field, row[field]]));
+export function pick(row, fields) {
+    const picked = {};
+    for (const field of fields) picked[field] = row[field];
+    return picked;
+}
 
 /** Both databases limit the values in one statement, so long inserts go in parts. */
 export function* inChunks(items, size = 500) {

@@ -3,21 +3,23 @@ import { LRUCache } from 'lru-cache';
 
 const READERS = { boolean: Boolean, json: JSON.parse };
 
-function convertingStatement(statement, bind) {
-    const converted = (statement.reader ? statement.columns() : [])
-        .map(({ name, type }) => ({ name, read: READERS[type?.toLowerCase()] }))
-        .filter(({ read }) => read);
-    return {
-        reader: statement.reader,
-        run: (parameters) => statement.run(bind(parameters)),
-        all(parameters) {
-            const rows = statement.all(bind(parameters));
-            for (const { name, read } of converted) {
-                for (const row of rows) if (row[name] !== null) row[name] = read(row[name]);
-            }
-            return rows;
-        },
+/** Rows are built here from the driver's arrays, which is quicker than its own objects, and so is using them. */
+function rowMakerOf(statement) {
+    const columns = statement.columns().map(({ name, type }) => ({ name, read: READERS[type?.toLowerCase()] }));
+    const blank = { ...Object.fromEntries(columns.map(({ name }) => [name, null])) };
+    return (values) => {
+        const row = { ...blank };
+        columns.forEach(({ name, read }, index) => {
+            row[name] = read && values[index] !== null ? read(values[index]) : values[index];
+        });
+        return row;
     };
+}
+
+function convertingStatement(statement, bind) {
+    if (!statement.reader) return { reader: false, run: (parameters) => statement.run(bind(parameters)) };
+    const makeRow = rowMakerOf(statement.raw());
+    return { reader: true, all: (parameters) => statement.all(bind(parameters)).map(makeRow) };
 }
 
 /** A connection that keeps its statements prepared, and reads boolean and JSON columns as such. */

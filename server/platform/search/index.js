@@ -1,11 +1,12 @@
 import { HITS_PER_TYPE, indexTokens, matchesQuery, queryTokens } from '@tcb/domain/search';
 import { prepared } from '../database/prepared.js';
 import { inChunks } from '../database/rows.js';
+import { giveWay } from '../turns.js';
 import { postgresTokens } from './postgres.js';
 import { sqliteTokens } from './sqlite.js';
 
 // Nearly every candidate is a hit, so one round usually does.
-const CANDIDATES_PER_ROUND = HITS_PER_TYPE + 10;
+const CANDIDATES_PER_ROUND = HITS_PER_TYPE + 5;
 const MOST_ROUNDS = 50;
 
 const deleteDocs = prepared((db, p) =>
@@ -32,14 +33,16 @@ export function createSearchIndex({ dialect, slowReader }) {
 
         /** The newest matching rows that the scope's viewer may see. */
         async find(scope, type, query, { audiences = scope.audiences, where = () => true } = {}) {
+            const { records } = scope.services;
             const tokens = queryTokens(query);
-            if (tokens.length === 0) return [];
-            const isHit = (row) => where(row) && matchesQuery(scope.services.records.searchText(type, row), query);
+            if (tokens.length === 0 || !records.existsFor(scope.viewer, type)) return [];
+            const isHit = (row) => where(row) && matchesQuery(records.searchText(type, row), query);
             const hits = [];
             let lookup = { type, tokens, audiences, limit: CANDIDATES_PER_ROUND };
             for (let round = 0; round < MOST_ROUNDS && hits.length < HITS_PER_TYPE; round++) {
                 const docs = await tokenStore.lookUp(slowReader, lookup);
                 const ids = docs.map((doc) => doc.key.slice(type.length + 1));
+                await giveWay();
                 hits.push(...(await scope.rows(type, ids)).filter(isHit));
                 if (docs.length < CANDIDATES_PER_ROUND) break;
                 lookup = { ...lookup, before: docs.at(-1).id };
