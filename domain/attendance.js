@@ -5,6 +5,8 @@ export const ATTENDANCE = {
     worstAccuracyM: 100,
     pingEveryMs: 10 * 60_000,
     pingDays: 30,
+    /** How many members one list request may name. */
+    membersAtOnce: 30,
 };
 
 /** A record as it stands on `today`: one still open after its midnight is done, with no check-out and a flag. */

@@ -1,5 +1,13 @@
 import { addDays, dateIn } from '@tcb/domain/dates';
-import { addPlace, insertRows, metresAway, pastDay, SITE, startSharedDay } from '../server/testing/attendance.js';
+import {
+    addPlace,
+    colleagueRows,
+    insertRows,
+    metresAway,
+    pastDay,
+    SITE,
+    startSharedDay,
+} from '../server/testing/attendance.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { locatedAt, moveTo } from './support/location.js';
 
@@ -85,6 +93,23 @@ test('an open page shares every ten minutes, across a reload, until sign-out @ph
             ),
         )
         .toEqual(['clock', 'session']);
+});
+
+test("a large team's first rows show before the whole day has come @phone", async ({ open, team, server }) => {
+    const yesterday = addDays(dateIn('UTC'), -1);
+    await insertRows(server, {
+        attendanceRecords: [pastDay(team.jo, yesterday)],
+        ...colleagueRows(team.admin, 30, yesterday),
+    });
+    const mina = await open(team.admin, '/attendance');
+    await mina.tab('Team').click();
+    const held = [];
+    await mina.page.route('**/api/attendance/records?limit=*', (route) => held.push(route));
+    await mina.button('Previous day').click();
+    await expect(mina.button(/^Jo Okafor Done/)).toBeVisible();
+    await expect(mina.role('checkbox', /^Out/)).toHaveCount(0);
+    await held[0].continue();
+    await expect(mina.role('checkbox', 'Out · 32')).toBeVisible();
 });
 
 test('a manager follows the team, reviews a flagged day and moves a place on the map', async ({

@@ -1,4 +1,4 @@
-import { addDays, dateIn } from '@tcb/domain/dates';
+import { addDays, dateIn, DAY_MS } from '@tcb/domain/dates';
 import { postTopic } from '../server/testing/topics.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 
@@ -60,7 +60,9 @@ test('case 19: an all-day event made in Seoul is on the same day in Los Angeles,
 
 test("Home's figures follow the server, open their lists, and stay while offline", async ({ open, team }) => {
     const { admin, project } = team;
-    const sam = await open(team.sam);
+    const sam = await open();
+    await sam.page.clock.install();
+    await sam.signIn(team.sam);
     await expect(sam.button('Due today: 0')).toBeVisible();
     const today = dateIn('UTC');
     const assign = (title, endDate) =>
@@ -69,7 +71,9 @@ test("Home's figures follow the server, open their lists, and stay while offline
     await assign('Order tiles', today);
     await assign('Site survey', addDays(today, -1));
     await postTopic(admin, project, { title: 'Leak, east wall' });
-    await admin.post('/events', { title: 'Opening day', allDay: true, start: today, end: today });
+    const addEvent = (title, day) => admin.post('/events', { title, allDay: true, start: day, end: day });
+    await addEvent('Stock-take', addDays(today, 1));
+    await addEvent('Opening day', today);
 
     const lists = {
         'Due today': 'Order tiles',
@@ -88,4 +92,9 @@ test("Home's figures follow the server, open their lists, and stay while offline
     await sam.button('Events today: 1').click();
     await sam.button(/^Opening day/).click();
     await expect(sam.text('Everyone on the staff')).toBeVisible();
+
+    // The next morning, still without a signal.
+    await sam.button('Back').click();
+    await sam.page.clock.fastForward(DAY_MS);
+    await expect(sam.button(/All day/)).toHaveText([/Stock-take/]);
 });

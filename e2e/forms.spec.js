@@ -21,7 +21,10 @@ test('a form is reordered and previewed, takes 0 for a number, and is approved @
     await mina.role('radio', 'Purchase requests').click();
     await addField(mina, 'Size', 'Choice', { options: 'Small\nLarge', isOptional: true });
     await addField(mina, 'Cost', 'Number');
+    // Turning the device must not take the sheet away.
+    await mina.page.setViewportSize({ width: 844, height: 390 });
     await mina.button('Move Cost up').click();
+    await mina.page.setViewportSize({ width: 390, height: 844 });
     await mina.button('Preview').click();
     await expect(mina.role('radio', 'Large')).toBeVisible();
     await mina.role('dialog', 'Preview').getByRole('button', { name: 'Close' }).click();

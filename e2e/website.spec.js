@@ -31,7 +31,14 @@ test('a request is taken up from Home, and a note never replaces another unasked
     await mina.button('State: All').click();
     await mina.button('New').click();
     await expect(mina.button(/, (Order|Inquiry), /)).toHaveText([/Omar Haddad/]);
+    await mina.page.route('**/api/site-requests?*', (route) => route.abort());
+    await site.send({ externalId: '1043', customerName: 'Lena Fischer', summary: 'Stool' });
+    await expect(mina.text('This could not be updated.')).toBeVisible();
+    await mina.page.unrouteAll();
+    await mina.button(/^This could not be updated/).click();
+    await expect(mina.button(/, (Order|Inquiry), /)).toHaveCount(2);
+
     await mina.button('Linked sites').click();
     await mina.button('Send a test').click();
-    await expect.poll(() => team.admin.get('/site-requests/summary')).toEqual({ newCount: 2 });
+    await expect.poll(() => team.admin.get('/site-requests/summary')).toEqual({ newCount: 3 });
 });

@@ -11,11 +11,12 @@ const { seedDemo } = await import('./demo/index.js');
 
 const { HOST, PORT, PUBLIC_URL } = process.env;
 const DATA_DIR = await mkdtemp(path.join(tmpdir(), 'tcb-demo-'));
-const server = await startServer(readConfig({ HOST, PORT, PUBLIC_URL, DATA_DIR }));
+const settings = { HOST, PORT, PUBLIC_URL, DATA_DIR };
+const server = await startServer(readConfig(settings));
 for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => server.close().finally(() => rm(DATA_DIR, { recursive: true })));
 }
 
-const { people } = await seedDemo(server);
+const { people } = await seedDemo({ url: server.url, settings });
 console.table(Object.values(people).map(({ role, email, password }) => ({ role, email, password })));
 console.log(`The demo is running at ${server.url}. Its data goes when you stop it.`);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ATTENDANCE } from '../attendance.js';
 import { readCoordinate, readMetres } from '../geography.js';
 import { LIMITS } from '../limits.js';
-import { date, id, memberIds, name, paging } from './fields.js';
+import { date, id, ids, memberIds, name, paging } from './fields.js';
 
 /** A number, or text for `read` to make one of. */
 const readBy = (read, whenMissing) =>
@@ -40,5 +40,11 @@ export const sharingSchema = z.object({ sharesLocation: z.boolean() });
 export const recordsPageSchema = paging.extend({
     date: date.optional(),
     memberId: id.optional(),
+    memberIds: z
+        .string()
+        .transform((list) => list.split(','))
+        .pipe(ids(ATTENDANCE.membersAtOnce))
+        .optional()
+        .describe('Only these members, with commas between them'),
     flagged: z.stringbool().default(false),
 });

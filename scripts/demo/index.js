@@ -12,7 +12,7 @@ import { seedTeam } from './team.js';
 import { seedTopics } from './topics.js';
 import { seedWebsite } from './website.js';
 
-/** Each step goes through the real API, and adds what it made to `demo` for the steps after it. */
+/** Each step goes through the real API, but for past attendance. It adds what it made to `demo` for the steps after it. */
 const STEPS = [
     seedTeam,
     seedChat,

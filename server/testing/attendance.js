@@ -53,6 +53,18 @@ export const pastDay = ({ id: memberId, workspaceId }, date, { missedCheckOut = 
     missedCheckOut,
 });
 
+/** The rows of `count` colleagues who joined on `date`, by table. */
+export function colleagueRows({ workspaceId }, count, date) {
+    const users = Array.from({ length: count }, (_, n) => ({
+        id: randomUUID(),
+        email: `${randomUUID()}@example.com`,
+        displayName: `Member ${n}`,
+        createdAt: `${date}T00:00:00.000Z`,
+    }));
+    const standing = { workspaceId, level: 3, isGuest: false, active: true };
+    return { users, members: users.map((user) => ({ ...user, ...standing, id: randomUUID(), userId: user.id })) };
+}
+
 /** The API records only the present, so the past goes straight into the server's tables. No device is told. */
 export async function insertRows(server, rowsByTable) {
     const { writer, close } = await openDatabase(readConfig(server.settings), migrations, console);

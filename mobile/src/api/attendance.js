@@ -24,6 +24,8 @@ export const attendanceApi = {
         const all = allQuery('attendanceRecord', RECORDS);
         return { ...all, params: { ...all.params, date }, where: { date } };
     },
+    daysOf: (members, date) =>
+        listQuery('attendanceRecord', RECORDS, { date, memberIds: members.map(({ id }) => id).join() }),
     flaggedDays: () => listQuery('attendanceRecord', RECORDS, { flagged: true }),
     pings: (recordId) => answerQuery(`${RECORDS}/${recordId}/pings`, undefined, ['attendanceRecord']),
 

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { colors, radii, sizes, space } from '../constants/theme';
 import { holdFocus, onDismissKey } from '../device/keys';
+import { putKeyboardAway } from '../device/sheets';
 import { useQuestion } from '../store/confirm';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -11,7 +12,10 @@ import { Button } from './Button';
 /** The portal mounts this a moment after its host, so the focus is taken here. */
 function HoldsFocus(props) {
     const dialog = useRef(null);
-    useEffect(() => holdFocus(dialog.current), []);
+    useEffect(() => {
+        putKeyboardAway();
+        return holdFocus(dialog.current);
+    }, []);
     return <View ref={dialog} {...props} />;
 }
 

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 import { colors, radii, sizes, space } from '../constants/theme';
 import { holdFocus, onDismissKey } from '../device/keys';
+import { putKeyboardAway, revealFocusedField, SheetLayer } from '../device/sheets';
+import { holdLayout } from '../hooks/useLayout';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
 
@@ -24,7 +26,9 @@ export function Sheet({ title, onClose, canSwipeAway = true, children }) {
     const [presence] = useState(() => createStore(() => ({ isOpen: true })));
     const close = useEffectEvent(() => onClose());
 
+    useEffect(holdLayout, []);
     useEffect(() => {
+        putKeyboardAway();
         modal.current.present();
         const stopListening = onDismissKey(close);
         return () => {
@@ -63,6 +67,7 @@ export function Sheet({ title, onClose, canSwipeAway = true, children }) {
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
+            containerComponent={SheetLayer}
             backdropComponent={renderBackdrop}
             backgroundComponent={Ground}
             handleComponent={Handle}
@@ -81,6 +86,7 @@ function Content({ title, onClose, presence, children }) {
     const { bottom } = useSafeAreaInsets();
     const isOpen = useStore(presence, (state) => state.isOpen);
     const dialog = useRef(null);
+    const scroller = useRef(null);
     const { forceClose } = useBottomSheet();
     useEffect(() => {
         // The library ignores a dismissal that comes before the sheet has begun to slide up.
@@ -89,7 +95,13 @@ function Content({ title, onClose, presence, children }) {
     }, [isOpen, forceClose]);
     useEffect(() => (isOpen ? holdFocus(dialog.current) : undefined), [isOpen]);
     return (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            onLayout={({ nativeEvent: { layout } }) =>
+                dialog.current && revealFocusedField(scroller.current, dialog.current, layout.height)
+            }
+        >
             <View
                 ref={dialog}
                 role="dialog"

@@ -12,7 +12,7 @@ const NOTHING_OPEN = {};
 export function TabletFrame({ state, navigation, children }) {
     const isWide = useIsWide();
     const { width } = useWindowDimensions();
-    const { top, left } = useSafeAreaInsets();
+    const { top, left, right } = useSafeAreaInsets();
     const [tabs, opened] = state.routes;
     const { sections, sectionOf } = useAppLayout();
     const offered = useOfferedSections();
@@ -44,7 +44,7 @@ export function TabletFrame({ state, navigation, children }) {
                     </ListPaneContext>
                 </View>
             )}
-            <View style={styles.detail}>{children}</View>
+            <View style={[styles.detail, { marginRight: right }]}>{children}</View>
         </View>
     );
 }

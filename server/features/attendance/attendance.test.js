@@ -109,6 +109,20 @@ test('only the member and the managers learn of a day, by any path', async () =>
     [managerSocket, joSocket].forEach((socket) => socket.close());
 });
 
+test('a manager asks for the days of some members, and nobody else may name a colleague', async () => {
+    const { admin, sam, jo } = await smallTeam(server);
+    const outsider = await signUpAdmin(server);
+    await addPlace(admin, [admin, sam, jo]);
+    for (const person of [admin, sam, jo]) await person.post('/attendance/check-in', metresAway(0));
+    const path = (...people) => `/attendance/records?memberIds=${people.map(({ id }) => id)}`;
+
+    const days = await admin.all(path(sam, jo));
+    assert.deepEqual(days.map(({ memberId }) => memberId).sort(), [sam.id, jo.id].sort());
+    assert.equal(await sam.status('GET', path(sam, jo)), 404);
+    assert.equal(await outsider.status('GET', path(outsider, sam)), 404);
+    assert.equal(await admin.status('GET', '/attendance/records?memberIds='), 400);
+});
+
 test('a place takes typed values, tells its members of changes, and leaves its name on past days', async () => {
     const { admin, sam, jo, guest } = await teamWithSpace(server);
     const fieldsOf = async (fields) =>

@@ -59,18 +59,31 @@ export function recordChanged(tx, { id, memberId }) {
     myAttendanceChanged(tx, memberId);
 }
 
-export async function listRecords(scope, { query }) {
-    const { viewer } = scope;
-    const memberId = query.memberId ?? (isManager(viewer) ? null : viewer.id);
-    if (memberId && memberId !== viewer.id) {
-        if (!isManager(viewer)) throw notFound();
-        await scope.row('member', memberId);
+/** The members whose days are asked for, or nothing for everyone's. */
+async function whoseDays({ db, viewer }, { memberId, memberIds = memberId && [memberId] }) {
+    if (!isManager(viewer)) {
+        if (memberIds?.some((id) => id !== viewer.id)) throw notFound();
+        return [viewer.id];
     }
+    if (!memberIds) return null;
+    const found = await db.selectFrom('members').select(['id', 'workspaceId']).where('id', 'in', memberIds).execute();
+    const ours = found.filter(({ workspaceId }) => workspaceId === viewer.workspaceId).map(({ id }) => id);
+    if (memberIds.some((id) => !ours.includes(id))) throw notFound();
+    return ours;
+}
+
+export async function listRecords(scope, { query }) {
+    const memberIds = await whoseDays(scope, query);
     const filter = {
-        ...(memberId ? { memberId } : { workspaceId: viewer.workspaceId }),
+        ...(!memberIds && { workspaceId: scope.viewer.workspaceId }),
+        // As one value, it lets the index give a member's days in order.
+        ...(memberIds?.length === 1 && { memberId: memberIds[0] }),
         ...(query.date && { date: query.date }),
         ...(query.flagged && { missedCheckOut: true }),
     };
-    const records = scope.db.selectFrom('attendanceRecords').where((eb) => eb.and(filter));
+    const records = scope.db
+        .selectFrom('attendanceRecords')
+        .where((eb) => eb.and(filter))
+        .$if(memberIds?.length > 1, (all) => all.where('memberId', 'in', memberIds));
     return scope.page('attendanceRecord', records, query, { by: 'date', direction: 'desc' });
 }

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../constants/theme';
+import { colors, space, tones } from '../../constants/theme';
 import { filterPeople } from '../../utils/people';
 import { Caption } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Chip, chipRow } from '../Chip';
 import { Glyph } from '../Glyph';
+import { GuestBadge } from '../GuestBadge';
 import { Row } from '../Row';
 import { useField } from './Form';
 import { Labelled } from './Labelled';
@@ -50,7 +51,7 @@ export function PeopleField({ name, label, hint, people, emptyHint }) {
                 <SearchBox label={t('common.findPeople')} value={query} onChangeText={setQuery} />
             )}
             <View style={styles.rows}>
-                {matches.slice(0, MOST_ROWS).map(({ id, displayName, email }) => {
+                {matches.slice(0, MOST_ROWS).map(({ id, displayName, email, isGuest }) => {
                     const isChosen = chosenIds.includes(id);
                     return (
                         <Row
@@ -58,14 +59,17 @@ export function PeopleField({ name, label, hint, people, emptyHint }) {
                             role="checkbox"
                             aria-checked={isChosen}
                             label={displayName}
-                            start={<Avatar name={displayName} size={36} />}
+                            start={<Avatar name={displayName} size={36} tone={isGuest ? tones.violet : undefined} />}
                             title={displayName}
                             detail={email}
                             end={
-                                <Glyph
-                                    name={isChosen ? 'check-circle' : 'circle'}
-                                    color={isChosen ? colors.primary : colors.muted}
-                                />
+                                <>
+                                    {isGuest && <GuestBadge />}
+                                    <Glyph
+                                        name={isChosen ? 'check-circle' : 'circle'}
+                                        color={isChosen ? colors.primary : colors.muted}
+                                    />
+                                </>
                             }
                             onPress={() => toggle(id)}
                         />

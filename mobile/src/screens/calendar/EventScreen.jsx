@@ -38,7 +38,9 @@ function useScope({ visibility, scopeId }) {
 const Fact = ({ icon, children }) => (
     <View style={styles.fact}>
         <Glyph name={icon} size={18} />
-        <AppText style={styles.factText}>{children}</AppText>
+        <AppText selectable style={styles.factText}>
+            {children}
+        </AppText>
     </View>
 );
 
@@ -70,7 +72,8 @@ function EventPage({ event, onDeleted }) {
     const join = useAction(() => openInBrowser(event.meetingUrl));
     const remove = useAction(async () => {
         const question = { title: t('calendar.deleteTitle', event), action: t('common.delete'), isDestructive: true };
-        if (!(await confirm(question))) return;
+        const message = event.attendeeIds.some((id) => id !== viewer.id) && t('calendar.deleteUntold');
+        if (!(await confirm({ ...question, message }))) return;
         await perform(eventsApi.remove(event.id));
         onDeleted();
     });
@@ -125,5 +128,5 @@ export function EventScreen({ navigation, route: { params } }) {
 
 const styles = StyleSheet.create({
     fact: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-    factText: { flex: 1 },
+    factText: { flex: 1, minWidth: 0 },
 });

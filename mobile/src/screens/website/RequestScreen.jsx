@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { REQUEST_STATES } from '@tcb/domain/website';
 import { websiteApi } from '../../api/website';
 import { AppText } from '../../components/AppText';
 import { Awaiting } from '../../components/Awaiting';
 import { Captioned } from '../../components/Captioned';
 import { Card } from '../../components/Card';
-import { Chip, chipRow } from '../../components/Chip';
+import { ChoiceChips } from '../../components/ChoiceChips';
 import { Page, PageScroll } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
 import { Section } from '../../components/Section';
@@ -18,6 +18,7 @@ import { useCan } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { confirm } from '../../store/confirm';
 import { dayName, timeOfDay } from '../../utils/dates';
+import { showError } from '../../utils/feedback';
 import { ReplyNote } from './ReplyNote';
 import { RequestHeading } from './RequestTile';
 import { amountOf, optionsOf } from './wording';
@@ -30,7 +31,7 @@ function Contact({ label, text, linkOf }) {
     if (!text) return null;
     return (
         <Captioned label={label}>
-            <AppText role="link" color={colors.primary} {...linkProps(linkOf(text))}>
+            <AppText role="link" color={colors.primary} style={styles.link} {...linkProps(linkOf(text))}>
                 {text}
             </AppText>
         </Captioned>
@@ -43,7 +44,7 @@ function Details({ request }) {
     const amount = amountOf(request);
     return (
         <Card style={styles.details}>
-            <RequestHeading request={request} detail={`${dayName(receivedAt)}, ${timeOfDay(receivedAt)}`} />
+            <RequestHeading isWhole request={request} detail={`${dayName(receivedAt)}, ${timeOfDay(receivedAt)}`} />
             <AppText selectable>{summary}</AppText>
             {amount && <Captioned label={t('website.amount')} text={amount} />}
             <Contact label={t('website.email')} text={email} linkOf={mailLink} />
@@ -51,12 +52,6 @@ function Details({ request }) {
             <Captioned label={t('website.reference')} text={externalId} />
         </Card>
     );
-}
-
-function StateChip({ request, option: { value, label } }) {
-    const { perform } = useWorkspace();
-    const { onPress, isBusy } = useAction(() => perform(websiteApi.edit(request.id, { state: value })));
-    return <Chip role="radio" title={label} isOn={request.state === value} disabled={isBusy} onPress={onPress} />;
 }
 
 export function RequestScreen({ route, navigation }) {
@@ -90,11 +85,12 @@ export function RequestScreen({ route, navigation }) {
                 <Details request={request} />
                 {canEdit && (
                     <Section title={t('website.state')}>
-                        <View role="radiogroup" aria-label={t('website.state')} style={chipRow}>
-                            {optionsOf('states', REQUEST_STATES).map((option) => (
-                                <StateChip key={option.value} request={request} option={option} />
-                            ))}
-                        </View>
+                        <ChoiceChips
+                            label={t('website.state')}
+                            options={optionsOf('states', REQUEST_STATES)}
+                            value={request.state}
+                            onChange={(state) => perform(websiteApi.edit(request.id, { state })).catch(showError)}
+                        />
                     </Section>
                 )}
                 <ReplyNote request={request} canEdit={canEdit} />
@@ -105,4 +101,6 @@ export function RequestScreen({ route, navigation }) {
 
 const styles = StyleSheet.create({
     details: { gap: space.md },
+    // Tall enough for a thumb, without taking more room.
+    link: { paddingVertical: space.md, marginVertical: -space.md },
 });

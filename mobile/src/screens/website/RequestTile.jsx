@@ -11,13 +11,14 @@ import { amountOf, customerOf, KIND_ICONS } from './wording';
 
 const TONES = { new: tones.blue, in_progress: tones.amber, done: tones.green, cancelled: tones.grey };
 
-export function RequestHeading({ request, detail }) {
+/** In a list the name is cut to one line, unless it `isWhole`. */
+export function RequestHeading({ request, detail, isWhole }) {
     const { t } = useTranslation();
     return (
         <View style={styles.line}>
-            <Avatar icon={KIND_ICONS[request.kind]} tone={tones.teal} />
+            <Avatar icon={KIND_ICONS[request.kind]} tone={tones.teal} size={36} />
             <View style={styles.fill}>
-                <AppText variant="strong" numberOfLines={1}>
+                <AppText variant="strong" selectable={isWhole} numberOfLines={isWhole ? undefined : 1}>
                     {customerOf(request)}
                 </AppText>
                 <Caption numberOfLines={1}>{detail}</Caption>
@@ -50,6 +51,6 @@ export function RequestTile({ request }) {
 }
 
 const styles = StyleSheet.create({
-    line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+    line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     fill: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { attendanceApi } from '../../../api/attendance';
 import { Chip, chipRow } from '../../../components/Chip';
 import { SearchBox } from '../../../components/forms/TextBox';
+import { LoadingRows } from '../../../components/LoadingRows';
 import { Prompt } from '../../../components/Prompt';
 import { QueryList } from '../../../components/QueryList';
 import { space } from '../../../constants/theme';
@@ -53,7 +54,7 @@ export function TeamPane() {
     const header = (
         <View style={styles.header}>
             <DayStepper date={date} today={today} onChange={(chosen) => setPastDate(chosen < today ? chosen : null)} />
-            {team.isLoaded && (
+            {team.isWhole && (
                 <View style={chipRow}>
                     {standings.map((each) => (
                         <Chip
@@ -87,7 +88,8 @@ export function TeamPane() {
         <>
             <QueryList
                 isCards
-                list={{ ...team, items: rows }}
+                list={{ ...team, items: rows, isLoaded: team.isWhole || rows.length > 0 }}
+                footer={!team.isWhole && !team.error && rows.length > 0 ? <LoadingRows /> : null}
                 header={header}
                 renderRow={({ member: { displayName }, day }) => (
                     <DayRow

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FieldFrame } from '../../../components/forms/FieldFrame';
 import { useField } from '../../../components/forms/Form';
@@ -15,10 +15,6 @@ export function SignatureField({ name, label }) {
     const { value, onChange, error } = useField(name);
     const [isSigning, setIsSigning] = useState(false);
 
-    function start() {
-        Keyboard.dismiss();
-        setIsSigning(true);
-    }
     function finish(signature) {
         onChange(signature);
         setIsSigning(false);
@@ -43,7 +39,7 @@ export function SignatureField({ name, label }) {
                 icon="edit-3"
                 title={t(value ? 'forms.signAgain' : 'forms.sign')}
                 label={t(value ? 'forms.signAgainNamed' : 'forms.signNamed', { label })}
-                onPress={start}
+                onPress={() => setIsSigning(true)}
             />
             {isSigning && <SigningSheet title={label} onDone={finish} onClose={() => setIsSigning(false)} />}
         </Labelled>
