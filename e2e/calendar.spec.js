@@ -56,6 +56,11 @@ test('case 19: an all-day event made in Seoul is on the same day in Los Angeles,
     await mina.button('Delete').click();
     await expect(sam.text('Not available')).toBeVisible();
     await expect(dayCell(mina, 3)).toHaveAccessibleName(/, 2 entries$/);
+
+    await mina.setOffline(true);
+    await mina.button('Next month').click();
+    await expect(mina.text('This did not load')).toBeInViewport();
+    await expect(dayCell(mina, 3)).toHaveCount(0);
 });
 
 test("Home's figures follow the server, open their lists, and stay while offline", async ({ open, team }) => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../constants/theme';
+import { keyboardDismissMode } from '../device/inputs';
 import { returnFocus } from '../device/keys';
 import { useFootRoom } from '../hooks/useFootRoom';
 import { useIsWide, useOpenBeside } from '../hooks/useLayout';
@@ -59,6 +60,7 @@ export function PageScroll({ hasAddButton, children }) {
     return (
         <ScrollView
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode={keyboardDismissMode}
             contentContainerStyle={[styles.content, { paddingBottom: useFootRoom(hasAddButton) }]}
         >
             {children}

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../constants/theme';
+import { keyboardDismissMode } from '../device/inputs';
 import { useAction } from '../hooks/useAction';
 import { useFootRoom } from '../hooks/useFootRoom';
 import { Awaiting } from './Awaiting';
@@ -29,6 +30,7 @@ export function QueryList({ list, renderRow, empty, header, footer, isCards, has
                 onRefresh={refresh.onPress}
                 refreshing={refresh.isBusy}
                 keyboardShouldPersistTaps="handled"
+                keyboardDismissMode={keyboardDismissMode}
                 maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={{ padding: isCards ? space.lg : space.sm, paddingBottom }}
                 {...props}

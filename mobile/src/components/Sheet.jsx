@@ -6,10 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
 import { colors, radii, sizes, space } from '../constants/theme';
 import { holdFocus, onDismissKey } from '../device/keys';
-import { putKeyboardAway, revealFocusedField, SheetLayer } from '../device/sheets';
+import { putKeyboardAway, revealFocusedField } from '../device/sheets';
 import { holdLayout } from '../hooks/useLayout';
 import { AppText } from './AppText';
 import { RoundButton } from './RoundButton';
+import { createSheetLayer } from './sheetLayer';
 
 const CLOSE_AGAIN_MS = 600;
 
@@ -24,9 +25,11 @@ export function Sheet({ title, onClose, canSwipeAway = true, children }) {
     const { width } = useWindowDimensions();
     const modal = useRef(null);
     const [presence] = useState(() => createStore(() => ({ isOpen: true })));
+    const [{ Layer, raise }] = useState(createSheetLayer);
     const close = useEffectEvent(() => onClose());
 
     useEffect(holdLayout, []);
+    useEffect(() => raise(), [raise]);
     useEffect(() => {
         putKeyboardAway();
         modal.current.present();
@@ -67,7 +70,7 @@ export function Sheet({ title, onClose, canSwipeAway = true, children }) {
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
-            containerComponent={SheetLayer}
+            containerComponent={Layer}
             backdropComponent={renderBackdrop}
             backgroundComponent={Ground}
             handleComponent={Handle}

@@ -1,9 +1,10 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { instantsOf } from '@tcb/domain/calendar';
 import { addDays } from '@tcb/domain/dates';
 import { eventsApi } from '../api/events';
 import { deviceTimeZone } from '../device/timeZone';
 import { allDayFirst, entriesByDay, monthOf } from '../utils/calendar';
+import { useEveryPage } from './useEveryPage';
 import { useList } from './useQuery';
 import { useRecords } from './useRecords';
 import { useDeadlines } from './useTasks';
@@ -12,18 +13,10 @@ import { useViewer } from './useViewer';
 
 const DAYS_AHEAD = 7;
 
-/** A calendar with a page missing would show a busy day as free, so this reads on to the end. */
-export function useEveryPage(list) {
-    const { hasMore, error, loadMore } = list;
-    useEffect(() => {
-        if (hasMore && !error) loadMore();
-    });
-    return list;
-}
-
 /** The month around `day`, as a query with `days`: see `entriesByDay`. */
 export function useMonth(day) {
     const { from, to } = monthOf(day);
+    // With a page missing, a busy day would show as free.
     const events = useEveryPage(useList(eventsApi.between(from, to, deviceTimeZone())));
     const deadlines = useDeadlines(from, to);
     return {

@@ -48,9 +48,17 @@ function UnitsScreen({ type }) {
                         />
                     </View>
                 )}
-                empty={<Prompt icon={ICONS[type]} title={words('none')} message={words('why')} />}
+                empty={
+                    <Prompt
+                        icon={ICONS[type]}
+                        title={words('none')}
+                        message={words('why')}
+                        action={words('new')}
+                        onAction={() => setEdited({})}
+                    />
+                }
             />
-            <AddButton label={words('new')} onPress={() => setEdited({})} />
+            {units.items.length > 0 && <AddButton label={words('new')} onPress={() => setEdited({})} />}
             {chosen && <UnitMenu type={type} unit={chosen} onEdit={setEdited} onClose={() => setChosen(null)} />}
             {edited && <UnitSheet type={type} unit={edited} onClose={() => setEdited(null)} />}
         </AdminPage>

@@ -21,6 +21,8 @@ function MonthView({ month, day, today, onChoose, stepper }) {
     const { t } = useTranslation();
     const { width } = useWindowDimensions();
     const isBeside = width >= 3 * sizes.listPane;
+    // An empty grid would say that the month is free.
+    const hasFailed = !month.isLoaded && Boolean(month.error);
     const grid = (
         <MonthGrid
             days={month.days}
@@ -34,19 +36,20 @@ function MonthView({ month, day, today, onChoose, stepper }) {
         <DayList
             hasAddButton
             month={month}
-            shownDays={[day]}
+            shownDays={hasFailed ? [] : [day]}
             today={today}
-            header={isBeside ? null : <View style={styles.gridAbove}>{grid}</View>}
+            header={isBeside || hasFailed ? null : <View style={styles.gridAbove}>{grid}</View>}
             empty={<Prompt icon="calendar" title={t('calendar.nothingOn', { day: shortDay(day) })} />}
         />
     );
-    if (!isBeside)
-        return [
-            stepper,
-            <View key="list" style={styles.fill}>
+    if (!isBeside || hasFailed) {
+        return (
+            <>
+                {stepper}
                 {list}
-            </View>,
-        ];
+            </>
+        );
+    }
     return (
         <View style={styles.panes}>
             <View style={styles.fill}>
@@ -99,7 +102,7 @@ export function CalendarScreen() {
 
     const views = ['month', 'agenda'].map((value) => ({ value, label: t(`calendar.${value}`) }));
     const Body = view === 'month' ? MonthView : AgendaView;
-    const stepper = <MonthStepper key="stepper" day={day} today={today} onChange={setChosen} />;
+    const stepper = <MonthStepper day={day} today={today} onChange={setChosen} />;
     return (
         <Page
             title={t('calendar.title')}

@@ -5,9 +5,8 @@ import { groupsApi } from '../../api/groups';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { PeopleField } from '../../components/forms/PeopleField';
 import { PickField } from '../../components/forms/PickField';
-import { useEveryPage } from '../../hooks/useEvents';
 import { useActiveMembers } from '../../hooks/useMembers';
-import { useProjects } from '../../hooks/useProjects';
+import { useAllProjects } from '../../hooks/useProjects';
 import { useList } from '../../hooks/useQuery';
 import { useWorkspace } from '../../hooks/useWorkspace';
 
@@ -18,7 +17,7 @@ export function EventAudienceFields({ form: { watch, setValue } }) {
     const [visibility, scopeId, attendeeIds] = watch(['visibility', 'scopeId', 'attendeeIds']);
     const scopes = {
         group: useList(groupsApi.all()).items.filter(({ memberIds }) => memberIds.includes(memberId)),
-        project: useEveryPage(useProjects()).items,
+        project: useAllProjects().items,
     }[visibility];
     const insiderIds = scopes?.find(({ id }) => id === scopeId)?.memberIds;
 
