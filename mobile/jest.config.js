@@ -42,8 +42,9 @@ function project(displayName, platform, folders) {
             ...moduleNameMapper,
             // Its phone build needs XMLHttpRequest. The Node build lets the tests reach a real server.
             '^axios$': require.resolve('axios'),
-            // The source, which Metro also takes: the worklets of its CommonJS build do not run.
+            // The source, which Metro also takes: the worklets of their CommonJS builds do not run.
             '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+            '^react-native-gesture-handler/(ReanimatedSwipeable)$': 'react-native-gesture-handler/src/components/$1',
         },
     };
 }

@@ -1,4 +1,5 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { format } from 'node:util';
 import { Dimensions } from 'react-native';
 import App from '../../App';
 import { accountApi } from '../../src/api/account';
@@ -27,7 +28,7 @@ beforeEach(() => {
 
     // A real server answers when it likes, so updates cannot all happen inside `act`.
     jest.spyOn(console, 'error').mockImplementation(
-        (...words) => /not wrapped in act|support act/.test(words[0]) || complaints.push(words),
+        (...words) => /not wrapped in act|support act/.test(words[0]) || complaints.push(format(...words)),
     );
 });
 
@@ -36,7 +37,7 @@ afterEach(async () => {
     useSession.setState(useSession.getInitialState());
     phoneHardware.disk.clear();
     phoneHardware.keychain.clear();
-    expect(complaints).toEqual([]);
+    expect([...new Set(complaints)]).toEqual([]);
 });
 
 /** The whole app as a phone starts it. With a `person`, it is signed in to their server first. */
@@ -62,4 +63,8 @@ export async function fill(fields) {
     }
 }
 
-export const see = async (text) => expect(await screen.findAllByText(text, {}, { onTimeout })).not.toHaveLength(0);
+export const see = async (text, options) =>
+    expect(await screen.findAllByText(text, options, { onTimeout })).not.toHaveLength(0);
+
+/** Waits until `query` finds nothing. A matcher that is given an element takes seconds to print it at each try. */
+export const expectGone = (query) => waitFor(() => expect([query() ?? []].flat().length).toBe(0), { onTimeout });
