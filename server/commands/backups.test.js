@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { readFile, writeFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { seedDemo } from '../../scripts/demo/index.js';
+import { openServices } from '../app.js';
+import { readConfig } from '../config.js';
+import { restoreData } from '../features/backup/restore.js';
 import { emptyInstallation } from '../testing/databases.js';
 import { spawnNode } from '../testing/process.js';
 import { readWorkspace, signInToDemo } from '../testing/releases/index.js';
@@ -81,4 +84,12 @@ test('nothing is overwritten, and a cut archive restores nothing', async () => {
     await writeFile(`${file}.cut`, (await readFile(file)).subarray(0, -300));
     assert.match((await tcb(['restore', `${file}.cut`], target)).stderr, /not a whole backup/);
     assert.equal((await tcb(['restore', file], target)).code, 0);
+});
+
+test('a restore that was stopped before its search index finishes when it is run again', async () => {
+    const target = await newInstallation(null);
+    const services = await openServices(readConfig(target));
+    await restoreData(services, { file, report() {} }).finally(services.close);
+    assert.match((await tcb(['restore', file], target)).stdout, /^Restored 0 rows, 0 files, [\d,]+ search entries/);
+    assert.match((await tcb(['restore', file], target)).stderr, /already has accounts/);
 });
