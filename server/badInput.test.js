@@ -76,7 +76,10 @@ function requestFor(method, path, { parameters = [], requestBody }) {
 const positionNow = async () => (await admin.get('/changes')).cursor;
 
 test('no route fails, hangs or half writes on wrong, missing, huge or oddly encoded values', async () => {
-    admin = (await seedDemo(server)).people.mina;
+    const { people } = await seedDemo(server);
+    admin = people.mina;
+    // The admin gets furthest into a route; a member and a guest take its other paths.
+    const callers = [admin, people.ana, admin, people.jo];
     tools = { random, idFor: await idsByName(server.services) };
     const { paths } = await admin.get('/openapi.json');
     const operations = Object.entries(paths)
@@ -94,10 +97,10 @@ test('no route fails, hangs or half writes on wrong, missing, huge or oddly enco
     for (const operation of operations) {
         const [method, path, { requestBody, parameters }] = operation;
         const hasInput = requestBody || parameters?.some((parameter) => parameter.in === 'query');
-        for (let tries = 0; tries < (hasInput ? TRIES_PER_ROUTE : 2); tries++) {
+        for (let tries = 0; tries < (hasInput ? TRIES_PER_ROUTE : callers.length); tries++) {
             const request = requestFor(...operation);
             const before = method === 'GET' ? null : await positionNow();
-            const { status } = await admin
+            const { status } = await callers[tries % callers.length]
                 .request(...request)
                 .catch((error) => assert.fail(`${method} ${path}: ${error.message}`));
             const wroteAnyway = before && status >= 400 && (await positionNow()) !== before;
