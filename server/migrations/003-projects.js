@@ -17,6 +17,6 @@ export async function createProjects(db) {
             createdAt: required('text'),
             version,
         },
-        { indexes: [['workspaceId', 'createdAt', 'id']] },
+        { indexes: [['workspaceId', 'createdAt', 'id', 'archived', 'audience']] },
     );
 }

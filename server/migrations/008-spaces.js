@@ -16,7 +16,7 @@ export async function createSpaces(db) {
             createdAt: required('text'),
             version,
         },
-        { indexes: [['workspaceId', 'createdAt', 'id'], ['audience']] },
+        { indexes: [['workspaceId', 'createdAt', 'id', 'archived', 'audience'], ['audience']] },
     );
     await createTable(
         db,

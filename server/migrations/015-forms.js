@@ -22,7 +22,7 @@ export async function createForms(db) {
         db,
         'formPublications',
         { templateId: belongsTo('formTemplates'), spaceId: belongsTo('spaces'), audience: required('text') },
-        { primaryKey: ['templateId', 'spaceId'], indexes: [['audience']] },
+        { primaryKey: ['templateId', 'spaceId'], indexes: [['audience'], ['spaceId']] },
     );
     // A submission keeps its own copy of the form, and outlives it.
     await createTable(

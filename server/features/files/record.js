@@ -1,4 +1,5 @@
 import { approvalStateOf, mayViewFiles } from '@tcb/domain/files';
+import { prepared } from '../../platform/database/prepared.js';
 import { groupRows, pick, rowsById } from '../../platform/database/rows.js';
 import { folderIdOf } from './finding.js';
 import { containerAudienceOf, sharesOf } from './rows.js';
@@ -38,18 +39,21 @@ async function loadParents(db, files, readerIds, records) {
     return (file) => parents.get(file.parentType)?.get(file.parentId);
 }
 
+const selectApprovals = prepared((db, p) =>
+    db
+        .selectFrom('fileApprovals')
+        .innerJoin('files', 'files.id', 'fileApprovals.fileId')
+        .select(['fileId', 'approverId', 'fileApprovals.state', 'fileApprovals.versionNumber', 'audience'])
+        .where('fileId', 'in', p.fileIds)
+        .orderBy('askedAt'),
+);
+
 /** A function from a container's file to its `shares`, its `source`, and the `approvals` of it and its shares. */
 async function loadRelatives(db, files) {
     if (files.length === 0) return () => ({ shares: [], approvals: [] });
     const shares = await sharesOf(db, idsOf(files));
     const sources = await rowsById(db, 'files', files.map((file) => file.sourceId).filter(Boolean));
-    const approvals = await db
-        .selectFrom('fileApprovals')
-        .innerJoin('files', 'files.id', 'fileApprovals.fileId')
-        .select(['fileId', 'approverId', 'fileApprovals.state', 'fileApprovals.versionNumber', 'audience'])
-        .where('fileId', 'in', idsOf([...files, ...shares]))
-        .orderBy('askedAt')
-        .execute();
+    const approvals = await selectApprovals(db, { fileIds: idsOf([...files, ...shares]) });
     const [sharesFor, sourceFor] = [groupRows(shares, 'sourceId'), groupRows(sources, 'id')];
     const approvalsFor = groupRows(approvals, 'fileId');
     return (file) => ({
@@ -115,12 +119,15 @@ export const fileType = {
 };
 
 /** The `load` of a type whose rows belong to a file. They are out of everyone's sight while it is not listed. */
-export const loadWithFile = (table) => (db, ids) =>
-    db
-        .selectFrom(table)
-        .innerJoin('files', 'files.id', `${table}.fileId`)
-        .selectAll(table)
-        .select(['files.audience', 'files.name as fileName', 'files.containerType', 'files.containerId'])
-        .where(`${table}.id`, 'in', ids)
-        .where('files.state', '=', 'listed')
-        .execute();
+export function loadWithFile(table) {
+    const select = prepared((db, p) =>
+        db
+            .selectFrom(table)
+            .innerJoin('files', 'files.id', `${table}.fileId`)
+            .selectAll(table)
+            .select(['files.audience', 'files.name as fileName', 'files.containerType', 'files.containerId'])
+            .where(`${table}.id`, 'in', p.ids)
+            .where('files.state', '=', 'listed'),
+    );
+    return (db, ids) => select(db, { ids });
+}

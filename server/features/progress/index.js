@@ -31,8 +31,9 @@ export const progress = {
         {
             method: 'GET',
             path: '/spaces/:id/progress',
-            summary: "A space's percentage, its tasks, and which are next and late",
+            summary: "A space's percentage, a page of its tasks, and which are next and late",
             access: 'member',
+            query: paging,
             read: readProgress,
         },
         {

@@ -1,10 +1,14 @@
 import { dateIn } from '@tcb/domain/dates';
 import { summarise } from '@tcb/domain/progress';
+import { percentDone } from '@tcb/domain/tasks';
+import { pageOfIds } from '../../platform/database/paging.js';
 import { notFound } from '../../platform/errors.js';
 import { findContainer } from '../projects/containers.js';
 import { statusPill } from '../status/items.js';
 import { filterTasks } from '../tasks/lists.js';
 import { idsOf } from '../tasks/rows.js';
+import { countTasks } from './figures.js';
+import { seesTasks } from './sharedTaskRecord.js';
 
 const NEWEST_FIRST = { by: 'createdAt', direction: 'desc' };
 
@@ -24,22 +28,32 @@ export async function listSharedTasks(scope, { query }) {
     return scope.page('sharedTask', filterTasks(scope.db, shares, query), query, order);
 }
 
-export async function readProgress(scope, { params }) {
+const openTasksIn = (db, spaceIds) =>
+    db
+        .selectFrom('sharedTasks')
+        .innerJoin('tasks', 'tasks.id', 'sharedTasks.taskId')
+        .select(['sharedTasks.id', 'sharedTasks.createdAt', 'title', 'startDate', 'endDate'])
+        .where('spaceId', 'in', spaceIds)
+        .where('doneAt', 'is', null)
+        .execute();
+
+/** The figures count all of the space's tasks, and `tasks` is one page of them, oldest first. */
+export async function readProgress(scope, { params, query }) {
     const { db, viewer } = scope;
     const space = await findSpace(scope, params.id);
-    const ids = await db
-        .selectFrom('sharedTasks')
-        .select('id')
-        .where('spaceId', '=', space.id)
-        .orderBy('createdAt')
-        .orderBy('id')
-        .execute();
-    const rows = await scope.rows('sharedTask', idsOf(ids));
-    const { late, next, ...counts } = summarise(rows, (row) => row.button.isDone, dateIn(viewer.timeZone));
+    const spaceIds = seesTasks(viewer) ? [space.id] : [];
+    const [{ tasks: total = 0, tasksDone: done = 0 } = {}] = await countTasks(db, spaceIds);
+    const { late, next } = summarise(await openTasksIn(db, spaceIds), () => false, dateIn(viewer.timeZone));
+    const shares = db.selectFrom('sharedTasks').where('audience', '=', space.audience);
+    const page = total > 0 ? await pageOfIds(shares, query, { by: 'createdAt' }) : { ids: [], next: null };
+    const rows = await scope.rows('sharedTask', page.ids);
     return {
-        ...counts,
+        total,
+        done,
+        percent: percentDone(done, total),
         lateIds: idsOf(late),
         nextId: next?.id ?? null,
+        next: page.next,
         tasks: rows.map((row) => ({
             ...scope.present('sharedTask', row),
             status: { ...statusPill(row, viewer), isDone: row.button.isDone },

@@ -42,6 +42,25 @@ test('case 12: a guest finds the shared task, and no hit or count betrays anothe
     assert.deepEqual((await found(admin, 'joinery')).sort(), ['Joinery', 'Secret joinery']);
 });
 
+test("a space's figures count every task, on any page, and follow a button that stops being done", async () => {
+    const { admin, guest, project, space } = await teamWithSpace(server);
+    const { Done } = await buttonIds(admin, project);
+    const add = async (fields) =>
+        shareTask(admin, space, await admin.post('/tasks', { projectId: project.id, ...fields }));
+    const finished = await add({ title: 'Survey', statusId: Done, endDate: '2020-01-01' });
+    const late = await add({ title: 'Joinery', endDate: '2020-01-02' });
+    const first = await guest.get(`/spaces/${space.id}/progress?limit=1`);
+    const second = await guest.get(`/spaces/${space.id}/progress?cursor=${first.next}`);
+    for (const page of [first, second]) assert.deepEqual([page.percent, page.lateIds], [50, [late.id]]);
+    assert.deepEqual(titles([...first.tasks, ...second.tasks]).sort(), ['Joinery', 'Survey']);
+
+    const { buttons } = await admin.get(`/status-sets/${project.statusSetId}`);
+    const reopened = buttons.map((button) => ({ ...button, isDone: false }));
+    await admin.patch(`/status-sets/${project.statusSetId}`, { buttons: reopened });
+    const { percent, lateIds } = await progressOf(guest, space);
+    assert.deepEqual([percent, lateIds], [0, [finished.id, late.id]]);
+});
+
 test('a share stays live, and withdrawing it sends a removal', async () => {
     const { admin, guest, project, space, task, customerShare } = await teamWithPartner(server);
     const socket = await guest.connect();

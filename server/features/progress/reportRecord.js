@@ -2,6 +2,7 @@ import { audiences } from '@tcb/domain/audiences';
 import { LIMITS } from '@tcb/domain/limits';
 import { canSteerProgress } from '@tcb/domain/progress';
 import { STATUS_COLORS } from '@tcb/domain/status';
+import { prepared } from '../../platform/database/prepared.js';
 import { groupRows, pick } from '../../platform/database/rows.js';
 import { idsOf } from '../tasks/rows.js';
 import { seesTasks } from './sharedTaskRecord.js';
@@ -51,14 +52,17 @@ const isStillWaiting = (eb) =>
         ),
     ]);
 
-async function loadReports(db, ids) {
-    const rows = await reportsWithSpace(db)
+const selectReports = prepared((db, p) =>
+    reportsWithSpace(db)
         .innerJoin('tasks', 'tasks.id', 'taskReports.taskId')
         .innerJoin('members', 'members.id', 'taskReports.authorId')
         .selectAll('taskReports')
         .select(['tasks.title', 'spaces.name as spaceName', 'members.displayName as authorName'])
-        .where('taskReports.id', 'in', ids)
-        .execute();
+        .where('taskReports.id', 'in', p.ids),
+);
+
+async function loadReports(db, ids) {
+    const rows = await selectReports(db, { ids });
     async function spaceIdsBy(table, column, values) {
         const found = db.selectFrom(table).select([column, 'spaceId']).where(column, 'in', values).orderBy('spaceId');
         const rowsOf = groupRows(await found.execute(), column);

@@ -1,6 +1,7 @@
 import { percentDone } from '@tcb/domain/tasks';
 import { membersOfAudiences } from '../../platform/audiences.js';
 import { pageOfIds } from '../../platform/database/paging.js';
+import { prepared } from '../../platform/database/prepared.js';
 import { groupRows, pick, rowsById } from '../../platform/database/rows.js';
 
 const FIELDS = [
@@ -22,15 +23,17 @@ const FIELDS = [
 
 const NEWEST_FIRST = { by: 'createdAt', direction: 'desc' };
 
-async function progressOfAudiences(db, audiences) {
-    const tallies = await db
+const selectTaskTallies = prepared((db, p) =>
+    db
         .selectFrom('statusTallies')
         .innerJoin('statusButtons', 'statusButtons.id', 'statusTallies.statusId')
         .select(['statusTallies.audience', 'count', 'isDone'])
         .where('itemType', '=', 'task')
-        .where('statusTallies.audience', 'in', audiences)
-        .execute();
-    const talliesOf = groupRows(tallies, 'audience');
+        .where('statusTallies.audience', 'in', p.audiences),
+);
+
+async function progressOfAudiences(db, audiences) {
+    const talliesOf = groupRows(await selectTaskTallies(db, { audiences }), 'audience');
     const sum = (rows) => rows.reduce((total, row) => total + row.count, 0);
     return (audience) => {
         const taskCount = sum(talliesOf(audience));
