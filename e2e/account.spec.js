@@ -17,8 +17,8 @@ test('a forgotten password is reset by mail, which signs out the other device @p
 }) => {
     const [lost, found] = [await open(team.sam), await open()];
     await found.page.goto('/');
-    await found.button('I forgot my password').click();
     await found.fill({ Email: team.sam.email });
+    await found.button('I forgot my password').click();
     await found.button('Mail me a code').click();
     await found.fill({ Code: await mailbox.takeCode(team.sam.email), 'New password': 'a fresh password' });
     await found.button('Reset and sign in').click();

@@ -37,7 +37,9 @@ export function UnsentState({ write }) {
         <View style={styles.failed}>
             {/* A refused edit has lifted off its record, so its text would otherwise be out of sight. */}
             {!write.creates && Boolean(typedTextOf(write)) && <AppText selectable>{typedTextOf(write)}</AppText>}
-            <Caption color={colors.errorText}>{t('common.failed', { reason: failure.message })}</Caption>
+            <Caption color={colors.errorText} style={styles.reason}>
+                {t('common.failed', { reason: failure.message })}
+            </Caption>
             <View style={styles.line}>
                 <Button look="plain" title={t('common.discard')} onPress={() => outbox.discard(key).catch(showError)} />
                 <Button look="tinted" title={t('common.retry')} onPress={() => outbox.retry(key).catch(showError)} />
@@ -48,5 +50,6 @@ export function UnsentState({ write }) {
 
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    reason: { textAlign: 'right' },
     failed: { flexShrink: 1, alignItems: 'flex-end', gap: space.xs },
 });

@@ -59,6 +59,7 @@ async function admitStaff(tx, invite, userId, member) {
     await spend(tx, invite);
     if (!member) return addMember(tx, { userId, level: invite.level });
 
+    // A former member or a guest takes the invite's level.
     // Staff see a space's internal notes, so a guest who is hired leaves their spaces until someone adds them.
     for (const place of await placesOfGuest(tx.db, member.id)) await removeGuest(tx, place, 'becameStaff');
     const standing = { isGuest: false, level: invite.level };

@@ -10,6 +10,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { signInBy } from '../../store/session';
 import { showDone } from '../../utils/feedback';
 import { EntryPage } from './EntryPage';
+import { typedEmail } from './SignInForm';
 
 /** Signs in with a code. A forgotten password is reset the same way. */
 export function CodeScreen({ navigation, route }) {
@@ -17,7 +18,7 @@ export function CodeScreen({ navigation, route }) {
     const isReset = route.name === 'ResetPassword';
     const form = useSchemaForm(
         isReset ? passwordResetSchema : codeSignInSchema,
-        { email: '', code: '', ...(isReset && { newPassword: '' }) },
+        { email: typedEmail.getState(), code: '', ...(isReset && { newPassword: '' }) },
         (fields) => signInBy(accountApi.signInWithCode(fields)),
     );
     const mailCode = useAction(async () => {

@@ -40,7 +40,9 @@ function Content({ message, isMine, onLongPress }) {
             )}
             {quote && <Quote quote={quote} color={ink} onPress={() => jumpTo(quote.seq)} onLongPress={onLongPress} />}
             {attachments?.length > 0 && (
-                <Attachments attachments={attachments} onLongPress={onLongPress} style={styles.attachments} />
+                <View style={styles.attachments}>
+                    <Attachments attachments={attachments} onLongPress={onLongPress} />
+                </View>
             )}
             {Boolean(text) && <RichText text={text} color={ink} />}
         </View>
@@ -113,5 +115,5 @@ const styles = StyleSheet.create({
         borderBottomLeftRadius: radii.tail,
     },
     deleted: { borderWidth: 1, borderColor: colors.line, fontStyle: 'italic' },
-    attachments: { maxWidth: undefined, marginHorizontal: -space.sm, marginVertical: -space.xxs },
+    attachments: { marginHorizontal: -space.sm, marginVertical: -space.xxs },
 });

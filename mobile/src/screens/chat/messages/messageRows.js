@@ -3,11 +3,15 @@ import { isSameDay } from '../../../utils/dates';
 const SCREENFUL = 25;
 const GROUP_WINDOW_MS = 5 * 60_000;
 
+const mayStayUnsent = ({ seq, attachments, unsent }) => !seq && (attachments?.length > 0 || Boolean(unsent?.failure));
+
 const continues = (earlier, later) =>
     Boolean(earlier && later) &&
     // A topic's card is hidden from some readers, so no burst may rely on it for its name or its avatar.
     !earlier.topicId &&
     !later.topicId &&
+    // Only a burst's last message says that it was sent.
+    !mayStayUnsent(later) &&
     earlier.senderId === later.senderId &&
     isSameDay(earlier.sentAt, later.sentAt) &&
     Date.parse(later.sentAt) - Date.parse(earlier.sentAt) < GROUP_WINDOW_MS;

@@ -3,7 +3,6 @@ import { whyNotEditable } from '@tcb/domain/chat';
 import { messagesApi } from '../../../api/messages';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { copyText } from '../../../device/clipboard';
-import { useMemberName } from '../../../hooks/useMembers';
 import { useQueue } from '../../../hooks/useQueue';
 import { useCan } from '../../../hooks/useViewer';
 import { useWorkspace } from '../../../hooks/useWorkspace';
@@ -15,7 +14,6 @@ import { ReactionPicker } from './ReactionPicker';
 
 export function MessageMenu({ message, thread, show, onReply, onClose }) {
     const { isClosed } = useConversation();
-    const senderName = useMemberName(message.senderId);
     const { t } = useTranslation();
     const { memberId, connection, outbox } = useWorkspace();
     const queue = useQueue();
@@ -57,7 +55,7 @@ export function MessageMenu({ message, thread, show, onReply, onClose }) {
         isMine && !thread.archived && { ...item('trash-2', 'delete', remove), isDanger: true },
     ];
     return (
-        <MenuSheet title={`${senderName} · ${dayAndTime(message.sentAt)}`} items={items} onClose={onClose}>
+        <MenuSheet title={dayAndTime(message.sentAt)} items={items} onClose={onClose}>
             {canWrite && <ReactionPicker message={message} onPicked={onClose} />}
         </MenuSheet>
     );
