@@ -1,7 +1,7 @@
 import { signUpAdmin } from '../server/testing/client.js';
 import { expect, test } from './support/fixtures.js';
 
-test('a member confirms their address with a mailed code', async ({ open, team, mailbox }) => {
+test('a member confirms their address with a mailed code @phone', async ({ open, team, mailbox }) => {
     const sam = await open(team.sam);
     await sam.button('Mail me a code').click();
     await sam.fill({ Code: await mailbox.takeCode(team.sam.email) });

@@ -53,7 +53,7 @@ test('two people mention, reply, react, edit, pin, forward and delete', async ({
     await expect(sam.page.getByText('condensation')).toHaveCount(0);
 });
 
-test('a notice waits for confirmation, and a meeting posts its card', async ({ open, team }) => {
+test('a notice waits for confirmation, and a meeting posts its card @phone', async ({ open, team }) => {
     const [mina, sam] = await bothInThread(open, team);
     await chooseOption(mina, 'Send a notice');
     await mina.fill({ Notice: 'Hard hats from Monday' });
