@@ -121,13 +121,47 @@ test('a swipe moves a to-do on, and tasks filter by assignee @phone', async ({ o
     const { Doing } = await buttonIds(team.admin, team.project);
     await expect.poll(async () => (await team.admin.get(`/tasks/${id}`)).statusId).toBe(Doing);
     await sam.button(/^Tiles, /).click();
+    await expect.poll(() => team.sam.all('/notifications?unread=true')).toEqual([]);
+    await sam.page.route('**/tasks?projectId=*', (route) => route.abort());
     await sam.button('Task options').click();
     await sam.button('Open Riverside fit-out').click();
+    // The cache has only Sam's own task, which must not pass for the whole list.
+    await expect(sam.button(/Retry/)).toBeVisible();
+    await sam.page.unrouteAll();
+    await sam.page.reload();
 
     await sam.button('Assignee').click();
     await sam.button(/^Mina Park/).click();
     await expect(sam.button(/^Lights, /)).toBeVisible();
     await expect(sam.button(/^Tiles, .*Sam Lee/)).toBeHidden();
+});
+
+test('tasks are planned one after another, and handed over when their assignee leaves @phone', async ({
+    open,
+    team,
+}) => {
+    const { admin, sam, project } = team;
+    const mina = await open(admin, `/projects/${project.id}`);
+    await mina.button('New task').click();
+    await mina.role('checkbox', 'Sam Lee').click();
+    await mina.role('switch', 'Then add another').click();
+    for (const Title of ['Tiles', 'Lights']) {
+        await mina.fill({ Title });
+        await mina.button('Create task').click();
+        await expect(mina.field('Title')).toHaveValue('');
+        await expect(mina.field('Title')).toBeFocused();
+    }
+    await mina.button('Close').click();
+    await expect(mina.text('0 of 2 tasks done')).toBeVisible();
+
+    await admin.patch(`/members/${sam.id}`, { active: false });
+    await expect(mina.text('Sam Lee has left, with 2 open tasks.')).toBeVisible();
+    await mina.button('Hand over').click();
+    await mina.role('checkbox', 'Mina Park').click();
+    await mina.role('dialog', 'Hand over 2 tasks').getByRole('button', { name: 'Hand over' }).click();
+    const assignees = async () => (await admin.all('/tasks')).map(({ assigneeIds }) => assigneeIds);
+    await expect.poll(assignees).toEqual([[admin.id], [admin.id]]);
+    await expect(mina.text(/has left/)).toBeHidden();
 });
 
 test('an admin joins a project, archives it, restores it and deletes it', async ({ open, team }) => {

@@ -27,6 +27,11 @@ test('a comment with a file waits offline, then is sent and read @phone', async 
     await expect(sam.button(/^Remove swatch/)).toBeVisible();
     await reply(sam, 'Comment', 'Sage');
     await expect(commentOn(sam, 'Sage')).toContainText('pending');
+    await reply(sam, 'Comment', 'Wrong topic');
+    await commentOn(sam, 'Wrong topic').getByRole('button').click();
+    await sam.button('Delete comment').click();
+    await sam.button('Delete').click();
+    await expect(commentOn(sam, 'Wrong topic')).toBeHidden();
     await sam.setOffline(false);
     await expect(commentOn(mina, 'Sage')).toContainText(/Sam Lee.*swatch\.txt/);
     await expect(commentOn(sam, 'Sage')).toContainText('Read by 1/1');
@@ -102,7 +107,10 @@ test('a long topic pages, and only what is on screen with the app in front gets 
     await sam.button('Options for the comment by Sam Lee').click();
     await sam.button('Edit comment').click();
     await inDialog(sam, 'Edit comment').getByLabel('Comment').fill('Mine is best');
+    await sam.setOffline(true);
     await sam.button('Save').click();
+    await expect(commentOn(sam, 'Mine is best')).toContainText('pending');
+    await sam.setOffline(false);
     await expect(commentOn(sam, 'Mine is best')).toContainText('edited');
     await sam.button('Options for the comment by Sam Lee').click();
     await sam.button('Delete comment').click();
@@ -126,10 +134,7 @@ test("a message becomes a topic, and a press shows live on another device's chat
     await expect(mina.field('Title')).toHaveValue('Water behind the east wall');
     await mina.button('Post topic').click();
     await expect(mina.text('Choose where it belongs')).toBeVisible();
-    await mina
-        .field(/Post in/)
-        .and(mina.page.locator('input'))
-        .fill('river');
+    await mina.page.getByPlaceholder(/Post in/).fill('river');
     await mina.role('radio', project.name).click();
     await mina.role('radio', 'Sam Lee').click();
     await mina.button('Post topic').click();

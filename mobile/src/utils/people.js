@@ -1,7 +1,10 @@
 import { matchesQuery } from '@tcb/domain/search';
 
 export function initialsOf(name) {
-    const words = name.trim().split(/\s+/);
+    const words = name
+        .trim()
+        .replace(/\s+\(.*\)$/, '')
+        .split(/\s+/);
     const ends = words.length > 1 ? [words[0], words[words.length - 1]] : words;
     return ends
         .map((word) => [...word][0] ?? '')

@@ -16,6 +16,8 @@ export const timeInStatus = (item, now) => item.statusAt && roughDuration(now - 
 export const hoursInWords = (hours) =>
     hours % 24 === 0 ? t('status.days', { count: hours / 24 }) : t('status.hours', { count: hours });
 
+export const optionOfButton = ({ id, label }) => ({ value: id, label });
+
 export const needsOf = ({ needsNote, needsPhoto }) =>
     [needsNote && t('status.needsNote'), needsPhoto && t('status.needsPhoto')].filter(Boolean);
 

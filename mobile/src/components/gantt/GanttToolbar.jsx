@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useLayout';
 import { Button } from '../Button';
-import { Chip, chipRow } from '../Chip';
+import { ChoiceChips } from '../ChoiceChips';
 import { RoundButton } from '../RoundButton';
 import { SCALES } from './timeline';
 
@@ -13,16 +13,13 @@ export function GanttToolbar({ scaleName, onScale, onToday, onStep }) {
     const isWide = useIsWide();
     return (
         <View style={styles.toolbar}>
-            <View role="radiogroup" aria-label={t('tasks.scale')} style={[chipRow, styles.scales]}>
-                {Object.keys(SCALES).map((name) => (
-                    <Chip
-                        key={name}
-                        role="radio"
-                        title={t(`tasks.scales.${name}`)}
-                        isOn={name === scaleName}
-                        onPress={() => onScale(name)}
-                    />
-                ))}
+            <View style={styles.scales}>
+                <ChoiceChips
+                    label={t('tasks.scale')}
+                    options={Object.keys(SCALES).map((value) => ({ value, label: t(`tasks.scales.${value}`) }))}
+                    value={scaleName}
+                    onChange={onScale}
+                />
             </View>
             {isWide && (
                 <RoundButton look="plain" icon="chevron-left" label={t('tasks.earlier')} onPress={() => onStep(-1)} />

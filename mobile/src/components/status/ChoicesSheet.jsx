@@ -6,6 +6,7 @@ import { needsOf } from '../../utils/statusWords';
 import { Caption } from '../AppText';
 import { RoundButton } from '../RoundButton';
 import { Sheet } from '../Sheet';
+import { besidePill } from './besidePill';
 import { ButtonPill } from './ButtonPill';
 import { ButtonRow } from './ButtonRow';
 
@@ -18,11 +19,11 @@ export function ChoicesSheet({ context, onPress, onPressWithNote, onClose }) {
         .filter((refusal) => refusal?.rule === 'who');
     return (
         <Sheet title={t('status.moveTo')} onClose={onClose}>
-            <View style={styles.line}>
-                <Caption numberOfLines={2} style={styles.wide}>
+            <View style={[besidePill.row, styles.current]}>
+                <Caption numberOfLines={2} style={besidePill.words}>
                     {item.title}
                 </Caption>
-                <ButtonPill button={findButton(set, item.statusId)} style={styles.current} />
+                <ButtonPill button={findButton(set, item.statusId)} />
             </View>
             <View style={styles.rows}>
                 {nextSteps(context).map((button) => (
@@ -30,6 +31,7 @@ export function ChoicesSheet({ context, onPress, onPressWithNote, onClose }) {
                         <View style={styles.wide}>
                             <ButtonRow
                                 button={button}
+                                lines={3}
                                 detail={needsOf(button).join(' · ')}
                                 onPress={() => onPress(button)}
                             />
@@ -51,6 +53,6 @@ export function ChoicesSheet({ context, onPress, onPressWithNote, onClose }) {
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     wide: { flex: 1 },
-    current: { maxWidth: '50%' },
+    current: { rowGap: space.xs },
     rows: { marginHorizontal: -space.md },
 });

@@ -81,7 +81,7 @@ export function StatusPanel({ type, item, readOnly }) {
 const styles = StyleSheet.create({
     card: { paddingTop: space.sm },
     heading: { minHeight: space.xxl + space.md, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-    title: { flexGrow: 1 },
+    title: { flexGrow: 1, marginRight: space.xs },
     change: { marginRight: -space.md },
     standing: { marginTop: -space.md },
     stuck: { color: tones.red.ink },

@@ -5,6 +5,7 @@ import { id } from '@tcb/domain/schemas/fields';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { recordOf } from '../../store/workspace/records';
+import { optionOfButton } from '../../utils/statusWords';
 import { Caption } from '../AppText';
 import { ChoiceField } from '../forms/ChoiceField';
 import { FormSheet } from '../forms/FormSheet';
@@ -13,6 +14,7 @@ const schema = z.record(id, id);
 
 const closestTo = (button, staying) =>
     staying.find(({ label }) => label === button.label) ??
+    staying.find(({ isDone }, place) => isDone === button.isDone && (place === 0) === (button.order === 0)) ??
     staying.find(({ isDone }) => isDone === button.isDone) ??
     staying[0];
 
@@ -20,7 +22,7 @@ function ReassignSheet({ leaving, staying, inUse, answer }) {
     const { t } = useTranslation();
     const suggested = Object.fromEntries(leaving.map((button) => [button.id, closestTo(button, staying).id]));
     const form = useSchemaForm(schema, suggested, async (reassign) => answer(reassign));
-    const options = staying.map((button) => ({ value: button.id, label: button.label }));
+    const options = staying.map(optionOfButton);
     return (
         <FormSheet
             title={t('status.reassign')}

@@ -1,16 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { excerptOf } from '@tcb/domain/chat';
 import { Awaiting } from '../../components/Awaiting';
 import { Chip } from '../../components/Chip';
+import { StaleBanner } from '../../components/OfflineBanner';
 import { Page } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
-import { sizes, space } from '../../constants/theme';
+import { space } from '../../constants/theme';
 import { useBoardSets } from '../../hooks/useBoard';
 import { useContainer } from '../../hooks/useTopics';
 import { ScopeSheet } from './ScopeSheet';
 import { SetBoard } from './SetBoard';
 import { SetChartSheet } from './SetChartSheet';
+
+const LONGEST_SET_NAME = 20;
+
+/** Cut here rather than by the chip, which would cut off the count instead. */
+function shortened(name) {
+    const start = excerptOf(name, LONGEST_SET_NAME);
+    return start === name ? name : `${start.trim()}…`;
+}
 
 function ScopedBoard({ scope, onChangeScope }) {
     const { t } = useTranslation();
@@ -43,6 +53,7 @@ function ScopedBoard({ scope, onChangeScope }) {
         >
             {set ? (
                 <>
+                    {query.error && <StaleBanner query={query} />}
                     <ScrollView
                         horizontal
                         role="radiogroup"
@@ -52,14 +63,13 @@ function ScopedBoard({ scope, onChangeScope }) {
                         contentContainerStyle={styles.sets}
                     >
                         {sets.map((each) => (
-                            <View key={each.id} style={styles.set}>
-                                <Chip
-                                    role="radio"
-                                    title={`${each.name} · ${countOf(each)}`}
-                                    isOn={each === set}
-                                    onPress={() => choose(each.id)}
-                                />
-                            </View>
+                            <Chip
+                                key={each.id}
+                                role="radio"
+                                title={`${shortened(each.name)} · ${countOf(each)}`}
+                                isOn={each === set}
+                                onPress={() => choose(each.id)}
+                            />
                         ))}
                     </ScrollView>
                     <SetBoard
@@ -99,7 +109,6 @@ export function BoardScreen({ route, navigation }) {
 }
 
 const styles = StyleSheet.create({
-    set: { maxWidth: sizes.narrowListPane },
     strip: { flexGrow: 0, flexShrink: 0 },
     sets: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

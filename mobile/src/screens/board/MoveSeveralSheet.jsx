@@ -15,6 +15,7 @@ import { newId } from '../../device/ids';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { showDone } from '../../utils/feedback';
+import { optionOfButton } from '../../utils/statusWords';
 
 function Report({ topics, movedIds, refused, onClose }) {
     const { t } = useTranslation();
@@ -69,11 +70,7 @@ export function MoveSeveralSheet({ set, topics, onMoved, onClose }) {
             action={t('status.move')}
             onClose={onClose}
         >
-            <ChoiceField
-                name="statusId"
-                label={t('status.moveTo')}
-                options={set.buttons.map(({ id, label }) => ({ value: id, label }))}
-            />
+            <ChoiceField name="statusId" label={t('status.moveTo')} options={set.buttons.map(optionOfButton)} />
             <TextField
                 name="note"
                 label={t('status.note')}

@@ -7,6 +7,7 @@ import { RoundButton } from '../../components/RoundButton';
 import { SegmentPager } from '../../components/SegmentPager';
 import { Segments } from '../../components/Segments';
 import { useOpenScreen } from '../../hooks/useLayout';
+import { useActiveMembers } from '../../hooks/useMembers';
 import { useOne } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecords';
 import { FilesPane } from '../files/FilesPane';
@@ -16,12 +17,15 @@ import { TopicsPane } from '../topics/TopicsPane';
 import { ProjectMenu } from './ProjectMenu';
 import { ProjectSummary } from './ProjectSummary';
 
+const NOBODY = [];
+
 export function ProjectScreen({ route }) {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
     const query = useOne(projectsApi.one(route.params.id));
     const project = query.record;
     const thread = useRecord('thread', project?.threadId);
+    const members = useActiveMembers(project?.memberIds ?? NOBODY);
     const [segment, setSegment] = useState(route.params.segment ?? 'tasks');
 
     if (!project) {
@@ -43,9 +47,7 @@ export function ProjectScreen({ route }) {
     return (
         <Page
             title={project.name}
-            subtitle={
-                project.archived ? t('projects.isArchived') : t('common.members', { count: project.memberIds.length })
-            }
+            subtitle={project.archived ? t('projects.isArchived') : t('common.members', { count: members.length })}
             actions={
                 <>
                     <RoundButton

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Chip, chipRow } from '../../components/Chip';
+import { ChoiceChips } from '../../components/ChoiceChips';
 import { MenuSheet } from '../../components/MenuSheet';
 import { useMemberName } from '../../hooks/useMembers';
 import { useRecords } from '../../hooks/useRecords';
@@ -43,15 +44,15 @@ export function AssigneeFilter({ tasks, value, onChange }) {
     const otherName = value === NOBODY ? t('tasks.nobody') : chosenName;
     return (
         <View style={chipRow}>
-            <View role="radiogroup" aria-label={t('tasks.whose')} style={chipRow}>
-                <Chip role="radio" title={t('tasks.everyone')} isOn={!value} onPress={() => onChange(null)} />
-                <Chip
-                    role="radio"
-                    title={t('tasks.mine')}
-                    isOn={value === memberId}
-                    onPress={() => onChange(memberId)}
-                />
-            </View>
+            <ChoiceChips
+                label={t('tasks.whose')}
+                options={[
+                    { value: null, label: t('tasks.everyone') },
+                    { value: memberId, label: t('tasks.mine') },
+                ]}
+                value={value}
+                onChange={onChange}
+            />
             {tasks.some((task) => task.assigneeIds.length > 0) && (
                 <Chip
                     title={otherName || t('tasks.assignee')}

@@ -4,6 +4,7 @@ import { shiftedDates } from '@tcb/domain/tasks';
 import { editsApi } from '../../api/edits';
 import { Awaiting } from '../../components/Awaiting';
 import { Gantt } from '../../components/gantt/Gantt';
+import { StaleBanner } from '../../components/OfflineBanner';
 import { useOpenTask } from '../../hooks/useProgress';
 import { useTasksIn } from '../../hooks/useTasks';
 import { useContainer } from '../../hooks/useTopics';
@@ -28,5 +29,10 @@ export function GanttPane({ containerType, containerId }) {
     );
     // Until the list has loaded, the cache may hold a few of its tasks, and the chart would open at the wrong place.
     if (!tasks.isLoaded && (!tasks.error || tasks.items.length === 0)) return <Awaiting query={tasks} />;
-    return <Gantt tasks={tasks.items} onOpen={openTask} onMove={canMove ? move : undefined} />;
+    return (
+        <>
+            {tasks.error && <StaleBanner query={tasks} />}
+            <Gantt tasks={tasks.items} onOpen={openTask} onMove={canMove ? move : undefined} />
+        </>
+    );
 }

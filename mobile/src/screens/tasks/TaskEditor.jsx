@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MERGED_FIELDS } from '@tcb/domain/edits';
@@ -13,6 +13,7 @@ import { TextField } from '../../components/forms/TextField';
 import { SharedBanner } from '../../components/SharedBanner';
 import { StartStatusField } from '../../components/status/StartStatusField';
 import { StatusPill } from '../../components/status/StatusPill';
+import { SwitchRow } from '../../components/SwitchRow';
 import { space } from '../../constants/theme';
 import { newId } from '../../device/ids';
 import { useAttachmentTray } from '../../hooks/useAttachmentTray';
@@ -22,6 +23,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useStatusSet } from '../../hooks/useStatus';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { showDone } from '../../utils/feedback';
 import { byName } from '../../utils/people';
 
 const BLANK = {
@@ -54,18 +56,29 @@ export function TaskEditor({ task, containerType, container, onClose }) {
     const { outbox } = useWorkspace();
     const startId = useStatusSet(container?.statusSetId)?.startId;
     const { seen, save } = useEdit('task', task ?? BLANK);
-    const [id] = useState(newId);
+    const [addsAnother, setAddsAnother] = useState(false);
+    const [created, setCreated] = useState(null);
     const tray = useAttachmentTray({ initial: seen.attachments });
     const values = Object.fromEntries(MERGED_FIELDS.task.map((field) => [field, seen[field]]));
 
-    const form = useSchemaForm(taskFormSchema, task ? values : { ...values, statusId: startId }, async (fields) => {
-        if (task) await save(fields, tray);
-        else
-            await outbox.add(
-                tasksApi.create(id, containerType, container, { ...fields, attachments: await tray.queue() }),
-            );
-        onClose();
-    });
+    async function create(fields) {
+        const attachments = await tray.queue();
+        await outbox.add(tasksApi.create(newId(), containerType, container, { ...fields, attachments }));
+        if (!addsAnother) return onClose();
+        showDone(t('tasks.created', fields));
+        tray.clear();
+        setCreated(fields);
+    }
+    const form = useSchemaForm(taskFormSchema, task ? values : { ...values, statusId: startId }, (fields) =>
+        task ? save(fields, tray).then(onClose) : create(fields),
+    );
+
+    const { reset, setFocus } = form;
+    useEffect(() => {
+        if (!created) return;
+        reset({ ...created, title: '', notes: '' }, { keepFieldsRef: true });
+        setFocus('title');
+    }, [created, reset, setFocus]);
 
     const isShared = containerType === 'extranet' || seen.sharedSpaceIds.length > 0;
     return (
@@ -97,7 +110,7 @@ export function TaskEditor({ task, containerType, container, onClose }) {
                     <StatusPill type="task" item={task} style={styles.pill} />
                 </Labelled>
             ) : (
-                <StartStatusField name="statusId" statusSetId={container.statusSetId} />
+                <StartStatusField statusSetId={container?.statusSetId} />
             )}
             <PeopleField
                 name="assigneeIds"
@@ -106,6 +119,14 @@ export function TaskEditor({ task, containerType, container, onClose }) {
             />
             <TextField name="notes" label={t('tasks.fields.notes')} multiline />
             <AttachmentsField tray={tray} label={t('tasks.fields.attachments')} />
+            {!task && (
+                <SwitchRow
+                    title={t('tasks.addAnother')}
+                    detail={t('tasks.addAnotherHint')}
+                    isOn={addsAnother}
+                    onChange={setAddsAnother}
+                />
+            )}
         </FormSheet>
     );
 }

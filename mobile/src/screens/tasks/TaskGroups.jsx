@@ -37,12 +37,14 @@ const kindOf = (item) => (item.tasks ? 'heading' : 'task');
 export function TaskGroups({ list, renderTask, ...props }) {
     const buttonOf = useButtonLookup();
     const items = useMemo(() => groupByStatus(list.items, buttonOf), [list.items, buttonOf]);
+    // The cache may hold some tasks of a list that failed to load. They show, with word that there may be more.
+    const isLoaded = list.isLoaded || (Boolean(list.error) && items.length > 0);
     return (
         <QueryList
             isCards
             ItemSeparatorComponent={null}
             getItemType={kindOf}
-            list={{ ...list, items }}
+            list={{ ...list, items, isLoaded }}
             renderRow={(item) =>
                 item.tasks ? <Heading {...item} /> : <Card style={styles.card}>{renderTask(item)}</Card>
             }

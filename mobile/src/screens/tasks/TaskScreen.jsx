@@ -13,8 +13,8 @@ import { Section } from '../../components/Section';
 import { StatusEntry } from '../../components/status/StatusEntry';
 import { StatusPanel } from '../../components/status/StatusPanel';
 import { colors } from '../../constants/theme';
+import { useSeenGroup } from '../../hooks/useInbox';
 import { usePerson } from '../../hooks/usePerson';
-import { useQuietFor } from '../../hooks/useQuietFor';
 import { useStatusHistory } from '../../hooks/useStatus';
 import { useTask } from '../../hooks/useTasks';
 import { useContainer } from '../../hooks/useTopics';
@@ -79,7 +79,8 @@ export function TaskScreen({ route }) {
     const query = useTask(id);
     const task = query.record;
     const viewer = useViewer();
-    useQuietFor(`status:${id}`);
+    useSeenGroup(task && `status:${id}`);
+    useSeenGroup(task && `task:${id}`);
 
     if (!task || !viewer) {
         return (

@@ -11,10 +11,12 @@ import { RoundButton } from '../../components/RoundButton';
 import { UnsentState } from '../../components/UnsentState';
 import { colors, space } from '../../constants/theme';
 import { useMemberName } from '../../hooks/useMembers';
+import { CommentMenu } from './CommentMenu';
 import { ReadByButton } from './ReadByButton';
+import { ReceiptsSheet } from './ReceiptsSheet';
 import { postedAt } from './wording';
 
-export const CommentCard = memo(function CommentCard({ comment, isLinked, openSheet }) {
+export const CommentCard = memo(function CommentCard({ comment, isLinked, show }) {
     const { t } = useTranslation();
     const name = useMemberName(comment.authorId);
     const { internal, unsent } = comment;
@@ -34,17 +36,17 @@ export const CommentCard = memo(function CommentCard({ comment, isLinked, openSh
                             <Caption>{`· ${postedAt(comment)} ·`}</Caption>
                             <ReadByButton
                                 counts={comment}
-                                onPress={() => openSheet({ name: 'receipts', type: 'comment', post: comment })}
+                                onPress={() => show(ReceiptsSheet, { type: 'comment', post: comment })}
                             />
                         </>
                     )}
                 </View>
-                {!unsent && (
+                {!unsent?.failure && (
                     <RoundButton
                         look="quiet"
                         icon="more-horizontal"
                         label={t('topics.commentMenu', { name })}
-                        onPress={() => openSheet({ name: 'commentMenu', post: comment })}
+                        onPress={() => show(CommentMenu, { post: comment })}
                         style={styles.more}
                     />
                 )}

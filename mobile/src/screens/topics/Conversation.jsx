@@ -3,9 +3,11 @@ import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { StaleBanner } from '../../components/OfflineBanner';
 import { StatusEntry } from '../../components/status/StatusEntry';
 import { StatusPanel } from '../../components/status/StatusPanel';
 import { radii, shadows, sizes, space } from '../../constants/theme';
+import { keyboardDismissMode } from '../../device/inputs';
 import { useAction } from '../../hooks/useAction';
 import { isUnposted, useComments } from '../../hooks/useComments';
 import { useReadReceipts } from '../../hooks/useReadReceipts';
@@ -19,7 +21,7 @@ const keyOf = (row) => row.key;
 const kindOf = (row) => row.kind;
 
 /** `commentId` is the comment that a link pointed at. */
-export function Conversation({ topic, container, commentId, isCovered, openSheet }) {
+export function Conversation({ topic, container, commentId, isCovered, show }) {
     const { t } = useTranslation();
     const comments = useComments(topic.id, commentId);
     const history = useStatusHistory('topic', topic.id).items;
@@ -56,15 +58,16 @@ export function Conversation({ topic, container, commentId, isCovered, openSheet
         : [];
 
     function contentOf({ kind, item }) {
-        if (kind === 'post') return <OpeningPost topic={topic} container={container} openSheet={openSheet} />;
+        if (kind === 'post') return <OpeningPost topic={topic} container={container} show={show} />;
         if (kind === 'status') return <StatusPanel type="topic" item={topic} readOnly={container?.archived} />;
         if (kind === 'earlier') return <EarlierComments comments={comments} />;
         if (kind === 'change') return <StatusEntry entry={item} />;
-        return <CommentCard comment={item} isLinked={item.id === commentId} openSheet={openSheet} />;
+        return <CommentCard comment={item} isLinked={item.id === commentId} show={show} />;
     }
 
     return (
         <View style={styles.column}>
+            {isLoaded && comments.error && <StaleBanner query={comments} />}
             <FlashList
                 ref={list}
                 data={rows}
@@ -76,10 +79,12 @@ export function Conversation({ topic, container, commentId, isCovered, openSheet
                 onRefresh={refresh.onPress}
                 refreshing={refresh.isBusy}
                 keyboardShouldPersistTaps="handled"
+                keyboardDismissMode={keyboardDismissMode}
                 contentContainerStyle={styles.content}
             />
             {newBelow.length > 0 && (
                 <Button
+                    look="tinted"
                     icon="arrow-down"
                     title={t('topics.newBelow', { count: newBelow.length })}
                     onPress={() => scrollTo(placeOf(newBelow[0].key))}

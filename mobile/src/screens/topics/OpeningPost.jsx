@@ -17,10 +17,11 @@ import { useViewer } from '../../hooks/useViewer';
 import { EditNotices } from '../edits/EditNotices';
 import { PendingEdit } from '../edits/PendingEdit';
 import { ReadByButton } from './ReadByButton';
+import { ReceiptsSheet } from './ReceiptsSheet';
 import { TopicFacts } from './TopicFacts';
 import { postedAt } from './wording';
 
-function Post({ topic, container, openSheet }) {
+function Post({ topic, container, show }) {
     const authorName = useMemberName(topic.authorId);
     const isByGuest = useRecord('member', topic.authorId)?.isGuest;
     const receipts = useAnswer(receiptsApi.list('topic', topic.id)).answer;
@@ -48,7 +49,7 @@ function Post({ topic, container, openSheet }) {
                     <ReadByButton
                         hasIcon
                         counts={receipts}
-                        onPress={() => openSheet({ name: 'receipts', type: 'topic', post: topic })}
+                        onPress={() => show(ReceiptsSheet, { type: 'topic', post: topic })}
                     />
                 )}
             </View>
@@ -56,7 +57,7 @@ function Post({ topic, container, openSheet }) {
     );
 }
 
-export function OpeningPost({ topic, container, openSheet }) {
+export function OpeningPost({ topic, container, show }) {
     const { t } = useTranslation();
     const viewer = useViewer();
     if (topic.deletedAt) {
@@ -71,7 +72,7 @@ export function OpeningPost({ topic, container, openSheet }) {
         <View style={styles.stack}>
             <EditNotices item={topic} canEdit={canEdit} />
             {isSharedTopic(topic) && <SharedBanner spaceId={topic.containerId} />}
-            <Post topic={topic} container={container} openSheet={openSheet} />
+            <Post topic={topic} container={container} show={show} />
         </View>
     );
 }

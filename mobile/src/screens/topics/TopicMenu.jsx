@@ -10,9 +10,11 @@ import { useViewer } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { confirm } from '../../store/confirm';
 import { showDone, showError } from '../../utils/feedback';
+import { TopicPlanSheet } from './TopicPlanSheet';
+import { TopicSheet } from './TopicSheet';
 import { headingOf, wordsFor } from './wording';
 
-export function TopicMenu({ topic, container, openSheet, onClose }) {
+export function TopicMenu({ topic, container, show, onClose }) {
     const { t } = useTranslation();
     const { perform, outbox } = useWorkspace();
     const viewer = useViewer();
@@ -29,7 +31,7 @@ export function TopicMenu({ topic, container, openSheet, onClose }) {
 
     async function remove() {
         const question = { title: t(`${words}.deleteTitle`), message: t('topics.deleteWarning'), isDestructive: true };
-        if (!(await confirm({ ...question, action: t('topics.deleteAction') }))) return;
+        if (!(await confirm({ ...question, action: t('common.delete') }))) return;
         const placeholder = await perform(topicsApi.remove(id));
         if (!placeholder) goBack?.();
     }
@@ -45,12 +47,12 @@ export function TopicMenu({ topic, container, openSheet, onClose }) {
                   mayEditTopic(viewer, topic) && {
                       icon: 'edit-2',
                       title: t('topics.edit'),
-                      onPress: () => openSheet({ name: 'topicEditor' }),
+                      onPress: () => show(TopicSheet),
                   },
                   mayPlanTopic(viewer, topic) && {
                       icon: 'user-check',
                       title: t(`${words}.plan`),
-                      onPress: () => openSheet({ name: 'topicPlan' }),
+                      onPress: () => show(TopicPlanSheet),
                   },
                   mayPinTopics(viewer) && {
                       icon: 'bookmark',

@@ -1,33 +1,34 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { topicGroup } from '@tcb/domain/topics';
 import { topicsApi } from '../../api/topics';
 import { Awaiting } from '../../components/Awaiting';
 import { Page } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
+import { KeyboardAvoidingView } from '../../device/keyboard';
 import { useOne } from '../../hooks/useQuery';
 import { useQuietFor } from '../../hooks/useQuietFor';
+import { useSheet } from '../../hooks/useSheet';
 import { useStatusOf } from '../../hooks/useStatus';
 import { useContainer } from '../../hooks/useTopics';
 import { useViewer } from '../../hooks/useViewer';
 import { Conversation } from './Conversation';
 import { ReplyBox } from './ReplyBox';
-import { TopicSheets } from './TopicSheets';
+import { TopicMenu } from './TopicMenu';
 import { dotted, headingOf, wordsFor } from './wording';
 
 function OpenTopic({ topic, commentId }) {
     const { t } = useTranslation();
     const container = useContainer(topic);
     const { set } = useStatusOf(topic);
-    const [sheet, setSheet] = useState(null);
+    // The sheets live here, since the list recycles its rows.
+    const { sheet, show } = useSheet({ topic, container });
     useQuietFor(topicGroup(topic.id));
     useQuietFor(`status:${topic.id}`);
 
     const setName = set?.topicId ? null : set?.name;
     return (
-        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        <KeyboardAvoidingView style={styles.screen}>
             <Page
                 title={headingOf(topic)}
                 subtitle={dotted(container?.name, setName)}
@@ -35,7 +36,7 @@ function OpenTopic({ topic, commentId }) {
                     <RoundButton
                         icon="more-vertical"
                         label={t(`${wordsFor(topic)}.menu`)}
-                        onPress={() => setSheet({ name: 'topicMenu' })}
+                        onPress={() => show(TopicMenu)}
                     />
                 }
             >
@@ -44,10 +45,10 @@ function OpenTopic({ topic, commentId }) {
                     container={container}
                     commentId={commentId}
                     isCovered={Boolean(sheet)}
-                    openSheet={setSheet}
+                    show={show}
                 />
                 <ReplyBox topic={topic} container={container} />
-                {sheet && <TopicSheets sheet={sheet} setSheet={setSheet} topic={topic} container={container} />}
+                {sheet}
             </Page>
         </KeyboardAvoidingView>
     );

@@ -33,7 +33,7 @@ export function TopicsPane({ containerType, containerId }) {
         <Prompt
             icon="filter"
             title={t('topics.noMatches')}
-            action={t('topics.showAll')}
+            action={t('common.showAll')}
             onAction={() => setFilter({})}
         />
     ) : (
