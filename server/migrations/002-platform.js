@@ -8,11 +8,8 @@ const SEARCH_TABLES = {
             using fts5(tokens, content='', contentless_delete=1, detail=none, tokenize='ascii')`,
     ],
     postgres: [
-        sql`create table "searchDocs" (
-            id bigserial primary key, key text not null unique,
-            type text not null, audience text not null, tokens integer[] not null
-        )`,
-        sql`create index "searchDocs_type" on "searchDocs" (type, id)`,
+        sql`create table "searchDocs"
+            (id bigserial primary key, key text not null unique, audience text not null, tokens integer[] not null)`,
         // Every search reads the pending list, and some commit has to empty it, so it is kept short.
         sql`create index "searchDocs_tokens" on "searchDocs" using gin (tokens) with (gin_pending_list_limit = 256)`,
     ],

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { audiences } from '@tcb/domain/audiences';
 import { smallTeam } from '../../testing/client.js';
 import { useServer } from '../../testing/server.js';
 import { postTopic } from '../../testing/topics.js';
@@ -25,6 +27,18 @@ test('hidden hits do not crowd out visible ones, and a type gives its newest 50'
     assert.deepEqual(await messagesFor(jo, 'INVO'), ['Invoice for Jo']);
     const newest = await messagesFor(admin, 'invoice');
     assert.deepEqual([newest.length, newest[0], newest[49]], [50, 'invoice 149', 'invoice 100']);
+});
+
+test('an old hit is found behind thousands of newer entries, after the new hits', async () => {
+    const { admin, threadId } = await smallTeam(server);
+    await admin.post(`/threads/${threadId}/messages`, { text: 'Old quote' });
+    const audience = audiences.staff(admin.workspaceId);
+    await server.services.write(admin.workspaceId, (tx) => {
+        for (let n = 0; n < 9000; n++)
+            tx.index('message', { id: randomUUID(), audience, text: n < 200 ? 'quote' : 'ok' });
+    });
+    await admin.post(`/threads/${threadId}/messages`, { text: 'New quote' });
+    assert.deepEqual(await messagesFor(admin, 'quote'), ['New quote', 'Old quote']);
 });
 
 test('the answer has every group, and a hit says how to show it and where it opens', async () => {

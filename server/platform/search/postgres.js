@@ -1,8 +1,13 @@
 import { crc32 } from 'node:zlib';
 import { sql } from 'kysely';
-import { insertRows, prepared } from '../database/prepared.js';
+import { givenRows, prepared } from '../database/prepared.js';
 
-const RECENT_DOCS = 2000;
+// A GIN index has no order, so finding the newest matches means reading them all. Each document therefore has
+// a token for its span of ids at each of these sizes, in bits, and a lookup widens only while it has too few.
+const SPANS = [12, 16];
+
+// The index can leave out hidden documents itself, but pays for each audience at each match.
+const MOST_AUDIENCE_TOKENS = 64;
 
 /**
  * Tokens are kept as hashes, which the index compares much faster than text; hits are checked against the text
@@ -13,49 +18,56 @@ function hashesOf(type, tokens) {
     return `{${tokens.map((token) => crc32(token, seed) | 0)}}`;
 }
 
-const COLUMNS = { key: 'text', type: 'text', audience: 'text', tokens: 'integer[]' };
+const spanToken = (id, bits) => sql`((${id} >> ${sql.lit(bits)}) * 32 + ${sql.lit(bits)})::integer`;
 
-const insertDocs = prepared((db, p) => insertRows(db, 'searchDocs', p.docs, COLUMNS));
-
-/** A common word is found soonest by reading the newest documents in turn. */
-const amongRecent = (db, { type, wanted, audiences, before, limit }) =>
+const insertDocs = prepared((db, p) =>
     db
-        .selectFrom(
+        .insertInto('searchDocs')
+        .columns(['id', 'key', 'audience', 'tokens'])
+        .expression(
             db
-                .selectFrom('searchDocs')
-                .selectAll()
-                .where('type', '=', type)
-                .where('id', '<', before)
-                .orderBy('id', 'desc')
-                .limit(RECENT_DOCS)
-                .as('recent'),
-        )
-        .select(['id', 'key'])
-        .where('audience', 'in', audiences)
-        .where('tokens', '@>', wanted)
-        .orderBy('id', 'desc')
-        .limit(limit)
-        .execute();
+                .selectFrom(
+                    db
+                        .selectFrom(givenRows(db, p.docs, { key: 'text', audience: 'text', tokens: 'integer[]' }))
+                        .selectAll()
+                        .select(sql`nextval('"searchDocs_id_seq"')`.as('id'))
+                        .as('numbered'),
+                )
+                .select(['id', 'key', 'audience'])
+                .select(sql`tokens || array[${sql.join(SPANS.map((bits) => spanToken(sql`id`, bits)))}]`.as('tokens')),
+        ),
+);
 
-/** The audience is a token too, so the index itself leaves out hidden documents. */
-const throughIndex = (db, { type, wanted, audiences, before, limit }) =>
-    db
-        .with(
-            (cte) => cte('matching').materialized(),
-            (query) =>
-                query
-                    .selectFrom('searchDocs')
-                    .select(['id', 'key', 'audience'])
-                    .where('tokens', '@>', wanted)
-                    .where('tokens', '&&', hashesOf(type, audiences)),
-        )
-        .selectFrom('matching')
-        .select(['id', 'key'])
-        .where('audience', 'in', audiences)
-        .where('id', '<', before)
-        .orderBy('id', 'desc')
-        .limit(limit)
-        .execute();
+/** The newest matches in the latest two spans of `bits`, or among all documents. */
+function selectNewest(bits, byAudienceTokens) {
+    return prepared((db, p) => {
+        const newest = sql`(select max(id) from "searchDocs" where id < ${p.before})`;
+        const spanBack = sql`(${newest} - ${sql.lit(2 ** (bits ?? 0))})`;
+        const matching = db
+            .selectFrom('searchDocs')
+            .select(['id', 'key', 'audience'])
+            .where('tokens', '@>', p.tokens)
+            .$if(byAudienceTokens, (query) => query.where('tokens', '&&', p.audienceTokens))
+            .$if(bits !== null, (query) =>
+                query.where('tokens', '&&', sql`array[${spanToken(newest, bits)}, ${spanToken(spanBack, bits)}]`),
+            );
+        return db
+            .with(
+                (cte) => cte('matching').materialized(),
+                () => matching,
+            )
+            .selectFrom('matching')
+            .select(['id', 'key'])
+            .where('audience', 'in', p.audiences)
+            .where('id', '<', p.before)
+            .$if(bits !== null, (query) => query.where('id', '>=', spanBack))
+            .orderBy('id', 'desc')
+            .limit(p.limit);
+    });
+}
+
+const widening = (byAudienceTokens) => [...SPANS, null].map((bits) => selectNewest(bits, byAudienceTokens));
+const [FOR_FEW_AUDIENCES, FOR_MANY_AUDIENCES] = [widening(true), widening(false)];
 
 export const postgresTokens = {
     add: (db, docs) =>
@@ -66,9 +78,15 @@ export const postgresTokens = {
     /** The tokens are a column of the document, so they went with it. */
     async remove() {},
 
-    async lookUp(db, { tokens, before = Number.MAX_SAFE_INTEGER, ...rest }) {
-        const lookup = { ...rest, before, wanted: sql`${hashesOf(rest.type, tokens)}::integer[]` };
-        const recent = await amongRecent(db, lookup);
-        return recent.length === lookup.limit ? recent : throughIndex(db, lookup);
+    async lookUp(db, { type, tokens, audiences, before = Number.MAX_SAFE_INTEGER, limit }) {
+        const areFew = audiences.length <= MOST_AUDIENCE_TOKENS;
+        const values = { tokens: hashesOf(type, tokens), audiences, before, limit };
+        if (areFew) values.audienceTokens = hashesOf(type, audiences);
+        let docs;
+        for (const select of areFew ? FOR_FEW_AUDIENCES : FOR_MANY_AUDIENCES) {
+            docs = await select(db, values);
+            if (docs.length === limit) break;
+        }
+        return docs;
     },
 };
