@@ -2,6 +2,8 @@
 export const NOTIFICATION_KINDS = [
     'direct',
     'mention',
+    'reply',
+    'meeting',
     'notice',
     'reminder',
     'assignment',

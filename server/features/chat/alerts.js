@@ -1,5 +1,6 @@
 import { audiences } from '@tcb/domain/audiences';
 import { MUTE } from '@tcb/domain/chat';
+import { membersOfAudience } from '../../platform/audiences.js';
 import { inChunks } from '../../platform/database/rows.js';
 import { mentionedIn } from '../members/mentions.js';
 import { notify } from '../notifications/notify.js';
@@ -13,7 +14,7 @@ export async function alert(tx, kind, message, memberIds) {
         .select('memberId')
         .where('threadId', '=', message.threadId)
         .where('memberId', 'in', memberIds)
-        .where('mute', 'in', kind === 'direct' ? [MUTE.off] : [MUTE.off, MUTE.exceptMentions])
+        .where('mute', 'in', ['direct', 'meeting'].includes(kind) ? [MUTE.off] : [MUTE.off, MUTE.exceptMentions])
         .execute();
     const to = listening.map(({ memberId }) => memberId);
     await notify(tx, { kind, to, about: aboutMessage(message), group: alertGroupOf(message.threadId) });
@@ -45,12 +46,21 @@ async function addMentions(tx, message, memberIds) {
     }
 }
 
-/** Each person gets one notification for a message: the notice, the mention or the direct message. */
+/** In a project or a group, a meeting concerns everyone and a reply the person whom it answers. */
+async function alertGroup(tx, message, mentionedIds) {
+    const unnamed = (ids) => ids.filter((id) => !mentionedIds.includes(id));
+    if (message.meetingUrl)
+        await alert(tx, 'meeting', message, unnamed(await membersOfAudience(tx.db, message.audience)));
+    else if (message.quote) await alert(tx, 'reply', message, unnamed([message.quote.senderId]));
+}
+
+/** Each person gets at most one notification for a message. A notice outranks a mention, and that the rest. */
 export async function alertToNewMessage(tx, thread, message) {
     const mentionedIds = await mentionsOf(tx, message);
     if (mentionedIds.length > 0) await addMentions(tx, message, mentionedIds);
     if (message.isAwaited) await alert(tx, 'notice', message, message.notice.waitingIds);
-    else if (thread.pair && mentionedIds.length === 0) await alert(tx, 'direct', message, thread.pair.split(' '));
+    else if (!thread.pair) await alertGroup(tx, message, mentionedIds);
+    else if (mentionedIds.length === 0) await alert(tx, 'direct', message, thread.pair.split(' '));
 }
 
 /** After an edit, only those who are newly named hear of it. */

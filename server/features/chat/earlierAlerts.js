@@ -24,9 +24,22 @@ const mentionsThem = (eb) =>
             .whereRef('mentions.seq', '=', 'messages.seq'),
     );
 
+const answersThem = (eb) =>
+    eb.exists(
+        eb
+            .selectFrom('messages as original')
+            .select('original.id')
+            .whereRef('original.id', '=', 'messages.replyToId')
+            .whereRef('original.senderId', '=', 'threadStates.memberId'),
+    );
+
+const isPlain = (eb) => eb.and([eb('notice', 'is', null), eb.not(mentionsThem(eb))]);
+
 /** Which messages raise each kind of notification. A reminder repeats a notice, which stays above the chat. */
 const RAISED_BY = {
-    direct: (eb) => eb.and([eb('notice', 'is', null), eb.not(mentionsThem(eb))]),
+    direct: isPlain,
+    reply: (eb) => eb.and([isPlain(eb), answersThem(eb)]),
+    meeting: (eb) => eb.and([isPlain(eb), eb('meetingUrl', 'is not', null)]),
     mention: (eb) => eb.and([eb('notice', 'is', null), mentionsThem(eb)]),
     notice: (eb) => eb('isAwaited', 'is not', null),
 };

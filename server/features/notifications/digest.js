@@ -3,6 +3,8 @@ const MOST_LISTED = 20;
 const REASONS = {
     direct: 'Direct message',
     mention: 'You were mentioned',
+    reply: 'Reply to you',
+    meeting: 'Video meeting',
     notice: 'Please confirm',
     reminder: 'Reminder',
     assignment: 'Assigned to you',

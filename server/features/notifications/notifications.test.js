@@ -9,7 +9,7 @@ import { forgetOld } from './reading.js';
 
 const server = useServer();
 
-const say = (person, threadId, text) => person.post(`/threads/${threadId}/messages`, { text });
+const say = (person, threadId, text, more) => person.post(`/threads/${threadId}/messages`, { text, ...more });
 const inboxOf = async (person, query = '') =>
     (await person.all(`/notifications${query}`)).map(({ kind, text }) => `${kind}: ${text}`);
 const countOf = async (person) => (await person.get('/notifications/count')).unread;
@@ -28,6 +28,20 @@ test('a conversation keeps one unread notification of each kind, and sockets hea
     assert.deepEqual(await inboxOf(sam), ['direct: Two, reworded', 'mention: @Sam Lee the gate']);
     assert.deepEqual([await countOf(sam), await countOf(admin)], [2, 0]);
     socket.close();
+});
+
+test('in a group a reply tells the person answered, and a meeting all who have not muted it', async () => {
+    const { admin, sam, jo } = await smallTeam(server);
+    const { id: threadId } = await admin.post('/threads', { type: 'group', memberIds: [sam.id, jo.id] });
+    await sam.patch(`/threads/${threadId}/settings`, { mute: 'exceptMentions' });
+    const { id: replyToId } = await say(sam, threadId, 'Which gate?');
+    await say(admin, threadId, 'North', { replyToId });
+    await admin.delete(`/messages/${(await say(admin, threadId, 'South', { replyToId })).id}`);
+    await say(admin, threadId, '@Sam Lee by the cabin', { replyToId });
+    await say(admin, threadId, '', { meetingUrl: 'https://meet.example.com/gate' });
+
+    assert.deepEqual(await inboxOf(sam), ['mention: @Sam Lee by the cabin', 'reply: North']);
+    assert.deepEqual([await inboxOf(jo), await inboxOf(admin)], [['meeting: https://meet.example.com/gate'], []]);
 });
 
 test('marking as read spares what came later, and touches no one else', async () => {

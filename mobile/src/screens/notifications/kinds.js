@@ -3,6 +3,8 @@ import { tones } from '../../constants/theme';
 export const KIND_LOOKS = {
     direct: { icon: 'message-circle', tone: tones.blue },
     mention: { icon: 'at-sign', tone: tones.blue },
+    reply: { icon: 'corner-up-left', tone: tones.blue },
+    meeting: { icon: 'video', tone: tones.blue },
     notice: { icon: 'flag', tone: tones.red },
     reminder: { icon: 'clock', tone: tones.amber },
     assignment: { icon: 'check-square', tone: tones.green },
@@ -20,4 +22,4 @@ export const KIND_LOOKS = {
 };
 
 /** Guests have no chat, calendar or website desk. */
-export const STAFF_KINDS = ['direct', 'notice', 'event', 'siteRequest'];
+export const STAFF_KINDS = ['direct', 'reply', 'meeting', 'notice', 'event', 'siteRequest'];
