@@ -50,6 +50,9 @@ export const ownersOf = (item) => item.assigneeIds ?? (item.ownerId ? [item.owne
 
 export const requesterOf = (item) => item.requesterId ?? item.createdBy;
 
+/** The notifications about an item's presses. */
+export const statusGroup = (itemId) => `status:${itemId}`;
+
 export const findButton = (set, buttonId) => set?.buttons.find((button) => button.id === buttonId);
 
 /** Pressing a button with rules is a decision, which is never applied to a status that the presser has not seen. */

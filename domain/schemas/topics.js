@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { mergingFields } from './edits.js';
-import { attachmentIds, date, id, ids, name, paging, text } from './fields.js';
+import { attachmentIds, date, id, ids, name, paging, position, text } from './fields.js';
 import { statusChoiceFields } from './status.js';
 
 export const MOST_RECEIPTS_AT_ONCE = 1000;
@@ -69,4 +69,5 @@ export const commentPageSchema = paging.extend({ order: z.enum(['oldest', 'newes
 export const receiptsSchema = z.object({
     hasReadTopic: z.boolean().default(false),
     commentIds: ids(MOST_RECEIPTS_AT_ONCE).default([]),
+    seenVersion: position.optional(),
 });

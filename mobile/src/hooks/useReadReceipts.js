@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { MOST_RECEIPTS_AT_ONCE } from '@tcb/domain/schemas/topics';
 import { topicsApi } from '../api/topics';
+import { recordOf } from '../store/workspace/records';
 import { createDwellWatch } from '../utils/dwell';
 import { showError } from '../utils/feedback';
 import { useIsInFront } from './useIsInFront';
@@ -23,6 +24,7 @@ function queueReceipts({ outbox, store }, topicId, ids) {
     const body = {
         hasReadTopic: Boolean(waiting?.hasReadTopic) || ids.includes(topicId),
         commentIds: [...new Set(commentIds)].slice(-MOST_RECEIPTS_AT_ONCE),
+        seenVersion: recordOf(store.getState(), 'topic', topicId)?.version,
     };
     outbox.add(topicsApi.markRead(topicId, body)).catch(showError);
 }

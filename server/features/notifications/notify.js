@@ -101,6 +101,14 @@ export const unreadAbout = (tx, about) =>
         .where('unread', '=', true)
         .execute();
 
+/** What a member's unread notifications in one conversation are about. */
+export const unreadInGroup = (tx, memberId, group) =>
+    tx.db
+        .selectFrom('notifications')
+        .select('aboutId')
+        .where((eb) => eb.and({ group, unread: true, memberId }))
+        .execute();
+
 /** Points notifications at an earlier record that they also stood for, except where its member has had that one. */
 export async function pointBack(tx, ids, { about, createdAt }) {
     const toldAlready = tx.db.selectFrom('notifications').select('memberId').where(isAbout(about));

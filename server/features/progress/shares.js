@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { statusGroup } from '@tcb/domain/status';
 import { notify, refreshNotices, retract } from '../notifications/notify.js';
 import { hideStatusInSpace, showStatusInSpace } from '../status/items.js';
 import { copyDoneAt } from '../tasks/doneAt.js';
@@ -71,6 +72,6 @@ export async function tellAssignedGuests(tx, taskIds) {
         .where('members.isGuest', '=', true)
         .execute();
     for (const { id, memberId } of rows) {
-        await notify(tx, { kind: 'status', to: [memberId], about: { type: 'sharedTask', id }, group: `status:${id}` });
+        await notify(tx, { kind: 'status', to: [memberId], about: { type: 'sharedTask', id }, group: statusGroup(id) });
     }
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { findButton, refusePress, UNDO_MS, whoseTurn } from '@tcb/domain/status';
+import { findButton, refusePress, statusGroup, UNDO_MS, whoseTurn } from '@tcb/domain/status';
 import { conflict, forbidden, invalid } from '../../platform/errors.js';
 import { setAttachments } from '../files/attachments.js';
 import { notify, retract } from '../notifications/notify.js';
@@ -31,7 +31,7 @@ const lastEntryOf = (tx, item) =>
 
 /** Notifies people of the history entry that brought an item to `button`. */
 export async function tellOfMove(tx, type, item, button, { id, overruledId }) {
-    const notice = { about: { type: 'statusChange', id }, group: `status:${item.id}` };
+    const notice = { about: { type: 'statusChange', id }, group: statusGroup(item.id) };
     const { followerIds, standInIds } = statusOfType(tx, type);
     const standIns = (await standInIds?.(tx, item)) ?? [];
     const waitedOn = [...whoseTurn(item, button), ...(button?.turn === 'owner' ? standIns : [])];

@@ -1,6 +1,7 @@
+import { statusGroup } from '@tcb/domain/status';
 import { mayRemind, topicGroup } from '@tcb/domain/topics';
 import { conflict, forbidden } from '../../platform/errors.js';
-import { markGroupRead } from '../notifications/notify.js';
+import { markGroupRead, markSeen, unreadInGroup } from '../notifications/notify.js';
 import { readersOf } from './readers.js';
 import { tell } from './telling.js';
 import { findUnarchivedTopic } from './topicRecord.js';
@@ -20,8 +21,29 @@ export async function storeReceipts(tx, topic, itemIds) {
     return rows.map(({ itemId }) => itemId);
 }
 
+/** Receipts may have waited offline, so they settle only the notifications about what their reader has seen. */
+async function settleNotifications(tx, topic, seenVersion = topic.version) {
+    const unread = await unreadInGroup(tx, tx.viewer.id, topicGroup(topic.id));
+    if (unread.length > 0) {
+        const receipts = await tx.db
+            .selectFrom('readReceipts')
+            .select('itemId')
+            .where(
+                'itemId',
+                'in',
+                unread.map(({ aboutId }) => aboutId),
+            )
+            .where('memberId', '=', tx.viewer.id)
+            .execute();
+        await markSeen(tx, tx.viewer.id, { type: 'comment', ids: receipts.map(({ itemId }) => itemId) });
+    }
+    if (seenVersion < topic.version) return;
+    if (unread.length > 0) await markSeen(tx, tx.viewer.id, { type: 'topic', id: topic.id });
+    await markGroupRead(tx, tx.viewer.id, statusGroup(topic.id));
+}
+
 /** A comment that is gone or out of sight is passed over, so that it cannot spoil a batch. */
-export async function recordReading(tx, { params, body: { hasReadTopic, commentIds } }) {
+export async function recordReading(tx, { params, body: { hasReadTopic, commentIds, seenVersion } }) {
     const topic = await tx.row('topic', params.id);
     const comments = await tx.db
         .selectFrom('comments')
@@ -37,8 +59,7 @@ export async function recordReading(tx, { params, body: { hasReadTopic, commentI
         if (fresh.has(id)) tx.changed(id === topic.id ? 'topic' : 'comment', id, audience);
     }
     await clearUnread(tx, topic, readIds);
-    await markGroupRead(tx, tx.viewer.id, topicGroup(topic.id));
-    await markGroupRead(tx, tx.viewer.id, `status:${topic.id}`);
+    await settleNotifications(tx, topic, seenVersion);
     return topic.id;
 }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { smallTeam } from '../../testing/client.js';
 import { useServer } from '../../testing/server.js';
-import { addComment, postTopic, readTopic } from '../../testing/topics.js';
+import { addComment, postTopic, pressLabel, readTopic } from '../../testing/topics.js';
 
 const server = useServer();
 
@@ -73,6 +73,22 @@ test('a topic is unread until its newest post is read, and a deleted comment lea
     await addComment(admin, topic, 'Three');
     await addComment(sam, topic, 'Answered');
     await expectUnread(false);
+});
+
+test('receipts that waited offline leave the notifications about what came later', async () => {
+    const { admin, sam, topic } = await teamOfThree();
+    const unreadKinds = async () => (await sam.all('/notifications?unread=true')).map(({ kind }) => kind).sort();
+    const report = (body) => sam.post(`/topics/${topic.id}/receipts`, { hasReadTopic: true, ...body });
+    await admin.patch(`/topics/${topic.id}`, { ownerId: sam.id });
+    const mention = await addComment(admin, topic, '@Sam Lee today, please');
+    const { version } = await pressLabel(admin, topic, 'Doing');
+
+    await report({ seenVersion: topic.version });
+    assert.deepEqual(await unreadKinds(), ['assignment', 'mention', 'status']);
+    await report({ seenVersion: version });
+    assert.deepEqual(await unreadKinds(), ['mention']);
+    await report({ commentIds: [mention.id] });
+    assert.deepEqual(await unreadKinds(), []);
 });
 
 test('a reminder goes to those who have not read, from the author, and not twice in a row', async () => {

@@ -97,7 +97,7 @@ export const topicRecord = {
         spaceId: isSharedTopic(row) ? row.containerId : undefined,
     }),
     searchGroup: 'topics',
-    searchText: (row) => `${row.title}\n${row.body}`,
+    searchText: (row) => `${headingOf(row)}\n${row.body}`,
 };
 
 /** For a change to a topic's comments, which outlive the topic itself. */

@@ -87,14 +87,24 @@ test('a stale edit is a 409; merged, both sides are kept, the later edit of a fi
     assert.deepEqual([await admin.all('/lost-edits'), await inboxOf(admin)], [[], []]);
 });
 
-test("in a project, the turn of an owner who has left falls to the topic's author", async () => {
+test("in a project, the turn of an owner who is missing or has left falls to the topic's author", async () => {
     const { admin, sam, project } = await smallTeam(server);
     const statusSetId = (await setNamed(admin, 'Issue')).id;
     await postTopic(admin, project, { title: 'Leak', ownerId: sam.id, statusSetId });
     await postTopic(admin, project, { title: 'Nobody yet', statusSetId });
-    assert.deepEqual(await titlesAt(admin, '/waiting'), []);
+    assert.deepEqual(await titlesAt(admin, '/waiting'), ['#2 Nobody yet']);
     await admin.patch(`/projects/${project.id}`, { removeMemberIds: [sam.id] });
-    assert.deepEqual(await titlesAt(admin, '/waiting'), ['#1 Leak']);
+    assert.deepEqual((await titlesAt(admin, '/waiting')).sort(), ['#1 Leak', '#2 Nobody yet']);
+});
+
+test('a search finds a topic by its number', async () => {
+    const { admin, project } = await smallTeam(server);
+    for (const title of ['Leak', 'Tiles']) await postTopic(admin, project, { title, body: 'East wall' });
+    const { topics } = await admin.get('/search?q=%232');
+    assert.deepEqual(
+        topics.map(({ hit }) => [hit.title, hit.excerpt]),
+        [['#2 Tiles', 'East wall']],
+    );
 });
 
 test('deleting an answered topic leaves a placeholder with the comments and the history', async () => {
@@ -146,10 +156,10 @@ test('a list puts pinned topics first, then the latest answered, and each filter
 test('followers hear of comments until they stop, and a mention gets through all the same', async () => {
     const { admin, sam, project } = await smallTeam(server);
     const topic = await postTopic(admin, project, { title: 'Tiles', ownerId: sam.id });
-    await addComment(admin, topic, 'First');
+    const first = await addComment(admin, topic, 'First');
     assert.deepEqual((await inboxOf(sam)).sort(), ['assignment #1 Tiles', 'comment #1 Tiles']);
 
-    await sam.post(`/topics/${topic.id}/receipts`, { hasReadTopic: true });
+    await sam.post(`/topics/${topic.id}/receipts`, { hasReadTopic: true, commentIds: [first.id] });
     await sam.put(`/topics/${topic.id}/following`, { isFollowing: false });
     await addComment(sam, topic, 'Leave me out');
     const comment = await addComment(admin, topic, 'Second');

@@ -57,8 +57,8 @@ function departedOwners({ db }, spaces) {
 }
 
 /**
- * The topics whose button makes it my turn. When the owner or the requester has left, their turn falls to the
- * other one, and a request with no owner at hand is the turn of all its space's staff.
+ * The topics whose button makes it my turn. When the owner or the requester is missing or has left, their turn
+ * falls to the other one, but a request with no owner at hand is the turn of all its space's staff.
  */
 export async function waitingTopicIds(scope) {
     const { db, viewer } = scope;
@@ -77,15 +77,15 @@ export async function waitingTopicIds(scope) {
     const departed = await departedOwners(scope, staffedSpaces);
     const isOrphaned = (eb) => eb.or(departed.map((pair) => eb.and(pair)));
     const [isOwner, isRequester] = ['ownerId', 'requesterId'].map((column) => (eb) => eb(column, '=', viewer.id));
-    const hasLeft = (column) => (eb) => eb.and([eb(column, 'is not', null), isAbsent(column, 'topics.audience')(eb)]);
+    const lacks = (column) => isAbsent(column, 'topics.audience');
     const inProjects = inSight.filter((audience) => audienceKind(audience) === 'project');
     const found = [
         ...(await onTurnOf('owner').where(isOwner).execute()),
-        ...(await onTurnOf('owner', inProjects).where(isRequester).where(hasLeft('ownerId')).execute()),
+        ...(await onTurnOf('owner', inProjects).where(isRequester).where(lacks('ownerId')).execute()),
         ...(staffedSpaces.length > 0 ? await staffsTurn.where('ownerId', 'is', null).execute() : []),
         ...(departed.length > 0 ? await staffsTurn.where(isOrphaned).execute() : []),
         ...(await onTurnOf('requester').where(isRequester).execute()),
-        ...(await onTurnOf('requester').where(isOwner).where(hasLeft('requesterId')).execute()),
+        ...(await onTurnOf('requester').where(isOwner).where(lacks('requesterId')).execute()),
     ];
     return oldestFirst(found).slice(0, MOST_WAITING);
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { statusGroup } from '@tcb/domain/status';
 import { progressApi } from '../../api/progress';
 import { AppText } from '../../components/AppText';
 import { Awaiting } from '../../components/Awaiting';
@@ -36,7 +37,7 @@ export function SharedTaskScreen({ route, navigation }) {
     const openTask = useOpenTask();
     const [isReporting, setIsReporting] = useState(false);
     useSeenGroup(`reports:${id}`);
-    useSeenGroup(`status:${id}`);
+    useSeenGroup(statusGroup(id));
     useSeenGroup(`task:${id}`);
 
     if (!share) {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { statusGroup } from '@tcb/domain/status';
 import { canEditTask } from '@tcb/domain/tasks';
 import { AppText } from '../../components/AppText';
 import { Attachments } from '../../components/attachments/Attachments';
@@ -79,7 +80,7 @@ export function TaskScreen({ route }) {
     const query = useTask(id);
     const task = query.record;
     const viewer = useViewer();
-    useSeenGroup(task && `status:${id}`);
+    useSeenGroup(task && statusGroup(id));
     useSeenGroup(task && `task:${id}`);
 
     if (!task || !viewer) {

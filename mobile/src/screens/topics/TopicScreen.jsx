@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { statusGroup } from '@tcb/domain/status';
 import { topicGroup } from '@tcb/domain/topics';
 import { topicsApi } from '../../api/topics';
 import { Awaiting } from '../../components/Awaiting';
@@ -24,7 +25,7 @@ function OpenTopic({ topic, commentId }) {
     // The sheets live here, since the list recycles its rows.
     const { sheet, show } = useSheet({ topic, container });
     useQuietFor(topicGroup(topic.id));
-    useQuietFor(`status:${topic.id}`);
+    useQuietFor(statusGroup(topic.id));
 
     const setName = set?.topicId ? null : set?.name;
     return (

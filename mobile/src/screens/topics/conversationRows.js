@@ -15,6 +15,7 @@ const inOrder = ({ item: a }, { item: b }) =>
  * History older than the loaded comments waits with them, so that nothing seems to follow the wrong thing.
  */
 export function toConversationRows(topic, comments, history) {
+    const latestChange = topic.statusChangeId && CHANGE_PREFIX + topic.statusChangeId;
     const events = [
         ...comments.items.map((item) => ({
             kind: 'comment',
@@ -28,12 +29,12 @@ export function toConversationRows(topic, comments, history) {
                 kind: 'change',
                 key: item.id,
                 item,
-                receiptId: item.id === topic.statusChangeId ? CHANGE_PREFIX + item.id : undefined,
+                receiptId: item.id === topic.statusChangeId ? latestChange : undefined,
             })),
     ];
     return [
         { kind: 'post', key: 'post', receiptId: topic.id },
-        !topic.deletedAt && { kind: 'status', key: 'status' },
+        !topic.deletedAt && { kind: 'status', key: 'status', receiptId: latestChange },
         (comments.isLoaded ? comments.hasMore : answersTo(topic) > 0) && { kind: 'earlier', key: 'earlier' },
         ...events.sort(inOrder),
     ].filter(Boolean);
