@@ -120,6 +120,17 @@ export function refuseChoice(context, statusId) {
 
 export const nextSteps = (context) => context.set.buttons.filter((button) => !refuseChoice(context, button.id));
 
+/** Says who may press the buttons that could follow but are closed to this viewer: a sentence for each kind of person. */
+export function whoElseMayPress(context) {
+    const { viewer, type, set } = context;
+    const labelsOf = new Map();
+    for (const button of set.buttons.filter(({ id }) => refuseChoice(context, id)?.rule === 'who')) {
+        const who = whoMay(viewer, type, button);
+        labelsOf.set(who, [...(labelsOf.get(who) ?? []), `“${wordingFor(viewer, button)}”`]);
+    }
+    return [...labelsOf].map(([who, labels]) => `Only ${who} may press ${labels.join(' or ')}.`).join(' ');
+}
+
 /** The ids of those whom an item waits on. */
 export function whoseTurn(item, button) {
     if (button?.turn === 'owner') return ownersOf(item);

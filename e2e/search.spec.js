@@ -35,6 +35,8 @@ test('one search finds every kind of thing, marks the match, follows edits and o
 
     await device.page.goBack();
     await device.setOffline(true);
+    await device.fill({ 'Search for anything': 'river' });
+    await expect(device.role('link')).toHaveText([/Riverside fit-outProject/, /Riverside fit-outChat/]);
     await device.fill({ 'Search for anything': 'mina' });
     await expect(device.text(/cannot be reached/)).toBeVisible();
     await device.setOffline(false);

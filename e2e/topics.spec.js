@@ -1,5 +1,6 @@
 import { picture } from '../server/testing/files.js';
 import { addGuest, teamWithSpace } from '../server/testing/spaces.js';
+import { setNamed } from '../server/testing/status.js';
 import { addComment, postTopic, pressLabel } from '../server/testing/topics.js';
 import { chooseOn } from './support/chat.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
@@ -50,10 +51,10 @@ test('topics filter by unread and by owner @phone', async ({ open, team }) => {
     await expect(shown(sam, 'topic')).toHaveText([/#1 Hers/]);
     await sam.role('checkbox', 'Unread 1').click();
     await sam.button('Owner filter').click();
-    await sam.role('radio', 'Sam Lee 1').click();
+    await sam.button('Sam Lee 1').click();
     await expect(shown(sam, 'topic')).toHaveText([/#2 His/]);
     await sam.button('Owner filter: Sam Lee').click();
-    await sam.role('radio', 'All 2').click();
+    await sam.button('All 2').click();
     await expect(shown(sam, 'topic')).toHaveCount(2);
 });
 
@@ -63,6 +64,40 @@ async function longTopic({ admin, project }, length) {
     for (let n = 1; n <= length; n++) comments.push(await addComment(admin, topic, `Comment ${n}.`));
     return { topic, comments };
 }
+
+test('an approval finds its owner, is linked in chat, and is decided from the end of its comments @phone', async ({
+    open,
+    team,
+}) => {
+    const { admin, project, threadId } = team;
+    const statusSetId = (await setNamed(admin, 'Approval')).id;
+    const topic = await postTopic(team.sam, project, { title: 'Laser level', statusSetId });
+    const [sam, mina] = await Promise.all([
+        open(team.sam, `/topics/${topic.id}`, { permissions: ['clipboard-read', 'clipboard-write'] }),
+        open(admin, `/chat/${threadId}`),
+    ]);
+    await expect(shown(sam, 'status-panel')).toContainText(
+        'Only level 7 and above may press “Needs changes” or “Approved” or “Rejected”.',
+    );
+    await sam.press('Choose an owner');
+    await sam.role('radio', 'Mina Park').click();
+    await sam.press('Save', 'Topic options', 'Copy link');
+    const text = await sam.page.evaluate(() => navigator.clipboard.readText());
+    await team.sam.post(`/threads/${threadId}/messages`, { text });
+    for (let n = 1; n <= 20; n++) await addComment(admin, topic, `Question ${n}.`);
+
+    await mina.messages.getByRole('link', { name: '#1 Laser level' }).click();
+    await mina.press('Jump to the latest comment');
+    await expect(commentOn(mina, 'Question 20.')).toBeInViewport();
+    await expect(mina.button('Status: In review').first()).toBeInViewport();
+    await addComment(team.sam, topic, 'All answered.');
+    await expect(commentOn(mina, 'All answered.')).toBeInViewport({ ratio: 1 });
+    await mina.button('Status: In review').first().click();
+    await mina.press('Approved');
+    await expect(shown(sam, 'status-panel')).toContainText(/^StatusApproved/);
+    await mina.press('Back');
+    await expect(mina.field('Message')).toBeVisible();
+});
 
 test('a long topic pages, and only what is on screen with the app in front gets a receipt @phone', async ({
     open,

@@ -1,20 +1,28 @@
 import { useMemo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { findMentions } from '@tcb/domain/mentions';
-import { colors, radii, space } from '../constants/theme';
+import { topicsApi } from '../api/topics';
+import { colors, radii, space, tones } from '../constants/theme';
 import { monospace, weights } from '../constants/typography';
 import { linkProps } from '../device/links';
+import { pathOfUrl, useOpenPath } from '../hooks/useAppLinks';
 import { useMentionableNames } from '../hooks/useMentions';
+import { useOne } from '../hooks/useQuery';
+import { useWorkspace } from '../hooks/useWorkspace';
 import { parseFormatting } from '../utils/formatting';
 import { AppText } from './AppText';
 
-function withMentions(text, names, color) {
+const TOPIC_PATH = /^\/topics\/([0-9a-f-]{36})(\?|$)/;
+
+function Mentions({ text, names, color }) {
+    const { memberId } = useWorkspace();
     const parts = [];
     let from = 0;
-    for (const { start, end } of findMentions(text, names)) {
+    for (const { start, end, ids } of findMentions(text, names)) {
+        const isMe = ids.length === 1 && ids[0] === memberId;
         parts.push(
             text.slice(from, start),
-            <Text key={start} style={[weights.semibold, { color }]}>
+            <Text key={start} style={[weights.semibold, { color }, isMe && styles.me]}>
                 {text.slice(start, end)}
             </Text>,
         );
@@ -23,16 +31,35 @@ function withMentions(text, names, color) {
     return [...parts, text.slice(from)];
 }
 
+/** A link to a screen of this app opens in place. One to a topic shows its heading to those who may see it. */
+function AppLink({ href, path, text, style }) {
+    const openPath = useOpenPath();
+    const topicId = path.match(TOPIC_PATH)?.[1];
+    const topic = useOne(topicId && topicsApi.one(topicId)).record;
+    function open(event) {
+        event.preventDefault();
+        openPath(path);
+    }
+    return (
+        <Text role="link" style={style} {...linkProps(href)} onPress={open}>
+            {topic?.title ? `#${topic.number} ${topic.title}` : text}
+        </Text>
+    );
+}
+
 function Span({ span: { text, isBold, isItalic, isCode, href }, names, accent }) {
     const style = [isBold && weights.semibold, isItalic && styles.italic, isCode && styles.code];
     if (href) {
+        const linkStyle = [style, styles.link, { color: accent }];
+        const path = pathOfUrl(href);
+        if (path) return <AppLink href={href} path={path} text={text} style={linkStyle} />;
         return (
-            <Text role="link" style={[style, styles.link, { color: accent }]} {...linkProps(href)}>
+            <Text role="link" style={linkStyle} {...linkProps(href)}>
                 {text}
             </Text>
         );
     }
-    return <Text style={style}>{names && !isCode ? withMentions(text, names, accent) : text}</Text>;
+    return <Text style={style}>{names && !isCode ? <Mentions text={text} names={names} color={accent} /> : text}</Text>;
 }
 
 /** What someone wrote, with bold, italic, code, lists, links and mentions. */
@@ -80,6 +107,7 @@ const styles = StyleSheet.create({
     marker: { maxWidth: '50%' },
     // Without the least width, a browser lets a long address run out of its bubble.
     words: { flexShrink: 1, minWidth: 0 },
+    me: { color: tones.amber.ink, backgroundColor: tones.amber.ground },
     italic: { fontStyle: 'italic' },
     link: { textDecorationLine: 'underline' },
     code: { ...monospace, backgroundColor: colors.wash },

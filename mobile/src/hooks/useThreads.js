@@ -3,19 +3,23 @@ import { MUTE } from '@tcb/domain/chat';
 import { threadsApi } from '../api/threads';
 import { entriesOf } from '../store/workspace/records';
 import { byActivity } from '../store/workspace/timelines';
-import { useMemberName } from './useMembers';
 import { useList } from './useQuery';
-import { useRecord, useRecords } from './useRecords';
+import { useRecord, useRecords, useWrites } from './useRecords';
 import { useWorkspace, useWorkspaceState } from './useWorkspace';
 
-const pinnedFirst = (a, b) => b.isPinned - a.isPinned || a.archived - b.archived || byActivity(a, b);
-
+/** Pinned ones first and archived ones last. A message of mine that is still on its way is the latest activity. */
 export function useThreads(type = 'all') {
     const threads = useList(threadsApi.all());
-    const items = useMemo(
-        () => threads.items.filter((thread) => type === 'all' || thread.type === type).sort(pinnedFirst),
-        [threads.items, type],
-    );
+    const unsent = useWrites((write) => write.kind === 'message');
+    const items = useMemo(() => {
+        const sendingIn = new Set(unsent.map(({ body }) => body.threadId));
+        const inOrder = (a, b) =>
+            b.isPinned - a.isPinned ||
+            a.archived - b.archived ||
+            sendingIn.has(b.id) - sendingIn.has(a.id) ||
+            byActivity(a, b);
+        return threads.items.filter((thread) => type === 'all' || thread.type === type).sort(inOrder);
+    }, [threads.items, type, unsent]);
     return { ...threads, items };
 }
 
@@ -30,18 +34,11 @@ const countToShow = ({ mute, unreadCount, mentionCount }) =>
 
 export const useUnreadMessages = () => useRecords('thread').reduce((sum, thread) => sum + countToShow(thread), 0);
 
-const otherPersonIn = (thread, myId) => thread?.type === 'direct' && thread.memberIds.find((id) => id !== myId);
+/** A direct thread goes by the other person's name. `members` are the cache's entries. */
+export const threadName = ({ name, memberIds }, members, myId) =>
+    name ?? members.get(memberIds.find((id) => id !== myId))?.record?.displayName ?? '';
 
-/** A direct thread goes by the other person's name. */
 export function useThreadName(thread) {
     const { memberId } = useWorkspace();
-    const otherName = useMemberName(otherPersonIn(thread, memberId));
-    return thread?.name ?? otherName;
-}
-
-/** The same as a function, for a list that filters by name. */
-export function useThreadNamer() {
-    const { memberId } = useWorkspace();
-    const members = useWorkspaceState((state) => entriesOf(state, 'member'));
-    return (thread) => thread.name ?? members.get(otherPersonIn(thread, memberId))?.record?.displayName ?? '';
+    return useWorkspaceState((state) => threadName(thread, entriesOf(state, 'member'), memberId));
 }

@@ -39,12 +39,11 @@ export function useContainerPeople(container) {
     return useMemo(() => ({ people, staff: people.filter((person) => !person.isGuest) }), [people]);
 }
 
+/** For showing a count that the server stops at `MOST_COUNTED`. */
+export const cappedCount = (count) => (count >= MOST_COUNTED ? `${MOST_COUNTED - 1}+` : count);
+
 /** Across all my projects and spaces. Undefined until it is known. */
-/** For showing: the server stops counting at `MOST_COUNTED`. */
-export function useUnreadTopicCount() {
-    const count = useAnswer(topicsApi.unreadCount()).answer?.count;
-    return count >= MOST_COUNTED ? `${MOST_COUNTED - 1}+` : count;
-}
+export const useUnreadTopicCount = () => cappedCount(useAnswer(topicsApi.unreadCount()).answer?.count);
 
 /** What waits on me, oldest first, in the shape of a `useList`. */
 export function useWaiting() {

@@ -19,6 +19,9 @@ export function dayName(instant) {
 
 export const dayAndTime = (instant) => `${dayName(instant)} ${timeOfDay(instant)}`;
 
+/** The time, with its day unless that is today. */
+export const exactTime = (instant) => (daysAgo(instant) === 0 ? timeOfDay(instant) : dayAndTime(instant));
+
 /** As short as a list needs: the time today, the weekday this week, and otherwise the date. */
 export function briefTime(instant) {
     const days = daysAgo(instant);

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { findButton, nextSteps, refuseChoice } from '@tcb/domain/status';
+import { findButton, nextSteps } from '@tcb/domain/status';
 import { space } from '../../constants/theme';
 import { needsOf } from '../../utils/statusWords';
 import { Caption } from '../AppText';
@@ -9,14 +9,13 @@ import { Sheet } from '../Sheet';
 import { besidePill } from './besidePill';
 import { ButtonPill } from './ButtonPill';
 import { ButtonRow } from './ButtonRow';
+import { ForOthersNote } from './ForOthersNote';
 
 /** The buttons that I may press next. Staff also learn who may press the others that could follow. */
 export function ChoicesSheet({ context, onPress, onPressWithNote, onClose }) {
     const { t } = useTranslation();
-    const { item, set, viewer } = context;
-    const forOthers = set.buttons
-        .map(({ id }) => refuseChoice(context, id))
-        .filter((refusal) => refusal?.rule === 'who');
+    const { item, set } = context;
+
     return (
         <Sheet title={t('status.moveTo')} onClose={onClose}>
             <View style={[besidePill.row, styles.current]}>
@@ -45,7 +44,7 @@ export function ChoicesSheet({ context, onPress, onPressWithNote, onClose }) {
                     </View>
                 ))}
             </View>
-            {!viewer.isGuest && forOthers.map(({ message }) => <Caption key={message}>{message}</Caption>)}
+            <ForOthersNote context={context} />
         </Sheet>
     );
 }

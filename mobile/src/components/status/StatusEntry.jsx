@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
 import { useMemberName } from '../../hooks/useMembers';
-import { briefTime } from '../../utils/dates';
+import { exactTime } from '../../utils/dates';
 import { Caption } from '../AppText';
 import { Attachments } from '../attachments/Attachments';
 import { Glyph } from '../Glyph';
@@ -22,7 +22,7 @@ export function StatusEntry({ entry: { kind, byId, at, from, to, note, attachmen
                 <View style={styles.line}>
                     <Caption>{t(`status.entry.${to ? kind : 'removal'}`, { name, from: from?.label })}</Caption>
                     <ButtonPill button={to} />
-                    <Caption>{isPending ? t('common.pending') : briefTime(at)}</Caption>
+                    <Caption>{isPending ? t('common.pending') : exactTime(at)}</Caption>
                 </View>
                 {Boolean(note) && <RichText text={note} />}
                 {attachments.length > 0 && <Attachments attachments={attachments} />}

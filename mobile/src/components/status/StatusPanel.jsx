@@ -1,47 +1,31 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isStuck, mayChangeButtons, whoseTurn } from '@tcb/domain/status';
-import { space, tones } from '../../constants/theme';
-import { useMinute } from '../../hooks/useMinute';
-import { usePerson } from '../../hooks/usePerson';
-import { useContainer } from '../../hooks/useTopics';
+import { mayChangeButtons } from '@tcb/domain/status';
+import { space } from '../../constants/theme';
 import { useViewer } from '../../hooks/useViewer';
-import { timeInStatus } from '../../utils/statusWords';
-import { AppText, Caption } from '../AppText';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { RoundButton } from '../RoundButton';
+import { ForOthersNote } from './ForOthersNote';
 import { NextSteps } from './NextSteps';
+import { Standing } from './Standing';
 import { StatusPill } from './StatusPill';
 import { TopicButtonsMenu } from './TopicButtonsMenu';
 import { useStatusPress } from './useStatusPress';
-
-function useTurnLine(item, button, viewer) {
-    const { t } = useTranslation();
-    const waitedOn = whoseTurn(item, button);
-    const { name } = usePerson(waitedOn[0], useContainer(item));
-    if (!button?.turn) return null;
-    if (waitedOn.includes(viewer?.id)) return t('status.yourTurn');
-    if (name) return t('status.waitingOn', { name });
-    if (viewer?.isGuest) return t('status.waitingOnTeam');
-    return t(waitedOn.length > 0 ? `status.turnOf.${button.turn}` : 'status.needsOwner');
-}
 
 /** Where an item stands, whom it waits on, and the next steps as large buttons. */
 export function StatusPanel({ type, item, readOnly }) {
     const { t } = useTranslation();
     const viewer = useViewer();
-    const now = useMinute();
-    const { set, button, choices, press, sheet } = useStatusPress(type, item);
-    const turn = useTurnLine(item, button, viewer);
+    const { set, button, context, choices, press, sheet } = useStatusPress(type, item);
     const [isChanging, setIsChanging] = useState(false);
 
     const mayChange = type === 'topic' && !readOnly && viewer && mayChangeButtons(viewer, item, set);
     const menu = isChanging && <TopicButtonsMenu topic={item} set={set} onClose={() => setIsChanging(false)} />;
     const change = () => setIsChanging(true);
-    const stuck = isStuck(item, button, now);
-    const time = timeInStatus(item, now);
+
     return (
         <>
             {button && (
@@ -61,12 +45,9 @@ export function StatusPanel({ type, item, readOnly }) {
                             />
                         )}
                     </View>
-                    <Caption style={[styles.standing, stuck && styles.stuck]}>
-                        {[turn, time && t(stuck ? 'status.stuckFor' : 'status.hereFor', { time })]
-                            .filter(Boolean)
-                            .join(' · ')}
-                    </Caption>
+                    <Standing item={item} button={button} style={styles.standing} />
                     {!readOnly && <NextSteps choices={choices} current={button} onPress={press} />}
+                    {!readOnly && choices.length === 0 && <ForOthersNote context={context} />}
                 </Card>
             )}
             {!item.statusSetId && !button && mayChange && (
@@ -84,5 +65,4 @@ const styles = StyleSheet.create({
     title: { flexGrow: 1, marginRight: space.xs },
     change: { marginRight: -space.md },
     standing: { marginTop: -space.md },
-    stuck: { color: tones.red.ink },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { isStuck, refuseChoice } from '@tcb/domain/status';
+import { isSharedTopic } from '@tcb/domain/topics';
 import { AppText, Caption } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
@@ -18,6 +19,7 @@ import { useMinute } from '../../hooks/useMinute';
 import { useContainer } from '../../hooks/useTopics';
 import { showError } from '../../utils/feedback';
 import { timeInStatus } from '../../utils/statusWords';
+import { headingOf } from '../topics/wording';
 
 function Grip({ title, context, choices, press, drag }) {
     const { id, statusId } = context.item;
@@ -59,10 +61,10 @@ export const BoardCard = memo(function BoardCard({ topic, showsContainer, drag, 
     const { button, context, choices, press, sheet } = useStatusPress('topic', topic);
     const container = useContainer(topic);
     const isStill = Boolean(onSelect) || container?.archived;
-    const title = `#${topic.number} ${topic.title}`;
+    const title = headingOf(topic);
     const stuck = isStuck(topic, button, now);
     const time = timeInStatus(topic, now);
-    const isShared = topic.containerType === 'extranet';
+    const isShared = isSharedTopic(topic);
     return (
         <Card testID="board-card" isSelected={isSelected} style={[styles.card, stuck && styles.stuck]}>
             <Tappable

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 import { note } from '@tcb/domain/schemas/status';
 import { findButton } from '@tcb/domain/status';
+import { isSharedTopic } from '@tcb/domain/topics';
 import { boardApi } from '../../api/status';
 import { AppText, Caption } from '../../components/AppText';
 import { ChoiceField } from '../../components/forms/ChoiceField';
@@ -16,20 +17,18 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { showDone } from '../../utils/feedback';
 import { optionOfButton } from '../../utils/statusWords';
+import { headingOf } from '../topics/wording';
 
 function Report({ topics, movedIds, refused, onClose }) {
     const { t } = useTranslation();
     return (
         <Sheet title={t('status.report', { moved: movedIds.length, refused: refused.length })} onClose={onClose}>
-            {refused.map(({ id, message }) => {
-                const { number, title } = topics.find((topic) => topic.id === id);
-                return (
-                    <View key={id}>
-                        <AppText variant="item">{`#${number} ${title}`}</AppText>
-                        <Caption color={colors.errorText}>{message}</Caption>
-                    </View>
-                );
-            })}
+            {refused.map(({ id, message }) => (
+                <View key={id}>
+                    <AppText variant="item">{headingOf(topics.find((topic) => topic.id === id))}</AppText>
+                    <Caption color={colors.errorText}>{message}</Caption>
+                </View>
+            ))}
         </Sheet>
     );
 }
@@ -62,7 +61,7 @@ export function MoveSeveralSheet({ set, topics, onMoved, onClose }) {
     });
 
     if (report) return <Report topics={topics} {...report} onClose={onClose} />;
-    const guestsRead = topics.some((topic) => topic.containerType === 'extranet');
+    const guestsRead = topics.some(isSharedTopic);
     return (
         <FormSheet
             title={t('status.moveCount', { count: topics.length })}

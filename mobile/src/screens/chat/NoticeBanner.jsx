@@ -2,15 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { messagesApi } from '../../api/messages';
+import { threadsApi } from '../../api/threads';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Glyph } from '../../components/Glyph';
 import { Tappable } from '../../components/Tappable';
 import { radii, sizes, space, tones } from '../../constants/theme';
 import { useMemberName } from '../../hooks/useMembers';
+import { useList } from '../../hooks/useQuery';
 import { useQueue } from '../../hooks/useQueue';
 import { useWrites } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { dotted } from '../../utils/dotted';
 import { useConversation } from './messages/ConversationContext';
 import { summaryOf } from './summaryOf';
 
@@ -31,10 +34,24 @@ function Banner({ icon, tone, title, text, onPress, children }) {
     );
 }
 
+/** Reading the pins here also keeps them for when there is no connection. */
+function PinBanner({ thread: { id, pinnedCount } }) {
+    const { t } = useTranslation();
+    const { navigate } = useNavigation();
+    const [latest] = useList(threadsApi.pins(id)).items;
+    return (
+        <Banner
+            icon="bookmark"
+            tone={tones.grey}
+            title={dotted(t('chat.pins', { count: pinnedCount }), latest && summaryOf(latest))}
+            onPress={() => navigate('ThreadDetails', { id, segment: 'pins' })}
+        />
+    );
+}
+
 /** Stays above a thread: the oldest notice that waits on me, or else my own that waits on others, or else the pins. */
 export function NoticeBanner({ thread }) {
     const { t } = useTranslation();
-    const { navigate } = useNavigation();
     const { memberId } = useWorkspace();
     const { memberIds, jumpTo, show } = useConversation();
     const queue = useQueue();
@@ -70,16 +87,7 @@ export function NoticeBanner({ thread }) {
             <Banner icon="check-square" tone={tones.blue} title={title} onPress={() => show('confirmations', mine)} />
         );
     }
-    if (thread.pinnedCount === 0) return null;
-    const openPins = () => navigate('ThreadDetails', { id: thread.id, segment: 'pins' });
-    return (
-        <Banner
-            icon="bookmark"
-            tone={tones.grey}
-            title={t('chat.pins', { count: thread.pinnedCount })}
-            onPress={openPins}
-        />
-    );
+    return thread.pinnedCount > 0 && <PinBanner thread={thread} />;
 }
 
 const styles = StyleSheet.create({

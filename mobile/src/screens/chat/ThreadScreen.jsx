@@ -1,12 +1,10 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Caption } from '../../components/AppText';
 import { Page } from '../../components/Page';
+import { ReadOnlyNote } from '../../components/ReadOnlyNote';
 import { RoundButton } from '../../components/RoundButton';
-import { space } from '../../constants/theme';
 import { KeyboardAvoidingView } from '../../device/keyboard';
-import { useFootRoom } from '../../hooks/useFootRoom';
 import { useActiveMembers } from '../../hooks/useMembers';
 import { useQuietFor } from '../../hooks/useQuietFor';
 import { useReadPositions } from '../../hooks/useReadPositions';
@@ -28,12 +26,6 @@ function useSteadyIds(ids) {
     const joined = ids.join();
     return useMemo(() => (joined ? joined.split(',') : []), [joined]);
 }
-
-const ClosedNote = ({ text }) => (
-    <Caption isCentered style={[styles.closed, { paddingBottom: useFootRoom() }]}>
-        {text}
-    </Caption>
-);
 
 export const ThreadScreen = withThread(function Conversation({ thread, route }) {
     const { t } = useTranslation();
@@ -84,7 +76,7 @@ export const ThreadScreen = withThread(function Conversation({ thread, route }) 
                         onNearEnd={onNearEnd}
                     />
                     {isClosed ? (
-                        <ClosedNote text={closedBecause} />
+                        <ReadOnlyNote text={closedBecause} />
                     ) : (
                         <ThreadComposer
                             threadId={thread.id}
@@ -110,5 +102,4 @@ export const ThreadScreen = withThread(function Conversation({ thread, route }) 
 
 const styles = StyleSheet.create({
     screen: { flex: 1 },
-    closed: { padding: space.lg },
 });

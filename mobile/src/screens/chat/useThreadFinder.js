@@ -1,15 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { matchesQuery } from '@tcb/domain/search';
-import { useThreadNamer } from '../../hooks/useThreads';
+import { threadName } from '../../hooks/useThreads';
+import { useWorkspace, useWorkspaceState } from '../../hooks/useWorkspace';
+import { entriesOf } from '../../store/workspace/records';
 
 /** Narrows threads by name. Spread `boxProps` onto a `SearchBox`. */
 export function useThreadFinder(threads) {
     const { t } = useTranslation();
     const [query, setQuery] = useState('');
-    const nameOf = useThreadNamer();
+    const { memberId } = useWorkspace();
+    const members = useWorkspaceState((state) => entriesOf(state, 'member'));
+    const matches = (thread) => matchesQuery(threadName(thread, members, memberId), query);
     return {
-        found: query.trim() ? threads.filter((thread) => matchesQuery(nameOf(thread), query)) : threads,
+        found: query.trim() ? threads.filter(matches) : threads,
         boxProps: { label: t('chat.findChat'), value: query, onChangeText: setQuery },
     };
 }

@@ -32,9 +32,9 @@ function usePlaceName({ containerType, containerId, projectId, spaceId }) {
 }
 
 export function HitRow({ group, record, query, onPress }) {
-    const { title, excerpt } = record.hit;
+    const { title, excerpt, icon = ICONS[group] } = record.hit;
     const writer = useMemberName(record.senderId ?? record.authorId);
-    const place = usePlaceName(record);
+    const place = usePlaceName(record) ?? record.hit.place;
     const isPerson = group === 'members';
     const when = !isPerson && (record.sentAt ?? record.createdAt);
     return (
@@ -43,7 +43,7 @@ export function HitRow({ group, record, query, onPress }) {
                 <Avatar name={title} size={FACE} tone={record.isGuest ? tones.violet : undefined} />
             ) : (
                 <Avatar
-                    icon={record.internal ? 'lock' : ICONS[group]}
+                    icon={record.internal ? 'lock' : icon}
                     size={FACE}
                     tone={record.internal ? tones.amber : tones.blue}
                 />

@@ -12,8 +12,9 @@ import { useSearch } from '../../hooks/useSearch';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { HitGroup } from './HitGroup';
 import { PersonSheet } from './PersonSheet';
+import { useNamedPlaces } from './useNamedPlaces';
 
-function Results({ search, onOpen }) {
+function Results({ search, hasPlaces, onOpen }) {
     const { t } = useTranslation();
     const { isGuest } = useWorkspace();
     const { groups, query } = search;
@@ -23,7 +24,7 @@ function Results({ search, onOpen }) {
     }
     if (!search.isLoaded) return <Awaiting query={search} />;
     const found = SEARCH_GROUPS.filter((group) => groups[group].length > 0);
-    if (found.length === 0) {
+    if (found.length === 0 && !hasPlaces) {
         return (
             <Prompt
                 icon="search"
@@ -44,6 +45,7 @@ export function SearchScreen() {
     const [typed, setTyped] = useState('');
     const [person, setPerson] = useState(null);
     const search = useSearch(typed);
+    const places = useNamedPlaces(search.isLongEnough ? typed : '');
     const open = (record) => (record.hit.link ? linkTo(record.hit.link) : setPerson(record));
     return (
         <Page
@@ -51,7 +53,8 @@ export function SearchScreen() {
             below={<SearchBox label={t('search.field')} value={typed} onChangeText={setTyped} autoFocus />}
         >
             <PageScroll>
-                <Results search={search} onOpen={open} />
+                {places.length > 0 && <HitGroup group="places" records={places} query={typed} onOpen={open} />}
+                <Results search={search} hasPlaces={places.length > 0} onOpen={open} />
             </PageScroll>
             {person && <PersonSheet person={person} onClose={() => setPerson(null)} />}
         </Page>

@@ -32,13 +32,13 @@ export const CommentCard = memo(function CommentCard({ comment, isLinked, show }
                     <AppText variant="label">{name}</AppText>
                     <GuestBadge memberId={comment.authorId} />
                     {!unsent && (
-                        <>
-                            <Caption>{`· ${postedAt(comment)} ·`}</Caption>
+                        <View style={styles.facts}>
+                            <Caption>{`${postedAt(comment)} ·`}</Caption>
                             <ReadByButton
                                 counts={comment}
                                 onPress={() => show(ReceiptsSheet, { type: 'comment', post: comment })}
                             />
-                        </>
+                        </View>
                     )}
                 </View>
                 {!unsent?.failure && (
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     card: { paddingVertical: space.md, gap: space.xs },
     linked: { boxShadow: `0 0 0 2px ${colors.accent}` },
     head: { flexDirection: 'row', alignItems: 'flex-start' },
-    byline: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+    byline: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+    facts: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
     more: { marginVertical: -space.md, marginRight: -space.md },
 });

@@ -2,11 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { StaleBanner } from '../../components/OfflineBanner';
 import { StatusEntry } from '../../components/status/StatusEntry';
 import { StatusPanel } from '../../components/status/StatusPanel';
-import { radii, shadows, sizes, space } from '../../constants/theme';
+import { ToLatestButton } from '../../components/ToLatestButton';
+import { sizes, space } from '../../constants/theme';
 import { keyboardDismissMode } from '../../device/inputs';
 import { useAction } from '../../hooks/useAction';
 import { isUnposted, useComments } from '../../hooks/useComments';
@@ -17,11 +17,15 @@ import { toConversationRows } from './conversationRows';
 import { EarlierComments } from './EarlierComments';
 import { OpeningPost } from './OpeningPost';
 
+const STATUS_PLACE = 1;
+/** With more rows than this still below, the end is too far to scroll to. */
+const FAR = 5;
+
 const keyOf = (row) => row.key;
 const kindOf = (row) => row.kind;
 
-/** `commentId` is the comment that a link pointed at. */
-export function Conversation({ topic, container, commentId, isCovered, show }) {
+/** `commentId` is the comment that a link pointed at. `onPastStatus` hears whether the status panel has scrolled away. */
+export function Conversation({ topic, container, commentId, isCovered, show, onPastStatus }) {
     const { t } = useTranslation();
     const comments = useComments(topic.id, commentId);
     const history = useStatusHistory('topic', topic.id).items;
@@ -50,6 +54,20 @@ export function Conversation({ topic, container, commentId, isCovered, show }) {
         if (justWrittenId) reveal(justWrittenId);
     }, [justWrittenId]);
 
+    const isPastStatus = placesInView.length > 0 && Math.min(...placesInView) > STATUS_PLACE;
+    useEffect(() => onPastStatus(isPastStatus), [onPastStatus, isPastStatus]);
+
+    // Someone who is at the end of a conversation stays there as it goes on.
+    const lastPlace = rows.length - 1;
+    const follow = useEffectEvent(
+        (key) => isPastStatus && placesInView.includes(lastPlace - 1) && scrollTo(placeOf(key)),
+    );
+    const lastKey = rows[lastPlace].key;
+    useEffect(() => {
+        follow(lastKey);
+    }, [lastKey]);
+    const isFarFromEnd = placesInView.length > 0 && lastPlace - Math.max(...placesInView) > FAR;
+
     // What is new starts after the last comment that I have read.
     const lastRead = rows.reduce((last, row, place) => (row.kind === 'comment' && !row.receiptId ? place : last), 0);
     const foot = placesInView.length > 0 ? Math.max(lastRead, ...placesInView) : Infinity;
@@ -68,6 +86,7 @@ export function Conversation({ topic, container, commentId, isCovered, show }) {
     return (
         <View style={styles.column}>
             {isLoaded && comments.error && <StaleBanner query={comments} />}
+
             <FlashList
                 ref={list}
                 data={rows}
@@ -82,14 +101,14 @@ export function Conversation({ topic, container, commentId, isCovered, show }) {
                 keyboardDismissMode={keyboardDismissMode}
                 contentContainerStyle={styles.content}
             />
-            {newBelow.length > 0 && (
-                <Button
-                    look="tinted"
-                    icon="arrow-down"
-                    title={t('topics.newBelow', { count: newBelow.length })}
+            {newBelow.length > 0 ? (
+                <ToLatestButton
+                    label={t('topics.newBelow', { count: newBelow.length })}
+                    count={newBelow.length}
                     onPress={() => scrollTo(placeOf(newBelow[0].key))}
-                    style={styles.jump}
                 />
+            ) : (
+                isFarFromEnd && <ToLatestButton label={t('topics.toLatest')} onPress={() => scrollTo(lastPlace)} />
             )}
         </View>
     );
@@ -99,11 +118,4 @@ const styles = StyleSheet.create({
     column: { flex: 1, width: '100%', maxWidth: sizes.content, alignSelf: 'center' },
     content: { paddingTop: space.lg, paddingBottom: space.xs },
     row: { paddingHorizontal: space.lg, paddingBottom: space.md },
-    jump: {
-        position: 'absolute',
-        bottom: space.md,
-        alignSelf: 'center',
-        borderRadius: radii.round,
-        boxShadow: shadows.floating,
-    },
 });

@@ -42,7 +42,7 @@ function Post({ topic, container, show }) {
             </AppText>
             {Boolean(topic.body) && <RichText text={topic.body} />}
             <Attachments isWide attachments={topic.attachments} />
-            <TopicFacts topic={topic} container={container} />
+            <TopicFacts topic={topic} container={container} show={show} />
             <PendingEdit id={topic.id} />
             <View style={[styles.line, styles.receipts]}>
                 {receipts && (

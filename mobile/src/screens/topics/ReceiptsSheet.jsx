@@ -10,8 +10,9 @@ import { useAction } from '../../hooks/useAction';
 import { useAnswer } from '../../hooks/useQuery';
 import { useViewer } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { dayAndTime } from '../../utils/dates';
+import { dotted } from '../../utils/dotted';
 import { showDone } from '../../utils/feedback';
-import { dayAndTime, dotted } from './wording';
 
 /** Who has read a topic or a comment and when, and who has not. */
 export function ReceiptsSheet({ type, post, container, onClose }) {

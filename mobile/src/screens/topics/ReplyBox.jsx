@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isSharedTopic } from '@tcb/domain/topics';
 import { commentsApi } from '../../api/comments';
-import { Caption } from '../../components/AppText';
 import { Composer } from '../../components/Composer';
 import { Pill } from '../../components/Pill';
+import { ReadOnlyNote } from '../../components/ReadOnlyNote';
 import { Tappable } from '../../components/Tappable';
 import { radii, sizes, space, tones } from '../../constants/theme';
 import { newId } from '../../device/ids';
-import { useFootRoom } from '../../hooks/useFootRoom';
 import { useContainerPeople } from '../../hooks/useTopics';
 import { useViewer } from '../../hooks/useViewer';
 import { useWorkspace, useWorkspaceState } from '../../hooks/useWorkspace';
@@ -49,20 +48,13 @@ export function ReplyBox({ topic, container }) {
     const { t } = useTranslation();
     const { outbox, drafts } = useWorkspace();
     const { people, staff } = useContainerPeople(container);
-    const paddingBottom = useFootRoom();
     const hasChoice = !useViewer().isGuest && isSharedTopic(topic);
     // Kept with the draft, so that a half-written note never comes back as a shared reply.
     const kindId = `${topic.id}:internal`;
     const internal = useWorkspaceState((state) => Boolean(state.drafts[kindId])) && hasChoice;
 
     if (topic.deletedAt) return null;
-    if (container?.archived) {
-        return (
-            <Caption isCentered style={[styles.closed, { paddingBottom }]}>
-                {t('topics.archived', { name: container.name })}
-            </Caption>
-        );
-    }
+    if (container?.archived) return <ReadOnlyNote text={t('topics.archived', { name: container.name })} />;
 
     function placeholder() {
         if (internal) return t('topics.noteToStaff');
@@ -86,5 +78,4 @@ const styles = StyleSheet.create({
     kind: { minHeight: sizes.touch, justifyContent: 'center' },
     pill: { borderWidth: 1, borderColor: 'transparent', borderRadius: radii.round },
     dashed: { borderStyle: 'dashed' },
-    closed: { padding: space.lg },
 });

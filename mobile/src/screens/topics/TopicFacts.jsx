@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { mayTakeTopic } from '@tcb/domain/topics';
+import { mayPlanTopic, mayTakeTopic } from '@tcb/domain/topics';
 import { editsApi } from '../../api/edits';
 import { Button } from '../../components/Button';
 import { Pill } from '../../components/Pill';
@@ -11,19 +11,24 @@ import { useStatusOf } from '../../hooks/useStatus';
 import { useViewer } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { DuePill } from './DuePill';
+import { TopicPlanSheet } from './TopicPlanSheet';
 
 const PersonPill = ({ icon, label, hasLeft }) => (
     <Pill icon={hasLeft ? 'user-x' : icon} tone={hasLeft ? tones.amber : tones.grey} label={label} />
 );
 
-/** Whom a topic is for, who has it and when it is due. Staff can take a request that nobody has. */
-export function TopicFacts({ topic, container }) {
+/** Whom a topic is for, who has it and when it is due. While nobody has it, it offers to find an owner. */
+export function TopicFacts({ topic, container, show }) {
     const { t } = useTranslation();
     const { outbox } = useWorkspace();
     const viewer = useViewer();
     const owner = usePerson(topic.ownerId, container);
     const requester = usePerson(topic.requesterId === topic.authorId ? null : topic.requesterId, container);
-    const isOpen = !useStatusOf(topic).button?.isDone && container?.archived === false;
+    const { button } = useStatusOf(topic);
+    const isOpen = !button?.isDone && container?.archived === false;
+    const hasOwner = Boolean(topic.ownerId) && !owner.hasLeft;
+    const mayTake = isOpen && mayTakeTopic(viewer, topic, hasOwner);
+    const mayAssign = isOpen && !mayTake && !hasOwner && button?.turn === 'owner' && mayPlanTopic(viewer, topic);
     const take = useAction(() => outbox.add(editsApi.edit('topic', topic, { ownerId: viewer.id })));
     return (
         <>
@@ -37,7 +42,16 @@ export function TopicFacts({ topic, container }) {
                     <DuePill topic={topic} />
                 </View>
             )}
-            {isOpen && mayTakeTopic(viewer, topic, Boolean(topic.ownerId) && !owner.hasLeft) && (
+            {mayAssign && (
+                <Button
+                    look="tinted"
+                    icon="user-plus"
+                    title={t('topics.chooseOwner')}
+                    style={styles.take}
+                    onPress={() => show(TopicPlanSheet)}
+                />
+            )}
+            {mayTake && (
                 <Button look="tinted" icon="user-check" title={t('topics.take')} style={styles.take} {...take} />
             )}
         </>

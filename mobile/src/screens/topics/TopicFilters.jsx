@@ -2,17 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { findButton } from '@tcb/domain/status';
-import { MOST_COUNTED } from '@tcb/domain/topics';
 import { topicsApi } from '../../api/topics';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
+import { MenuSheet } from '../../components/MenuSheet';
 import { RoundButton } from '../../components/RoundButton';
-import { Row } from '../../components/Row';
-import { Sheet } from '../../components/Sheet';
 import { sizes, space } from '../../constants/theme';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useAnswer } from '../../hooks/useQuery';
 import { useRecords } from '../../hooks/useRecords';
+import { cappedCount } from '../../hooks/useTopics';
 import { useViewer } from '../../hooks/useViewer';
 
 const NO_COUNTS = { statuses: [], owners: [] };
@@ -54,10 +53,7 @@ export function TopicFilters({ place, filter, onChange }) {
     const toggle = (field) => (
         <Chip
             role="checkbox"
-            title={counted(
-                t(`topics.${field}`),
-                counts[field] >= MOST_COUNTED ? `${MOST_COUNTED - 1}+` : counts[field],
-            )}
+            title={counted(t(`topics.${field}`), cappedCount(counts[field]))}
             isOn={filter[field]}
             onPress={() => set(field, filter[field] ? undefined : true)}
         />
@@ -77,21 +73,14 @@ export function TopicFilters({ place, filter, onChange }) {
         );
     }
 
-    const optionRow = ({ value, title, detail, count }) => (
-        <Row
-            key={value ?? 'all'}
-            role="radio"
-            aria-checked={value === filter[openField]}
-            isSelected={value === filter[openField]}
-            title={title}
-            detail={detail}
-            end={<AppText variant="label">{count}</AppText>}
-            onPress={() => {
-                set(openField, value);
-                setOpenField(null);
-            }}
-        />
-    );
+    const itemOf = ({ value, title, detail, count }) => ({
+        key: value ?? 'all',
+        title,
+        detail,
+        end: <AppText variant="label">{count}</AppText>,
+        isSelected: value === filter[openField],
+        onPress: () => set(openField, value),
+    });
 
     return (
         <>
@@ -113,11 +102,11 @@ export function TopicFilters({ place, filter, onChange }) {
                 )}
             </View>
             {openField && (
-                <Sheet title={t(`topics.filters.${openField}`)} onClose={() => setOpenField(null)}>
-                    <View role="radiogroup" aria-label={t(`topics.filters.${openField}`)} style={styles.options}>
-                        {[{ title: t('topics.all'), count: counts.total }, ...options[openField]].map(optionRow)}
-                    </View>
-                </Sheet>
+                <MenuSheet
+                    title={t(`topics.filters.${openField}`)}
+                    items={[{ title: t('topics.all'), count: counts.total }, ...options[openField]].map(itemOf)}
+                    onClose={() => setOpenField(null)}
+                />
             )}
         </>
     );
@@ -127,5 +116,4 @@ const styles = StyleSheet.create({
     bar: { flexDirection: 'row', width: '100%', maxWidth: sizes.content, alignSelf: 'center', paddingTop: space.md },
     chips: { paddingHorizontal: space.lg, gap: space.sm },
     board: { marginRight: space.sm },
-    options: { marginHorizontal: -space.md },
 });

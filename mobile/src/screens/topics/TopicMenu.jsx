@@ -5,6 +5,8 @@ import { editsApi } from '../../api/edits';
 import { topicsApi } from '../../api/topics';
 import { MenuSheet } from '../../components/MenuSheet';
 import { GoBackContext } from '../../components/Page';
+import { copyText } from '../../device/clipboard';
+import { urlOfPath } from '../../hooks/useAppLinks';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useViewer } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -62,6 +64,11 @@ export function TopicMenu({ topic, container, show, onClose }) {
                   },
               ]
             : []),
+        !topic.deletedAt && {
+            icon: 'link',
+            title: t('topics.copyLink'),
+            onPress: () => copyText(urlOfPath(`/topics/${id}`)).then(() => showDone(t('topics.copied')), showError),
+        },
         container && {
             icon: isSharedTopic(topic) ? 'globe' : 'briefcase',
             title: t('topics.goTo', { name: container.name }),

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { statusGroup } from '@tcb/domain/status';
@@ -6,6 +7,7 @@ import { topicsApi } from '../../api/topics';
 import { Awaiting } from '../../components/Awaiting';
 import { Page } from '../../components/Page';
 import { RoundButton } from '../../components/RoundButton';
+import { StatusPill } from '../../components/status/StatusPill';
 import { KeyboardAvoidingView } from '../../device/keyboard';
 import { useOne } from '../../hooks/useQuery';
 import { useQuietFor } from '../../hooks/useQuietFor';
@@ -13,15 +15,17 @@ import { useSheet } from '../../hooks/useSheet';
 import { useStatusOf } from '../../hooks/useStatus';
 import { useContainer } from '../../hooks/useTopics';
 import { useViewer } from '../../hooks/useViewer';
+import { dotted } from '../../utils/dotted';
 import { Conversation } from './Conversation';
 import { ReplyBox } from './ReplyBox';
 import { TopicMenu } from './TopicMenu';
-import { dotted, headingOf, wordsFor } from './wording';
+import { headingOf, wordsFor } from './wording';
 
 function OpenTopic({ topic, commentId }) {
     const { t } = useTranslation();
     const container = useContainer(topic);
     const { set } = useStatusOf(topic);
+    const [isPastStatus, setIsPastStatus] = useState(false);
     // The sheets live here, since the list recycles its rows.
     const { sheet, show } = useSheet({ topic, container });
     useQuietFor(topicGroup(topic.id));
@@ -34,11 +38,16 @@ function OpenTopic({ topic, commentId }) {
                 title={headingOf(topic)}
                 subtitle={dotted(container?.name, setName)}
                 actions={
-                    <RoundButton
-                        icon="more-vertical"
-                        label={t(`${wordsFor(topic)}.menu`)}
-                        onPress={() => show(TopicMenu)}
-                    />
+                    <>
+                        {isPastStatus && (
+                            <StatusPill type="topic" item={topic} readOnly={container?.archived} style={styles.pill} />
+                        )}
+                        <RoundButton
+                            icon="more-vertical"
+                            label={t(`${wordsFor(topic)}.menu`)}
+                            onPress={() => show(TopicMenu)}
+                        />
+                    </>
                 }
             >
                 <Conversation
@@ -47,6 +56,7 @@ function OpenTopic({ topic, commentId }) {
                     commentId={commentId}
                     isCovered={Boolean(sheet)}
                     show={show}
+                    onPastStatus={setIsPastStatus}
                 />
                 <ReplyBox topic={topic} container={container} />
                 {sheet}
@@ -69,4 +79,5 @@ export function TopicScreen({ route: { params } }) {
 
 const styles = StyleSheet.create({
     screen: { flex: 1 },
+    pill: { maxWidth: '40%' },
 });

@@ -12,9 +12,10 @@ import { useMemberName } from '../../hooks/useMembers';
 import { usePerson } from '../../hooks/usePerson';
 import { useContainer } from '../../hooks/useTopics';
 import { briefTime } from '../../utils/dates';
+import { dotted } from '../../utils/dotted';
 import { answersTo } from './conversationRows';
 import { DuePill } from './DuePill';
-import { dotted, headingOf } from './wording';
+import { headingOf } from './wording';
 
 export function TopicTile({ topic, showsContainer }) {
     const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { besidePill } from '../../components/status/besidePill';
 import { Tappable } from '../../components/Tappable';
 import { radii, space } from '../../constants/theme';
 import { useMinute } from '../../hooks/useMinute';
+import { dotted } from '../../utils/dotted';
 import { roughDuration } from '../../utils/statusWords';
-import { dotted } from './wording';
 
 export function WaitingRow({ item: { title, text, link, pill, since } }) {
     const linkTo = useLinkTo();

@@ -22,6 +22,7 @@ export function MessageHit({ message, query }) {
             start={<Avatar name={name} size={36} />}
             title={name}
             detail={summaryOf(message)}
+            lines={4}
             end={<Caption>{briefTime(message.sentAt)}</Caption>}
             onPress={open}
         />

@@ -4,6 +4,7 @@ import { Prompt } from '../../../components/Prompt';
 import { QueryList } from '../../../components/QueryList';
 import { Row } from '../../../components/Row';
 import { openInBrowser } from '../../../device/links';
+import { pathOfUrl, useOpenPath } from '../../../hooks/useAppLinks';
 import { useMemberName } from '../../../hooks/useMembers';
 import { useList } from '../../../hooks/useQuery';
 import { briefTime } from '../../../utils/dates';
@@ -23,10 +24,11 @@ export function PinsPane({ thread }) {
 }
 
 function LinkRow({ url, message }) {
+    const openPath = useOpenPath();
+    const path = pathOfUrl(url);
+    const open = () => (path ? openPath(path) : openInBrowser(url).catch(showError));
     const detail = `${useMemberName(message.senderId)} · ${briefTime(message.sentAt)}`;
-    return (
-        <Row role="link" icon="link" title={url} detail={detail} onPress={() => openInBrowser(url).catch(showError)} />
-    );
+    return <Row role="link" icon="link" title={url} detail={detail} onPress={open} />;
 }
 
 export function LinksPane({ thread }) {

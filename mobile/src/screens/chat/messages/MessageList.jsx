@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Awaiting } from '../../../components/Awaiting';
 import { Prompt } from '../../../components/Prompt';
-import { RoundButton } from '../../../components/RoundButton';
-import { colors, shadows, space } from '../../../constants/theme';
+import { ToLatestButton } from '../../../components/ToLatestButton';
 import { keyboardDismissMode } from '../../../device/inputs';
 import { useTimeline } from '../../../hooks/useTimeline';
 import { ChatSkeleton } from './ChatSkeleton';
@@ -98,27 +97,11 @@ function Rows({ thread, timeline, rows, start, onJumpToLatest, onNearEnd }) {
                 keyboardShouldPersistTaps="handled"
                 keyboardDismissMode={keyboardDismissMode}
             />
-            {!isAtLatest && (
-                <RoundButton
-                    look="plain"
-                    icon="chevrons-down"
-                    label={t('chat.toLatest')}
-                    count={thread.unreadCount}
-                    onPress={toLatest}
-                    style={styles.toLatest}
-                />
-            )}
+            {!isAtLatest && <ToLatestButton label={t('chat.toLatest')} count={thread.unreadCount} onPress={toLatest} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     list: { flex: 1 },
-    toLatest: {
-        position: 'absolute',
-        right: space.lg,
-        bottom: space.md,
-        backgroundColor: colors.card,
-        boxShadow: shadows.floating,
-    },
 });

@@ -12,8 +12,9 @@ import { useConversation } from './ConversationContext';
 export function Reactions({ message, isMine }) {
     const { t } = useTranslation();
     const { memberId } = useWorkspace();
-    const { show } = useConversation();
+    const { show, isClosed } = useConversation();
     const queue = useQueue();
+    const showWho = () => show('reactions', message);
     return (
         <View style={[styles.reactions, isMine && styles.mine]}>
             {message.reactions.map(({ emoji, memberIds }) => {
@@ -24,8 +25,8 @@ export function Reactions({ message, isMine }) {
                         role="checkbox"
                         aria-checked={isOn}
                         label={t('chat.reactionCount', { emoji, count: memberIds.length })}
-                        onPress={() => queue(messagesApi.react(message.id, emoji, !isOn))}
-                        onLongPress={() => show('reactions', message)}
+                        onPress={isClosed ? showWho : () => queue(messagesApi.react(message.id, emoji, !isOn))}
+                        onLongPress={showWho}
                         style={styles.target}
                     >
                         <Pill label={`${emoji} ${memberIds.length}`} tone={isOn ? tones.blue : tones.grey} />

@@ -10,6 +10,8 @@ import { confirm } from '../../../store/confirm';
 import { dayAndTime } from '../../../utils/dates';
 import { showDone, showError } from '../../../utils/feedback';
 import { useConversation } from '../messages/ConversationContext';
+import { Quote } from '../messages/Quote';
+import { summaryOf } from '../summaryOf';
 import { ReactionPicker } from './ReactionPicker';
 
 export function MessageMenu({ message, thread, show, onReply, onClose }) {
@@ -56,6 +58,7 @@ export function MessageMenu({ message, thread, show, onReply, onClose }) {
     ];
     return (
         <MenuSheet title={dayAndTime(message.sentAt)} items={items} onClose={onClose}>
+            <Quote quote={{ senderId: message.senderId, text: summaryOf(message) }} />
             {canWrite && <ReactionPicker message={message} onPicked={onClose} />}
         </MenuSheet>
     );
