@@ -76,6 +76,11 @@ export default defineConfig([
                 'error',
                 ...NOT_IN_HERMES,
                 { selector: 'JSXOpeningElement[name.name=/^[a-z]/]', message: 'A phone has no HTML elements.' },
+                {
+                    selector:
+                        'JSXElement[openingElement.name.name!=/Text$|^Caption$/] > JSXExpressionContainer > Literal[raw=/^[\'"]/]',
+                    message: 'On a phone, text must stand inside a Text.',
+                },
             ],
         },
     },

@@ -48,7 +48,7 @@ export function ConfirmHost() {
                             style={styles.button}
                         />
                     </View>
-                </HoldsFocus>{' '}
+                </HoldsFocus>
             </Dialog>
         </Portal>
     );

@@ -3,5 +3,3 @@
 export function putKeyboardAway() {}
 
 export function revealFocusedField() {}
-
-export const SheetLayer = ({ children }) => children;

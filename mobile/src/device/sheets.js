@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, TextInput } from 'react-native';
 import { sizes } from '../constants/theme';
 
 /** A sheet rises above the keyboard only for its own fields, so one that is up already would cover it. */
@@ -16,14 +16,3 @@ export function revealFocusedField(scroller, content, height) {
         () => {},
     );
 }
-
-/** Keeps VoiceOver off the screen beneath. `aria-modal` on a plain view does nothing on a phone. */
-export const SheetLayer = ({ children }) => (
-    <View accessibilityViewIsModal collapsable={false} style={styles.layer}>
-        {children}
-    </View>
-);
-
-const styles = StyleSheet.create({
-    layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-});
