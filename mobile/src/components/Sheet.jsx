@@ -65,6 +65,8 @@ export function Sheet({ title, onClose, canSwipeAway = true, children }) {
             topInset={top + space.xl}
             enablePanDownToClose={canSwipeAway}
             enableContentPanningGesture={false}
+            // The room for an over-drag hangs below the window, and a browser would scroll to it for a focused field.
+            overDragResistanceFactor={0}
             keyboardBlurBehavior="restore"
             onDismiss={() => presence.getState().isOpen && onClose()}
             accessible={false}

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { css } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { radii, shadows, sizes, space, tones } from '../constants/theme';
@@ -6,15 +7,23 @@ import { AlertToast } from './AlertToast';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 
-function Bubble({ icon, tone, text1, isVisible }) {
+/** It covers the header's buttons, so a tap puts it away. */
+function Bubble({ icon, tone, text1, isVisible, hide }) {
     if (!isVisible) return null;
     return (
-        <View role="alert" style={[styles.toast, { backgroundColor: tone.ground }]}>
-            <Glyph name={icon} color={tone.ink} />
+        <Pressable
+            role="alert"
+            tabIndex={-1}
+            onPress={() => hide()}
+            style={[styles.toast, { backgroundColor: tone.ground }]}
+        >
+            <Animated.View style={motion.pop}>
+                <Glyph name={icon} color={tone.ink} />
+            </Animated.View>
             <AppText variant="item" color={tone.ink} style={styles.text}>
                 {text1}
             </AppText>
-        </View>
+        </Pressable>
     );
 }
 
@@ -25,6 +34,13 @@ const TOASTS = {
 };
 
 export const ToastHost = () => <Toast config={TOASTS} topOffset={useSafeAreaInsets().top + space.lg} />;
+
+const motion = css.create({
+    pop: {
+        animationName: { from: { transform: [{ scale: 0 }] }, '70%': { transform: [{ scale: 1.3 }] } },
+        animationDuration: 450,
+    },
+});
 
 const styles = StyleSheet.create({
     toast: {

@@ -1,13 +1,17 @@
 import { Platform } from 'react-native';
 
-// Phones fall back to the system font for other scripts by themselves; a browser has to be told.
-const family = (name) => Platform.select({ web: `${name}, system-ui, sans-serif`, default: name });
+// For other scripts, phones fall back to the system font by themselves. A browser has to be told, and of the weight too.
+const face = (name, fontWeight) =>
+    Platform.select({
+        web: { fontFamily: `${name}, system-ui, sans-serif`, fontWeight },
+        default: { fontFamily: name },
+    });
 
 export const weights = {
-    regular: { fontFamily: family('Poppins_400Regular') },
-    medium: { fontFamily: family('Poppins_500Medium') },
-    semibold: { fontFamily: family('Poppins_600SemiBold') },
-    bold: { fontFamily: family('Poppins_700Bold') },
+    regular: face('Poppins_400Regular', '400'),
+    medium: face('Poppins_500Medium', '500'),
+    semibold: face('Poppins_600SemiBold', '600'),
+    bold: face('Poppins_700Bold', '700'),
 };
 
 const style = (fontSize, lineHeight, weight) => ({ fontSize, lineHeight, ...weights[weight] });

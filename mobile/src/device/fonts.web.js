@@ -23,9 +23,10 @@ function declare(family, url, descriptors) {
     return face;
 }
 
+// Each family is one weight already, so it answers for all of them and is never thickened.
 const declarePoppins = (part) =>
     Object.entries(POPPINS[part]).map(([family, url]) =>
-        declare(family, url, { unicodeRange: ranges[part], display: 'swap' }),
+        declare(family, url, { unicodeRange: ranges[part], weight: '100 900', display: 'swap' }),
     );
 
 export function loadFonts() {

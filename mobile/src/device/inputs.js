@@ -11,6 +11,8 @@ export const keyboardDismissMode = 'on-drag';
 /** A phone's multiline field grows by itself. */
 export function fitToContent() {}
 
+export const growsWithText = null;
+
 export const noFocusRing = null;
 
 export const canHover = false;

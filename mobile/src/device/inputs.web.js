@@ -19,6 +19,9 @@ export function fitToContent(textarea) {
     textarea.style.height = `${textarea.scrollHeight + textarea.offsetHeight - textarea.clientHeight}px`;
 }
 
+/** For a field of several lines. A browser without it keeps the field's height, and scrolls inside. */
+export const growsWithText = { fieldSizing: 'content' };
+
 /** For a field that shows focus by its own border. */
 export const noFocusRing = { outlineStyle: 'none' };
 

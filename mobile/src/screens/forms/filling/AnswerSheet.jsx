@@ -11,7 +11,7 @@ import { OptionField } from './OptionField';
 import { SignatureField } from './SignatureField';
 
 const FIELDS = {
-    text: (common) => <TextField {...common} multiline />,
+    text: (common) => <TextField {...common} multiline startsShort />,
     number: (common) => <TextField {...common} kind="number" />,
     date: (common) => <DateField {...common} isOptional />,
     choice: (common, { options }) => <OptionField {...common} options={options} />,
