@@ -1,4 +1,3 @@
-import { isManager } from '@tcb/domain/access';
 import { currentRecord } from '@tcb/domain/attendance';
 import { dateIn } from '@tcb/domain/dates';
 import { attendanceApi } from '../api/attendance';
@@ -6,11 +5,6 @@ import { useMinute } from './useMinute';
 import { useOne } from './useQuery';
 import { useViewer } from './useViewer';
 import { useWorkspace } from './useWorkspace';
-
-export function useIsManager() {
-    const viewer = useViewer();
-    return Boolean(viewer) && isManager(viewer);
-}
 
 /** The server's time, and the workspace's date. Both move on by themselves. */
 export function useWorkClock() {

@@ -7,6 +7,7 @@ import { useWorkspace } from './useWorkspace';
 /** Today's date in the workspace's time zone. It turns over at midnight there. */
 export function useToday() {
     const timeZone = useRecord('workspace', useWorkspace().workspaceId)?.timeZone;
-    const now = useMinute();
+    // The last instant of this minute, since the next one may be tomorrow's.
+    const now = useMinute() - 1;
     return useMemo(() => dateIn(timeZone, now), [timeZone, now]);
 }

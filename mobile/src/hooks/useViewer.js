@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { can, isAdmin } from '@tcb/domain/access';
+import { can, isAdmin, isManager } from '@tcb/domain/access';
 import { useRecord } from './useRecords';
 import { useWorkspace } from './useWorkspace';
 
@@ -22,4 +22,9 @@ export function useCan(right, resource) {
 export function useIsAdmin() {
     const viewer = useViewer();
     return Boolean(viewer) && isAdmin(viewer);
+}
+
+export function useIsManager() {
+    const viewer = useViewer();
+    return Boolean(viewer) && isManager(viewer);
 }

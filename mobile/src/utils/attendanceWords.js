@@ -3,7 +3,7 @@ import moment from 'moment';
 import { addDays } from '@tcb/domain/dates';
 import { distanceM } from '@tcb/domain/geography';
 import { formatNumber } from '@tcb/domain/numbers';
-import { calendarDate, timeOfDay } from './dates';
+import { shortDay, timeOfDay } from './dates';
 
 export const distanceText = (metres) =>
     Math.round(metres) < 1000
@@ -14,7 +14,7 @@ export const distanceText = (metres) =>
 export function workdayName(date, today) {
     if (date === today) return t('common.today');
     if (date === addDays(today, -1)) return t('common.yesterday');
-    return `${moment(date).format('ddd')} ${calendarDate(date)}`;
+    return shortDay(date);
 }
 
 /** How a day shows: 'out', 'in', 'done', or 'flagged' for one that is done without a check-out. */

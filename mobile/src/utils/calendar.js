@@ -1,15 +1,13 @@
 import { t } from 'i18next';
 import moment from 'moment';
 import { addDays } from '@tcb/domain/dates';
-import { calendarDate, timeOfDay } from './dates';
+import { shortDay, timeOfDay } from './dates';
 
 // A day is `YYYY-MM-DD`. An all-day event keeps its days everywhere; any other falls on the device's.
 
 export const dayOf = (time) => moment(time).format('YYYY-MM-DD');
 
 export const monthOf = (day) => ({ from: dayOf(moment(day).startOf('month')), to: dayOf(moment(day).endOf('month')) });
-
-export const shortDay = (time) => `${moment(time).format('ddd')} ${calendarDate(time)}`;
 
 /** Its first and last day. One that ends at midnight does not touch the day that then begins. */
 export function daysOf({ allDay, start, end }) {

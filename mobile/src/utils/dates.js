@@ -10,11 +10,13 @@ const daysAgo = (instant) => moment().startOf('day').diff(moment(instant).startO
 export const calendarDate = (instant) =>
     moment(instant).format(moment().isSame(instant, 'year') ? 'D MMM' : 'D MMM YYYY');
 
+export const shortDay = (time) => `${moment(time).format('ddd')} ${calendarDate(time)}`;
+
 export function dayName(instant) {
     const days = daysAgo(instant);
     if (days === 0) return t('common.today');
     if (days === 1) return t('common.yesterday');
-    return `${moment(instant).format('ddd')} ${calendarDate(instant)}`;
+    return shortDay(instant);
 }
 
 export const dayAndTime = (instant) => `${dayName(instant)} ${timeOfDay(instant)}`;

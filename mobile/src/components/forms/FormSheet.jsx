@@ -3,8 +3,11 @@ import { confirm } from '../../store/confirm';
 import { Sheet } from '../Sheet';
 import { Form } from './Form';
 
-/** A form from `useSchemaForm` in a sheet. Closing it asks before anything typed is thrown away. */
-export function FormSheet({ title, form, action, onClose, children }) {
+/**
+ * A form from `useSchemaForm` in a sheet. Closing it asks before anything typed is thrown away.
+ * `footer` stands under the submit button, and is the place for deleting.
+ */
+export function FormSheet({ title, form, action, footer, onClose, children }) {
     const { t } = useTranslation();
     async function closeOrAsk() {
         const question = { title: t('common.discardTitle'), action: t('common.discard'), isDestructive: true };
@@ -15,6 +18,7 @@ export function FormSheet({ title, form, action, onClose, children }) {
             <Form form={form} action={action ?? t('common.save')}>
                 {children}
             </Form>
+            {footer}
         </Sheet>
     );
 }

@@ -4,7 +4,7 @@ import { DEFAULT_PERMISSIONS } from '@tcb/domain/access';
 import { level as levelSchema } from '@tcb/domain/schemas/fields';
 import { workspacesApi } from '../../api/workspaces';
 import { FormSheet } from '../../components/forms/FormSheet';
-import { useActiveMembers } from '../../hooks/useMembers';
+import { useColleagues } from '../../hooks/useMembers';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { LevelField } from '../members/LevelField';
@@ -14,7 +14,7 @@ const cellSchema = z.object({ level: levelSchema });
 export function PermissionSheet({ cell: { resource, right, level, name }, onClose }) {
     const { t } = useTranslation();
     const { perform } = useWorkspace();
-    const staff = useActiveMembers().filter((member) => !member.isGuest);
+    const staff = useColleagues();
     const form = useSchemaForm(cellSchema, { level }, async (fields) => {
         await perform(workspacesApi.editPermissions({ [resource]: { [right]: fields.level } }));
         onClose();

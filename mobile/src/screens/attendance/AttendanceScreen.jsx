@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/Page';
 import { SegmentPager } from '../../components/SegmentPager';
 import { Segments } from '../../components/Segments';
-import { useIsManager } from '../../hooks/useMyAttendance';
+import { useIsManager } from '../../hooks/useViewer';
 import { MyDayPane } from './mine/MyDayPane';
 import { PlacesPane } from './places/PlacesPane';
 import { FlagsPane } from './team/FlagsPane';

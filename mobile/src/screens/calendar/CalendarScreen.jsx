@@ -11,7 +11,7 @@ import { sizes, space } from '../../constants/theme';
 import { useMonth } from '../../hooks/useEvents';
 import { useToday } from '../../hooks/useToday';
 import { useCan } from '../../hooks/useViewer';
-import { shortDay } from '../../utils/calendar';
+import { shortDay } from '../../utils/dates';
 import { DayList } from './DayList';
 import { EventSheet } from './EventSheet';
 import { MonthGrid } from './MonthGrid';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { QueryList } from '../../components/QueryList';
 import { colors, radii, space } from '../../constants/theme';
-import { shortDay } from '../../utils/calendar';
+import { shortDay } from '../../utils/dates';
 import { TaskRow } from '../tasks/TaskRow';
 import { EventRow } from './EventRow';
 

@@ -5,7 +5,7 @@ import { groupsApi } from '../../api/groups';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { PeopleField } from '../../components/forms/PeopleField';
 import { PickField } from '../../components/forms/PickField';
-import { useActiveMembers } from '../../hooks/useMembers';
+import { useColleagues } from '../../hooks/useMembers';
 import { useAllProjects } from '../../hooks/useProjects';
 import { useList } from '../../hooks/useQuery';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -28,7 +28,7 @@ export function EventAudienceFields({ form: { watch, setValue } }) {
 
     // Someone chosen earlier stays listed, so that they can be taken off.
     const offered = insiderIds && new Set([...insiderIds, ...attendeeIds]);
-    const people = useActiveMembers().filter(({ id, isGuest }) => !isGuest && (!offered || offered.has(id)));
+    const people = useColleagues().filter(({ id }) => !offered || offered.has(id));
 
     return (
         <>

@@ -23,7 +23,6 @@ import { useActiveMembers, useMemberName } from '../../hooks/useMembers';
 import { useList, useOne } from '../../hooks/useQuery';
 import { useViewer } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
 import { whenOf } from '../../utils/calendar';
 import { VISIBILITY_ICONS } from './EventRow';
 import { EventSheet } from './EventSheet';
@@ -61,7 +60,7 @@ function Attendees({ ids }) {
 
 function EventPage({ event, onDeleted }) {
     const { t } = useTranslation();
-    const { perform } = useWorkspace();
+    const { perform, memberId } = useWorkspace();
     useSeenGroup(`event:${event.id}`);
     const viewer = useViewer();
     const scope = useScope(event);
@@ -70,12 +69,11 @@ function EventPage({ event, onDeleted }) {
     const may = (right) => Boolean(viewer) && !scope?.archived && mayChangeEvent(viewer, right, event);
 
     const join = useAction(() => openInBrowser(event.meetingUrl));
-    const remove = useAction(async () => {
-        const question = { title: t('calendar.deleteTitle', event), action: t('common.delete'), isDestructive: true };
-        const message = event.attendeeIds.some((id) => id !== viewer.id) && t('calendar.deleteUntold');
-        if (!(await confirm({ ...question, message }))) return;
-        await perform(eventsApi.remove(event.id));
-        onDeleted();
+    const remove = useAction(() => perform(eventsApi.remove(event.id)).then(onDeleted), {
+        title: t('calendar.deleteTitle', event),
+        message: event.attendeeIds.some((id) => id !== memberId) && t('calendar.deleteUntold'),
+        action: t('common.delete'),
+        isDestructive: true,
     });
 
     return (

@@ -14,7 +14,7 @@ import { useMayDecide } from '../../hooks/useForms';
 import { useMemberName } from '../../hooks/useMembers';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { dayName, timeOfDay } from '../../utils/dates';
+import { dayAndTime } from '../../utils/dates';
 
 function RejectSheet({ decide, onClose }) {
     const { t } = useTranslation();
@@ -34,7 +34,7 @@ function Outcome({ submission: { status, decidedBy, decidedAt, reason } }) {
         <Card>
             <View>
                 <AppText variant="strong">{t(`forms.decided.${status}`, { name: useMemberName(decidedBy) })}</AppText>
-                <Caption>{`${dayName(decidedAt)}, ${timeOfDay(decidedAt)}`}</Caption>
+                <Caption>{dayAndTime(decidedAt)}</Caption>
             </View>
             {Boolean(reason) && <AppText selectable>{reason}</AppText>}
         </Card>

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formsApi } from '../../api/forms';
@@ -15,10 +14,10 @@ import { SharedBanner } from '../../components/SharedBanner';
 import { space } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useList, useOne } from '../../hooks/useQuery';
+import { useSheet } from '../../hooks/useSheet';
 import { useSpaces } from '../../hooks/useSpaces';
 import { useCan } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
 import { BuilderSheet } from './builder/BuilderSheet';
 import { FillSheet } from './filling/FillSheet';
 import { SpacesOfFormSheet } from './PublishSheet';
@@ -59,19 +58,16 @@ function LoadedForm({ template, onDeleted }) {
     const { perform } = useWorkspace();
     const submissions = useList(formsApi.submissions({ templateId: template.id }));
     const [canEdit, canDelete] = [useCan('edit', 'form'), useCan('delete', 'form')];
-    const [sheet, setSheet] = useState(null);
-    const opens = (name) => () => setSheet({ name });
-    const close = () => setSheet(null);
-
-    const remove = useAction(async () => {
-        const question = { title: t('forms.deleteTitle', template), message: t('forms.deleteMessage') };
-        if (!(await confirm({ ...question, action: t('common.delete'), isDestructive: true }))) return;
-        await perform(formsApi.remove(template.id));
-        onDeleted();
+    const { sheet, show } = useSheet({ template });
+    const remove = useAction(() => perform(formsApi.remove(template.id)).then(onDeleted), {
+        title: t('forms.deleteTitle', template),
+        message: t('forms.deleteMessage'),
+        action: t('common.delete'),
+        isDestructive: true,
     });
     const menu = [
-        canEdit && { icon: 'edit-2', title: t('forms.edit'), onPress: opens('builder') },
-        canEdit && { icon: 'globe', title: t('forms.publish'), onPress: opens('spaces') },
+        canEdit && { icon: 'edit-2', title: t('forms.edit'), onPress: () => show(BuilderSheet) },
+        canEdit && { icon: 'globe', title: t('forms.publish'), onPress: () => show(SpacesOfFormSheet) },
         canDelete && { icon: 'trash-2', title: t('forms.deleteForm'), isDanger: true, onPress: remove.onPress },
     ];
 
@@ -81,7 +77,11 @@ function LoadedForm({ template, onDeleted }) {
             subtitle={template.category}
             actions={
                 menu.some(Boolean) && (
-                    <RoundButton icon="more-horizontal" label={t('forms.menu')} onPress={opens('menu')} />
+                    <RoundButton
+                        icon="more-vertical"
+                        label={t('forms.menu')}
+                        onPress={() => show(MenuSheet, { title: template.name, items: menu })}
+                    />
                 )
             }
         >
@@ -89,13 +89,10 @@ function LoadedForm({ template, onDeleted }) {
                 isCards
                 list={submissions}
                 renderRow={renderSubmission}
-                header={<Overview template={template} onFill={(spaceId) => setSheet({ name: 'fill', spaceId })} />}
+                header={<Overview template={template} onFill={(spaceId) => show(FillSheet, { spaceId })} />}
                 empty={<Caption>{t('forms.noSubmissions')}</Caption>}
             />
-            {sheet?.name === 'menu' && <MenuSheet title={template.name} items={menu} onClose={close} />}
-            {sheet?.name === 'fill' && <FillSheet template={template} spaceId={sheet.spaceId} onClose={close} />}
-            {sheet?.name === 'builder' && <BuilderSheet template={template} onClose={close} />}
-            {sheet?.name === 'spaces' && <SpacesOfFormSheet template={template} onClose={close} />}
+            {sheet}
         </Page>
     );
 }

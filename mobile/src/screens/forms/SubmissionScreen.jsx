@@ -13,7 +13,7 @@ import { colors, space } from '../../constants/theme';
 import { useMemberName } from '../../hooks/useMembers';
 import { useOne } from '../../hooks/useQuery';
 import { useSpace } from '../../hooks/useSpaces';
-import { dayName, timeOfDay } from '../../utils/dates';
+import { dayAndTime } from '../../utils/dates';
 import { answerText } from './answerText';
 import { Decision } from './Decision';
 import { Signature } from './filling/Signature';
@@ -41,7 +41,7 @@ function Sender({ submission: { submitterId, createdAt, status } }) {
                     </AppText>
                     <GuestBadge memberId={submitterId} />
                 </View>
-                <Caption>{`${dayName(createdAt)}, ${timeOfDay(createdAt)}`}</Caption>
+                <Caption>{dayAndTime(createdAt)}</Caption>
             </View>
             <SubmissionPill status={status} />
         </Card>

@@ -11,7 +11,6 @@ import { useAction } from '../../hooks/useAction';
 import { useColleagues } from '../../hooks/useMembers';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
 import { changedFields } from '../../utils/changedFields';
 import { memberChanges } from '../../utils/people';
 
@@ -28,19 +27,19 @@ export function GroupSheet({ group, onClose }) {
         await perform(group ? groupsApi.edit(id, changes) : groupsApi.create({ id, ...fields }));
         onClose();
     });
-    const remove = useAction(async () => {
-        const isSure = await confirm({
-            title: t('groups.deleteTitle', { name }),
-            message: t('groups.deleteNote'),
-            action: t('groups.delete'),
-            isDestructive: true,
-        });
-        if (!isSure) return;
-        await perform(groupsApi.remove(id));
-        onClose();
+    const remove = useAction(() => perform(groupsApi.remove(id)).then(onClose), {
+        title: t('groups.deleteTitle', { name }),
+        message: t('groups.deleteNote'),
+        action: t('groups.delete'),
+        isDestructive: true,
     });
     return (
-        <FormSheet title={t(group ? 'groups.edit' : 'groups.new')} form={form} onClose={onClose}>
+        <FormSheet
+            title={t(group ? 'groups.edit' : 'groups.new')}
+            form={form}
+            footer={group && <Button look="danger" title={t('groups.delete')} {...remove} />}
+            onClose={onClose}
+        >
             <TextField name="name" label={t('common.name')} />
             <PeopleField
                 name="memberIds"
@@ -48,7 +47,6 @@ export function GroupSheet({ group, onClose }) {
                 hint={t('groups.membersHint')}
                 people={useColleagues()}
             />
-            {group && <Button look="danger" title={t('groups.delete')} {...remove} />}
         </FormSheet>
     );
 }

@@ -10,25 +10,22 @@ import { Row } from '../../components/Row';
 import { tones } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useAnswer } from '../../hooks/useQuery';
-import { confirm } from '../../store/confirm';
 import { calendarDate, timeOfDay } from '../../utils/dates';
+
+const AT_A_DESK = / on (?!Android|iOS)/;
 
 function DeviceRow({ device: { id, name, lastSeenAt, isThisOne }, onRevoked }) {
     const { t } = useTranslation();
-    const revoke = useAction(async () => {
-        const question = {
-            title: t('account.revokeTitle', { name }),
-            message: t('account.revokeWarning'),
-            action: t('account.signOut'),
-            isDestructive: true,
-        };
-        if (!(await confirm(question))) return;
-        await send(accountApi.revokeDevice(id));
-        await onRevoked();
+    const revoke = useAction(() => send(accountApi.revokeDevice(id)).then(onRevoked), {
+        title: t('account.revokeTitle', { name }),
+        message: t('account.revokeWarning'),
+        action: t('account.signOut'),
+        isDestructive: true,
     });
     return (
         <Row
-            icon={name.startsWith('Browser') ? 'monitor' : 'smartphone'}
+            icon={AT_A_DESK.test(name) ? 'monitor' : 'smartphone'}
+            lines={2}
             title={name}
             detail={t('account.lastSeen', { date: calendarDate(lastSeenAt), time: timeOfDay(lastSeenAt) })}
             end={

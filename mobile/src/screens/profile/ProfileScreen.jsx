@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
@@ -10,6 +10,7 @@ import { Page, PageScroll } from '../../components/Page';
 import { Section } from '../../components/Section';
 import { space } from '../../constants/theme';
 import { usePlacements } from '../../hooks/useOrganisation';
+import { useSheet } from '../../hooks/useSheet';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useViewer } from '../../hooks/useViewer';
 import { refreshAccount, useSession } from '../../store/session';
@@ -47,8 +48,8 @@ export function ProfileScreen() {
     const { t } = useTranslation();
     const account = useSession((session) => session.account);
     const signOut = useSignOut();
-    const [OpenSheet, setOpenSheet] = useState(null);
-    const opens = (sheet) => () => setOpenSheet(() => sheet);
+    const { sheet, show } = useSheet();
+    const opens = (Sheet) => () => show(Sheet);
 
     // The account is not in the change feed, and another device may have changed it.
     useEffect(() => {
@@ -79,7 +80,7 @@ export function ProfileScreen() {
                 <Workspaces workspaces={account.workspaces} />
                 <Button look="danger" icon="log-out" title={t('account.signOut')} {...signOut} />
             </PageScroll>
-            {OpenSheet && <OpenSheet onClose={() => setOpenSheet(null)} />}
+            {sheet}
         </Page>
     );
 }

@@ -6,20 +6,16 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useAction } from '../../hooks/useAction';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
 import { chooseWorkspace, leaveWorkspace } from '../../store/session';
 
 export function Workspaces({ workspaces }) {
     const { t } = useTranslation();
     const { workspaceId } = useWorkspace();
-    const leave = useAction(async () => {
-        const isSure = await confirm({
-            title: t('account.leaveTitle', { name: workspaces.find(({ id }) => id === workspaceId).name }),
-            message: t('account.leaveWarning'),
-            action: t('account.leave'),
-            isDestructive: true,
-        });
-        if (isSure) await leaveWorkspace(workspaceId);
+    const leave = useAction(() => leaveWorkspace(workspaceId), {
+        title: t('account.leaveTitle', { name: workspaces.find(({ id }) => id === workspaceId)?.name }),
+        message: t('account.leaveWarning'),
+        action: t('account.leave'),
+        isDestructive: true,
     });
     return (
         <Section title={t('account.workspaces')}>

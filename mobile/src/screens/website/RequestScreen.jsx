@@ -16,8 +16,7 @@ import { useAction } from '../../hooks/useAction';
 import { useOne } from '../../hooks/useQuery';
 import { useCan } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
-import { dayName, timeOfDay } from '../../utils/dates';
+import { dayAndTime } from '../../utils/dates';
 import { showError } from '../../utils/feedback';
 import { ReplyNote } from './ReplyNote';
 import { RequestHeading } from './RequestTile';
@@ -44,7 +43,7 @@ function Details({ request }) {
     const amount = amountOf(request);
     return (
         <Card style={styles.details}>
-            <RequestHeading isWhole request={request} detail={`${dayName(receivedAt)}, ${timeOfDay(receivedAt)}`} />
+            <RequestHeading isWhole request={request} detail={dayAndTime(receivedAt)} />
             <AppText selectable>{summary}</AppText>
             {amount && <Captioned label={t('website.amount')} text={amount} />}
             <Contact label={t('website.email')} text={email} linkOf={mailLink} />
@@ -61,11 +60,11 @@ export function RequestScreen({ route, navigation }) {
     const request = query.record;
     const [canEdit, canDelete] = [useCan('edit', 'website'), useCan('delete', 'website')];
 
-    const remove = useAction(async () => {
-        const question = { title: t('website.deleteTitle'), message: t('website.deleteMessage') };
-        if (!(await confirm({ ...question, action: t('common.delete'), isDestructive: true }))) return;
-        await perform(websiteApi.remove(request.id));
-        navigation.goBack();
+    const remove = useAction(() => perform(websiteApi.remove(request.id)).then(navigation.goBack), {
+        title: t('website.deleteTitle'),
+        message: t('website.deleteMessage'),
+        action: t('common.delete'),
+        isDestructive: true,
     });
 
     if (!request) {

@@ -13,7 +13,6 @@ import { monospace } from '../../constants/typography';
 import { copyText } from '../../device/clipboard';
 import { useAction } from '../../hooks/useAction';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
 import { briefTime } from '../../utils/dates';
 import { showDone } from '../../utils/feedback';
 import { SITE_ICONS } from './wording';
@@ -52,11 +51,11 @@ export function SiteCard({ site }) {
         await perform(websiteApi.test(site.id));
         showDone(t('website.testSent'));
     });
-    const unlink = useAction(async () => {
-        const question = { title: t('website.unlinkTitle', site), message: t('website.unlinkMessage') };
-        if (await confirm({ ...question, action: t('website.unlinkSite'), isDestructive: true })) {
-            await perform(websiteApi.unlink(site.id));
-        }
+    const unlink = useAction(() => perform(websiteApi.unlink(site.id)), {
+        title: t('website.unlinkTitle', site),
+        message: t('website.unlinkMessage'),
+        action: t('website.unlinkSite'),
+        isDestructive: true,
     });
     const heard = site.lastDeliveryAt
         ? t('website.lastDelivery', { time: briefTime(site.lastDeliveryAt) })

@@ -12,7 +12,6 @@ import { useAction } from '../../../hooks/useAction';
 import { useColleagues } from '../../../hooks/useMembers';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import { confirm } from '../../../store/confirm';
 import { changedFields } from '../../../utils/changedFields';
 import { memberChanges } from '../../../utils/people';
 import { SpotFields } from './SpotFields';
@@ -34,22 +33,23 @@ export function PlaceSheet({ place, onClose }) {
         onClose();
     });
 
-    const remove = useAction(async () => {
-        const question = {
-            title: t('attendance.places.deleteTitle', { name }),
-            message: t('attendance.places.deleteNote'),
-            action: t('attendance.places.delete'),
-            isDestructive: true,
-        };
-        if (await confirm(question)) await perform(attendanceApi.removePlace(id)).then(onClose);
+    const remove = useAction(() => perform(attendanceApi.removePlace(id)).then(onClose), {
+        title: t('attendance.places.deleteTitle', { name }),
+        message: t('attendance.places.deleteNote'),
+        action: t('attendance.places.delete'),
+        isDestructive: true,
     });
 
     return (
-        <FormSheet title={t(place ? 'attendance.places.edit' : 'attendance.places.new')} form={form} onClose={onClose}>
+        <FormSheet
+            title={t(place ? 'attendance.places.edit' : 'attendance.places.new')}
+            form={form}
+            footer={place && <Button look="danger" title={t('attendance.places.delete')} {...remove} />}
+            onClose={onClose}
+        >
             <TextField name="name" label={t('common.name')} />
             <SpotFields form={form} />
             <PeopleField name="assignedMemberIds" label={t('attendance.places.members')} people={useColleagues()} />
-            {place && <Button look="danger" title={t('attendance.places.delete')} {...remove} />}
         </FormSheet>
     );
 }

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '../../../components/Page';
 import { Prompt } from '../../../components/Prompt';
 import { tones } from '../../../constants/theme';
-import { useIsManager } from '../../../hooks/useMyAttendance';
-import { useViewer } from '../../../hooks/useViewer';
+import { useIsManager, useViewer } from '../../../hooks/useViewer';
 import { PlacesPane } from './PlacesPane';
 
 export function PlacesScreen() {

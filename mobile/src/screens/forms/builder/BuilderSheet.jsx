@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { LEVELS } from '@tcb/domain/access';
 import { newFormSchema } from '@tcb/domain/schemas/forms';
 import { formsApi } from '../../../api/forms';
-import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { TextField } from '../../../components/forms/TextField';
 import { newId } from '../../../device/ids';
@@ -12,10 +11,9 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { saveOrAsk } from '../../../store/saveOrAsk';
 import { changedFields } from '../../../utils/changedFields';
+import { LevelField } from '../../members/LevelField';
 import { CategoryField } from './CategoryField';
 import { FieldList } from './FieldList';
-
-const LEVEL_OPTIONS = Array.from({ length: LEVELS.admin }, (_, index) => ({ value: index + 1, label: `${index + 1}` }));
 
 const BLANK = { name: '', category: '', fields: [], approverLevel: LEVELS.manager };
 
@@ -50,12 +48,7 @@ export function BuilderSheet({ template, onClose }) {
             <TextField name="name" label={t('common.name')} />
             <CategoryField />
             <FieldList />
-            <ChoiceField
-                name="approverLevel"
-                label={t('forms.approverLevel')}
-                hint={t('forms.approverHint')}
-                options={LEVEL_OPTIONS}
-            />
+            <LevelField name="approverLevel" label={t('forms.approverLevel')} hint={t('forms.approverHint')} />
         </FormSheet>
     );
 }

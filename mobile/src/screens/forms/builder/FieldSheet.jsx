@@ -29,13 +29,15 @@ export function FieldSheet({ field, onSave, onRemove, onClose }) {
             title={t(onRemove ? 'forms.editField' : 'forms.newField')}
             form={form}
             action={t(onRemove ? 'forms.apply' : 'forms.addToForm')}
+            footer={
+                onRemove && <Button look="danger" icon="trash-2" title={t('forms.removeField')} onPress={onRemove} />
+            }
             onClose={onClose}
         >
             <TextField name="label" label={t('forms.label')} />
             <ChoiceField name="type" label={t('forms.type')} options={types} />
             <OptionLines />
             <ChoiceField name="required" label={t('forms.answer')} options={needs} />
-            {onRemove && <Button look="danger" icon="trash-2" title={t('forms.removeField')} onPress={onRemove} />}
         </FormSheet>
     );
 }
