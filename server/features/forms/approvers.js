@@ -1,12 +1,11 @@
 import { levelToApprove } from '@tcb/domain/forms';
+import { activeStaff } from '../members/staff.js';
 
 /** The active staff, other than the viewer, who may approve a submission or anything else with its level and space. */
 export function otherApprovers({ db, viewer }, submission) {
     const inItsSpace = db.selectFrom('audienceMembers').select('memberId').where('audience', '=', submission.audience);
-    return db
-        .selectFrom('members')
+    return activeStaff(db, viewer.workspaceId)
         .select('id')
-        .where((eb) => eb.and({ workspaceId: viewer.workspaceId, active: true, isGuest: false }))
         .where('level', '>=', levelToApprove(viewer.permissions, submission))
         .where('id', '!=', viewer.id)
         .$if(Boolean(submission.spaceId), (staff) => staff.where('id', 'in', inItsSpace));

@@ -9,11 +9,12 @@ export async function revokeInvite(tx, { params }) {
     return invite.id;
 }
 
-async function revokeWhere(tx, columns) {
+async function revokeWhere(tx, matches) {
     const revoked = await tx.db
         .updateTable('invites')
         .set((eb) => ({ revokedAt: tx.now, version: eb('version', '+', 1) }))
-        .where((eb) => eb.and({ workspaceId: tx.workspaceId, ...columns }))
+        .where('workspaceId', '=', tx.workspaceId)
+        .where(matches)
         .where('revokedAt', 'is', null)
         .returning('id')
         .execute();
@@ -26,8 +27,19 @@ export async function deleteInvitesTo(tx, spaceId) {
 }
 
 /** Someone who stops being an admin must not be able to come back through a link of their own. */
-export const revokeInvitesBy = (tx, memberId) => revokeWhere(tx, { createdBy: memberId });
+export const revokeInvitesBy = (tx, memberId) => revokeWhere(tx, (eb) => eb('createdBy', '=', memberId));
 
-export const revokeInvitesTo = (tx, email) => revokeWhere(tx, { email });
+export const revokeInvitesTo = (tx, email) => revokeWhere(tx, (eb) => eb('email', '=', email));
 
-export const revokeGuestInvites = (tx, spaceId, email) => revokeWhere(tx, { spaceId, email, uses: 0 });
+/** The links for several people that are still open, and that a member who joined at `joinedAt` may have come by. */
+export const revokeSharedLinks = (tx, joinedAt) =>
+    revokeWhere(tx, (eb) =>
+        eb.and([
+            eb('uses', '>', 0),
+            eb('uses', '<', eb.ref('maxUses')),
+            eb('createdAt', '<=', joinedAt),
+            eb('expiresAt', '>', tx.now),
+        ]),
+    );
+
+export const revokeGuestInvites = (tx, spaceId, email) => revokeWhere(tx, (eb) => eb.and({ spaceId, email, uses: 0 }));

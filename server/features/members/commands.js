@@ -3,9 +3,10 @@ import { isAdmin, LEVELS } from '@tcb/domain/access';
 import { audiences } from '@tcb/domain/audiences';
 import { invalid, Refusal } from '../../platform/errors.js';
 import { findUser } from '../auth/users.js';
-import { revokeInvitesBy, revokeInvitesTo } from '../invites/revoking.js';
+import { revokeInvitesBy, revokeInvitesTo, revokeSharedLinks } from '../invites/revoking.js';
 import { peopleLeft } from '../projects/containers.js';
 import { placesOfGuest, removeGuest } from '../spaces/guests.js';
+import { activeStaff } from './staff.js';
 
 export const findMemberOfUser = (tx, userId) =>
     tx.db
@@ -44,21 +45,18 @@ export async function renameMember(tx, memberId, displayName) {
 
 /** Refuses ids that are not active staff of this workspace. */
 export async function demandStaff(tx, field, memberIds) {
-    const { count } = await tx.db
-        .selectFrom('members')
+    const { count } = await activeStaff(tx.db, tx.workspaceId)
         .select((eb) => eb.fn.countAll().as('count'))
         .where('id', 'in', memberIds)
-        .where((eb) => eb.and({ workspaceId: tx.workspaceId, active: true, isGuest: false }))
         .executeTakeFirstOrThrow();
     if (count < memberIds.length) throw invalid(field, 'Choose only active staff of this workspace');
 }
 
 // Commands of one workspace run one after another, so two at once cannot both pass this.
 async function demandAnotherAdmin(tx, memberId) {
-    const other = await tx.db
-        .selectFrom('members')
+    const other = await activeStaff(tx.db, tx.workspaceId)
         .select('id')
-        .where((eb) => eb.and({ workspaceId: tx.workspaceId, active: true, isGuest: false, level: LEVELS.admin }))
+        .where('level', '=', LEVELS.admin)
         .where('id', '!=', memberId)
         .executeTakeFirst();
     if (!other) throw new Refusal(400, 'last_admin', 'A workspace needs an admin. Make someone else level 10 first.');
@@ -73,6 +71,7 @@ async function changeStanding(tx, member, { level = member.level, active = membe
     if (member.isGuest && level !== member.level) throw invalid('level', 'A guest has no level');
     // A link works for whoever opens it, so it would let them back in under another account.
     if (!active) await revokeInvitesTo(tx, member.email);
+    if (member.active && !active && !leftAt && !member.isGuest) await revokeSharedLinks(tx, member.createdAt);
     await updateMember(tx, member, { level, active, ...(active !== member.active && { leftAt }) });
     if (!active || level < member.level) tx.accessLost([member.id]);
     else tx.accessGained([member.id]);

@@ -75,3 +75,22 @@ test('deactivating ends access, sockets and open invites, and keeps what they wr
     assert.equal(await sam.status('POST', '/workspaces/join', await admin.post('/invites')), 403);
     assert.equal((await admin.all(`/threads/${threadId}/messages`))[0].text, 'Last words');
 });
+
+test('deactivating closes the shared link that they joined by, but no later one, and leaving closes none', async () => {
+    const admin = await signUpAdmin(server);
+    const join = async ({ code }) => {
+        const person = await signUp(server);
+        return Object.assign(person, await person.post('/workspaces/join', { code }));
+    };
+    const openLinks = async () => (await admin.all('/invites')).map(({ id }) => id);
+    const theirs = await admin.post('/invites', { maxUses: 25 });
+    const [sam, jo] = [await join(theirs), await join(theirs)];
+    const later = await admin.post('/invites', { maxUses: 25 });
+    await join(later);
+
+    await jo.post('/workspace/leave');
+    assert.deepEqual(await openLinks(), [later.id, theirs.id]);
+    await admin.patch(`/members/${sam.id}`, { active: false });
+    assert.deepEqual(await openLinks(), [later.id]);
+    await assert.rejects(join(theirs), /was withdrawn/);
+});

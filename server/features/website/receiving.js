@@ -4,6 +4,7 @@ import { USUAL_KIND } from '@tcb/domain/website';
 import { rowsById } from '../../platform/database/rows.js';
 import { notFound } from '../../platform/errors.js';
 import { Scope } from '../../platform/scope.js';
+import { activeStaff } from '../members/staff.js';
 import { notify } from '../notifications/notify.js';
 import { readDelivery } from './deliveries.js';
 import { presentRequest } from './requests.js';
@@ -21,10 +22,8 @@ async function findSite(db, id, workspaceId) {
 
 async function deskStaffIds({ db, workspaceId }) {
     const [{ permissions }] = await rowsById(db, 'workspaces', [workspaceId]);
-    const staff = await db
-        .selectFrom('members')
+    const staff = await activeStaff(db, workspaceId)
         .select('id')
-        .where((eb) => eb.and({ workspaceId, active: true, isGuest: false }))
         .where('level', '>=', permissions.website.view)
         .execute();
     return staff.map(({ id }) => id);

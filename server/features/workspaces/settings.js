@@ -1,4 +1,5 @@
 import { LEVELS, RESOURCES } from '@tcb/domain/access';
+import { activeStaff } from '../members/staff.js';
 
 /** Node still lists these under names that their cities have dropped. */
 const RENAMED_ZONES = {
@@ -19,12 +20,7 @@ async function thoseWhoLoseSight(tx, before, after) {
     const losesSight = (level) => RESOURCES.some((each) => level >= before[each].view && level < after[each].view);
     const levels = Array.from({ length: LEVELS.admin }, (_, n) => n + 1).filter(losesSight);
     if (levels.length === 0) return [];
-    const staff = await tx.db
-        .selectFrom('members')
-        .select('id')
-        .where((eb) => eb.and({ workspaceId: tx.workspaceId, active: true, isGuest: false }))
-        .where('level', 'in', levels)
-        .execute();
+    const staff = await activeStaff(tx.db, tx.workspaceId).select('id').where('level', 'in', levels).execute();
     return staff.map(({ id }) => id);
 }
 

@@ -5,7 +5,7 @@ import { Pill } from '../../components/Pill';
 import { Row } from '../../components/Row';
 import { tones } from '../../constants/theme';
 
-export function StandingPill({ member }) {
+export function MemberPill({ member }) {
     const { t } = useTranslation();
     if (member.leftAt) return <Pill label={t('members.left')} tone={tones.amber} />;
     if (!member.active) return <Pill label={t('members.deactivated')} tone={tones.red} />;
@@ -22,7 +22,7 @@ export function MemberRow({ member, placement, onPress }) {
             start={<Avatar name={member.displayName} />}
             title={member.displayName}
             detail={[placement, member.email].filter(Boolean).join(' · ')}
-            end={<StandingPill member={member} />}
+            end={<MemberPill member={member} />}
             onPress={onPress}
         />
     );

@@ -9,6 +9,7 @@ import { PickField } from '../../components/forms/PickField';
 import { useUnits } from '../../hooks/useOrganisation';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { confirm } from '../../store/confirm';
 import { changedFields } from '../../utils/changedFields';
 import { DepartmentField } from '../admin/DepartmentField';
 import { LevelField } from './LevelField';
@@ -30,7 +31,7 @@ function RankField() {
 
 export function MemberSheet({ member, onClose }) {
     const { t } = useTranslation();
-    const { perform } = useWorkspace();
+    const { perform, memberId } = useWorkspace();
     const { id, level, active, departmentId, rankId } = member;
 
     async function saveChanged(call, fields) {
@@ -38,8 +39,19 @@ export function MemberSheet({ member, onClose }) {
         if (Object.keys(changes).length > 0) await perform(call(id, changes));
     }
 
+    /** Nobody can undo this for themselves. */
+    async function agreesToStepDown(fields) {
+        if (id !== memberId || (fields.active && fields.level === level)) return true;
+        return confirm({
+            title: t('members.stepDownTitle'),
+            message: t('members.stepDownWarning'),
+            action: t('members.stepDown'),
+            isDestructive: true,
+        });
+    }
     const before = member.isGuest ? { active } : { level, active, departmentId, rankId };
     const form = useSchemaForm(schema, before, async (fields) => {
+        if (!(await agreesToStepDown(fields))) return;
         await saveChanged(membersApi.place, placementSchema.parse(fields));
         // Last, because an admin who steps down can save nothing after it.
         await saveChanged(membersApi.edit, memberEditSchema.parse(fields));
@@ -62,7 +74,7 @@ export function MemberSheet({ member, onClose }) {
             <ChoiceField
                 name="active"
                 label={t('members.access')}
-                hint={t(member.leftAt ? 'members.leftHint' : 'members.accessHint')}
+                hint={t(`members.accessHints.${(member.leftAt && 'left') || (member.isGuest ? 'guest' : 'staff')}`)}
                 options={standings}
             />
         </FormSheet>

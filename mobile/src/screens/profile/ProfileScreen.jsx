@@ -14,7 +14,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { useSignOut } from '../../hooks/useSignOut';
 import { useViewer } from '../../hooks/useViewer';
 import { refreshAccount, useSession } from '../../store/session';
-import { StandingPill } from '../members/MemberRow';
+import { MemberPill } from '../members/MemberRow';
 import { AddressProofSheet } from './AddressProofSheet';
 import { NameSheet } from './NameSheet';
 import { PasswordSheet } from './PasswordSheet';
@@ -36,7 +36,7 @@ function WhoIAm({ user: { displayName, email } }) {
                 {Boolean(placement) && <Caption>{placement}</Caption>}
                 {viewer && (
                     <View style={styles.standing}>
-                        <StandingPill member={viewer} />
+                        <MemberPill member={viewer} />
                     </View>
                 )}
             </View>
