@@ -1,5 +1,8 @@
+import { ROOT } from '../scripts/lib/run.js';
 import { signUpAdmin } from '../server/testing/client.js';
+import { spawnServer } from '../server/testing/process.js';
 import { expect, test } from './support/fixtures.js';
+import { newAccount } from './support/signUp.js';
 
 test('a member confirms their address with a mailed code @phone', async ({ open, team, mailbox }) => {
     const sam = await open(team.sam);
@@ -68,6 +71,33 @@ test('a deactivated member is put out at once, and the last admin is kept @phone
         await mina.button('Save').click();
         await expect(sam.text('You are no longer a member of Acme.')).toBeVisible();
     }
+    await mina.button('Step down').click();
     await expect(mina.role('alert')).toHaveText(/needs an admin/);
     await expect.poll(() => sam.page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Riverside');
+});
+
+test('a server without mail that admits by invite offers only the ways in that work @phone', async ({ open }) => {
+    const server = await spawnServer(ROOT, { SIGN_UPS: 'invite' });
+    try {
+        const mina = await open(await signUpAdmin(server), '/', { baseURL: server.url });
+        await mina.press('Invite', 'Create invite');
+        await expect(mina.text(/^This address works only on the server's own computer/)).toBeVisible();
+
+        const sam = await open(null, null, { baseURL: server.url });
+        await Promise.all([sam.page.waitForResponse('**/auth/options'), sam.page.goto('/sign-in/code')]);
+        await expect(sam.text(/^From Profile on a signed-in device/)).toBeVisible();
+        await expect(sam.button('Mail me a code')).toHaveCount(0);
+
+        await sam.press('Sign in with a password', 'Create an account');
+        await sam.fill({ 'Invite code or link': 'AAAA-AAAA-AAAA' });
+        await sam.press('Continue');
+        await expect(sam.role('alert')).toHaveText(/^No invite has this code/);
+        await sam.fill({ 'Invite code or link': await mina.text(/^\w{4}-\w{4}-\w{4}$/).innerText() });
+        await sam.press('Continue');
+        await sam.fill(newAccount('Sam Lee'));
+        await sam.press('Sign up and join');
+        await expect(sam.role('heading', 'Sam Lee')).toBeVisible();
+    } finally {
+        await server.remove();
+    }
 });

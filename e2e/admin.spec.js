@@ -1,3 +1,4 @@
+import { addColleague } from '../server/testing/client.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 
 test('an admin sets up the organisation, and a change of rights reaches an open app', async ({ open, team }) => {
@@ -67,4 +68,17 @@ test('a member changes their name, signs out a lost device and leaves @phone', a
     await sam.button('Leave').click();
     await expect(sam.button('Create workspace')).toBeVisible();
     expect(await team.admin.get(`/members/${team.sam.id}`)).toMatchObject({ displayName: 'Samuel Lee', active: false });
+});
+
+test('a whole department is chosen at once @phone', async ({ open, team: { admin } }) => {
+    const design = await admin.post('/departments', { name: 'Design' });
+    const designers = await Promise.all(['Ada', 'Ben', '김지호'].map((name) => addColleague(admin, name)));
+    for (const { id } of designers) await admin.patch(`/members/${id}/placement`, { departmentId: design.id });
+    const mina = await open(admin, '/groups');
+    await mina.press('New work group');
+    await mina.fill({ Name: 'Designers', 'Find people': 'design' });
+    await mina.press('Choose all 3', 'Save');
+    await expect(mina.text('3 members')).toBeVisible();
+    const [{ memberIds }] = await admin.all('/groups');
+    expect(memberIds.sort()).toEqual(designers.map(({ id }) => id).sort());
 });

@@ -93,3 +93,27 @@ test('a guest fills in a published form with a file and a signature, and learns 
     await expect(ana.text('Rejected by Mina Park')).toBeVisible();
     await expect(ana.text('That wall is listed.')).toBeVisible();
 });
+
+test('a long form keeps its title within reach after an error, and a text answer grows @phone', async ({
+    open,
+    team,
+}) => {
+    const fields = [...'abcdefghijkl'].map((key) => ({ key, label: `Question ${key}`, type: 'text', required: true }));
+    const form = await buildForm(team.admin, { fields });
+    const sam = await open(team.sam, `/forms/${form.id}`);
+    await sam.press('Fill in', 'Submit');
+    const first = sam.field('Question a');
+    await expect(first).toBeFocused();
+    const stuckFrames = (field) => {
+        const stuck = [];
+        for (let each = field; each; each = each.parentElement)
+            if (each.scrollTop > 0 && getComputedStyle(each).overflowY === 'hidden') stuck.push(each.scrollTop);
+        return stuck;
+    };
+    await first.evaluate((field) => field.scrollIntoView());
+    expect(await first.evaluate(stuckFrames)).toEqual([]);
+
+    const { height } = await first.boundingBox();
+    await first.fill('One\nTwo\nThree');
+    expect((await first.boundingBox()).height).toBeGreaterThan(1.5 * height);
+});

@@ -6,6 +6,7 @@ const authCall = (path, body) => ({ method: 'POST', path, body, isPublic: true, 
 
 export const accountApi = {
     checkServer: (serverUrl) => ({ path: '/health', baseURL: `${serverUrl}/api`, isPublic: true }),
+    options: () => ({ path: '/auth/options', isPublic: true }),
     signUp: (fields) => authCall('/auth/signup', { ...fields, deviceName }),
     signIn: (fields) => authCall('/auth/login', { ...fields, deviceName }),
     signInWithCode: (fields) => authCall('/auth/code', { ...fields, deviceName }),

@@ -8,6 +8,7 @@ import { calendarDate } from '../utils/dates';
 import { showDone } from '../utils/feedback';
 import { AppText, Caption } from './AppText';
 import { Button } from './Button';
+import { LocalAddressNotice } from './LocalAddressNotice';
 import { QrCode } from './QrCode';
 
 /** An invite as a QR code, a code and a link. */
@@ -30,6 +31,7 @@ export function InviteHandover({ invite }) {
                 </Caption>
                 <Caption>{t('members.worksUntil', { date: calendarDate(invite.expiresAt) })}</Caption>
             </View>
+            <LocalAddressNotice url={invite.url} />
             <View style={styles.buttons}>
                 <Button icon="copy" title={t('members.copyLink')} style={styles.button} {...copy} />
                 {shareText && (

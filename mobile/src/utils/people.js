@@ -14,10 +14,11 @@ export function initialsOf(name) {
 
 export const byName = (a, b) => a.displayName.localeCompare(b.displayName);
 
-export const filterPeople = (people, query) =>
-    query.trim()
-        ? people.filter(({ displayName, email }) => matchesQuery(`${displayName} ${email ?? ''}`, query))
-        : people;
+/** By name and address, and by department and rank too given the `placementOf` of `usePlacements`. */
+export function filterPeople(people, query, placementOf) {
+    const wordsOf = (person) => [person.displayName, person.email, placementOf?.(person)].join(' ');
+    return query.trim() ? people.filter((person) => matchesQuery(wordsOf(person), query)) : people;
+}
 
 /** A changed selection, as the server takes it. */
 export const memberChanges = (before, after) => ({

@@ -5,8 +5,10 @@ import { forbidden } from '../../platform/errors.js';
 
 const exists = async (query) => Boolean(await query.select('id').limit(1).executeTakeFirst());
 
+export const needsInviteToSignUp = async (config, db) => config.needsInvite && exists(db.selectFrom('users'));
+
 export async function demandInviteToSignUp({ db, now, services }, code = '') {
-    if (!services.config.needsInvite || !(await exists(db.selectFrom('users')))) return;
+    if (!(await needsInviteToSignUp(services.config, db))) return;
     const open = db
         .selectFrom('invites')
         .where('code', '=', code)

@@ -6,7 +6,10 @@ import { useServer } from '../../testing/server.js';
 const server = useServer({ SIGN_UPS: 'invite' });
 
 test('with closed sign-ups, only the first account and the invited get in, and only admins found workspaces', async () => {
+    const options = () => new Client(server.url).get('/auth/options');
+    assert.equal((await options()).needsInvite, false);
     const admin = await signUpAdmin(server);
+    assert.equal((await options()).needsInvite, true);
     const signUp = (inviteCode) =>
         new Client(server.url).request('POST', '/auth/signup', {
             email: 'sam@example.com',

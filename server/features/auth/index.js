@@ -6,6 +6,13 @@ import * as signIn from './signIn.js';
 export const auth = {
     routes: [
         {
+            method: 'GET',
+            path: '/auth/options',
+            summary: 'Say whether codes can be mailed, and whether signing up needs an invite',
+            access: 'public',
+            handle: signIn.readOptions,
+        },
+        {
             method: 'POST',
             path: '/auth/signup',
             summary: 'Make an account and sign in',

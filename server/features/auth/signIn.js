@@ -4,7 +4,7 @@ import { clearSessionCookies, readRefreshCookie, wantsCookies } from '../../plat
 import { ACCOUNTS } from '../../platform/writing/writer.js';
 import { codeMail, dropCodes, issueCode, SIGN_IN_SOURCES, spendCode } from './codes.js';
 import { addDevice, endDevices, rotateDevice } from './devices.js';
-import { demandInviteToSignUp } from './gate.js';
+import { demandInviteToSignUp, needsInviteToSignUp } from './gate.js';
 import { findUser, findUserByEmail, hashPassword, isPasswordOf, updateUser } from './users.js';
 
 export const WRONG_CODE = 'This code is wrong or has expired';
@@ -18,6 +18,11 @@ export const noMail = () =>
     new Refusal(400, 'no_mail', 'This server sends no mail. Get a code from a signed-in device or from its operator.');
 
 const writeAccounts = async (services, command) => (await services.write(ACCOUNTS, command)).result;
+
+export const readOptions = async ({ config, db, mailer }) => ({
+    sendsMail: mailer.enabled,
+    needsInvite: await needsInviteToSignUp(config, db),
+});
 
 export async function signUp(services, { body: { email, displayName, password, inviteCode, deviceName } }) {
     const user = { id: randomUUID(), email, displayName, passwordHash: await hashPassword(password) };

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space, tones } from '../../constants/theme';
+import { usePlacements } from '../../hooks/useOrganisation';
 import { filterPeople } from '../../utils/people';
 import { Caption } from '../AppText';
 import { Avatar } from '../Avatar';
+import { Button } from '../Button';
 import { Chip, chipRow } from '../Chip';
 import { Glyph } from '../Glyph';
 import { GuestBadge } from '../GuestBadge';
@@ -16,14 +18,17 @@ import { SearchBox } from './TextBox';
 const MOST_ROWS = 5;
 const MOST_CHIPS = 20;
 
-/** Picks member ids from `people`. A long list is narrowed by typing rather than scrolled. */
+/** Picks member ids from `people`. A long list is narrowed by a name, department or rank rather than scrolled. */
 export function PeopleField({ name, label, hint, people, emptyHint }) {
     const { t } = useTranslation();
     const { value: chosenIds, onChange, error } = useField(name);
     const [query, setQuery] = useState('');
     const isLong = people.length > MOST_ROWS;
     const chosen = people.filter(({ id }) => chosenIds.includes(id));
-    const matches = filterPeople(people, query);
+    const matches = filterPeople(people, query, usePlacements());
+    const matchIds = new Set(matches.map(({ id }) => id));
+    const otherIds = chosenIds.filter((id) => !matchIds.has(id));
+    const hasAll = chosenIds.length - otherIds.length === matchIds.size;
 
     const toggle = (id) =>
         onChange(chosenIds.includes(id) ? chosenIds.filter((each) => each !== id) : [...chosenIds, id]);
@@ -78,6 +83,13 @@ export function PeopleField({ name, label, hint, people, emptyHint }) {
             </View>
             {matches.length > MOST_ROWS && (
                 <Caption>{t('common.typeForMore', { count: matches.length - MOST_ROWS })}</Caption>
+            )}
+            {isLong && matches.length > 1 && (
+                <Button
+                    look="tinted"
+                    title={t(hasAll ? 'common.chooseNone' : 'common.chooseAll', { count: matches.length })}
+                    onPress={() => onChange(hasAll ? otherIds : [...otherIds, ...matchIds])}
+                />
             )}
             {query !== '' && matches.length === 0 && <Caption>{t('common.nobodyMatches')}</Caption>}
         </Labelled>

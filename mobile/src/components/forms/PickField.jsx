@@ -13,7 +13,7 @@ const MOST_CHIPS = 8;
 const MOST_BROWSED = 50;
 
 /** A `ChoiceField` for any number of `options`. A long list is narrowed by typing. */
-export function PickField({ options, ...field }) {
+export function PickField({ options, placeholder, ...field }) {
     const { t } = useTranslation();
     const { value } = useField(field.name);
     const [query, setQuery] = useState('');
@@ -24,6 +24,7 @@ export function PickField({ options, ...field }) {
     const search = (options.length > MOST_CHIPS || query !== '') && (
         <SearchBox
             label={t('common.findAmong', { name: field.label })}
+            placeholder={placeholder}
             value={query}
             onChangeText={setQuery}
             style={styles.search}

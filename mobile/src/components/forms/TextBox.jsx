@@ -40,12 +40,12 @@ export function TextBox({ label, icon, end, isInvalid, multiline, startsShort, s
     );
 }
 
-export function SearchBox({ label, ...props }) {
+export function SearchBox({ label, placeholder = label, ...props }) {
     return (
         <TextBox
             icon="search"
             label={label}
-            placeholder={label}
+            placeholder={placeholder}
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint="search"

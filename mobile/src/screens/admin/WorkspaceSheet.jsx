@@ -28,6 +28,7 @@ export function WorkspaceSheet({ workspace: { name, timeZone }, onClose }) {
                 name="timeZone"
                 label={t('admin.timeZone')}
                 hint={t('admin.timeZoneHint')}
+                placeholder={t('admin.findZone')}
                 options={zones.map((value) => ({ value, label: value.replace(/_/g, ' ') }))}
             />
         </FormSheet>

@@ -7,8 +7,10 @@ import { Card } from '../../components/Card';
 import { Bone, Skeleton } from '../../components/LoadingRows';
 import { sizes, space } from '../../constants/theme';
 import { useCheckButton } from '../../hooks/useCheckButton';
+import { useOpenScreen } from '../../hooks/useLayout';
 import { useIsLocationDenied } from '../../hooks/useLocating';
 import { useMyAttendance } from '../../hooks/useMyAttendance';
+import { useIsManager } from '../../hooks/useViewer';
 import { hoursAndPlace } from '../../utils/attendanceWords';
 import { DayTimes } from './DayTimes';
 import { DeniedNotice, FailureNotice } from './LocationNotices';
@@ -40,6 +42,8 @@ export function CheckInCard({ isFull }) {
     const mine = useMyAttendance();
     const { failure, ...press } = useCheckButton(mine);
     const isDenied = useIsLocationDenied();
+    const isManager = useIsManager();
+    const openScreen = useOpenScreen();
     const { state, day, places } = mine;
     if (!mine.isLoaded) {
         return (
@@ -50,6 +54,7 @@ export function CheckInCard({ isFull }) {
     }
 
     const isBlocked = state === 'out' && isDenied;
+    const isPlaceless = state === 'out' && places.length === 0;
     const whereToCheckIn = places.map(({ name }) => name).join(', ') || t('attendance.noPlace');
     const button = {
         out: <Button icon="map-pin" title={t('attendance.checkIn')} disabled={isBlocked} {...press} />,
@@ -68,6 +73,15 @@ export function CheckInCard({ isFull }) {
             {isFull && <DayTimes day={day} />}
             {isFull && button}
             {isBlocked ? <DeniedNotice /> : <FailureNotice message={failure} />}
+            {isPlaceless && isManager && (isFull || Boolean(failure)) && (
+                <Button
+                    look="tinted"
+                    icon="plus"
+                    title={t('attendance.setUpPlace')}
+                    onPress={() => openScreen('AttendancePlaces')}
+                />
+            )}
+            {isPlaceless && !isManager && isFull && !failure && <Caption>{t('attendance.needsPlace')}</Caption>}
         </Card>
     );
 }

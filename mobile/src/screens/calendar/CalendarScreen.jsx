@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AddButton } from '../../components/AddButton';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Page } from '../../components/Page';
 import { Prompt } from '../../components/Prompt';
 import { SearchButton } from '../../components/SearchButton';
 import { Segments } from '../../components/Segments';
-import { sizes, space } from '../../constants/theme';
+import { colors, sizes, space } from '../../constants/theme';
 import { useMonth } from '../../hooks/useEvents';
 import { useToday } from '../../hooks/useToday';
 import { useCan } from '../../hooks/useViewer';
@@ -39,7 +40,11 @@ function MonthView({ month, day, today, onChoose, stepper }) {
             shownDays={hasFailed ? [] : [day]}
             today={today}
             header={isBeside || hasFailed ? null : <View style={styles.gridAbove}>{grid}</View>}
-            empty={<Prompt icon="calendar" title={t('calendar.nothingOn', { day: shortDay(day) })} />}
+            empty={
+                <AppText color={colors.muted} style={styles.freeDay}>
+                    {t('calendar.nothingOn', { day: shortDay(day) })}
+                </AppText>
+            }
         />
     );
     if (!isBeside || hasFailed) {
@@ -121,6 +126,7 @@ const styles = StyleSheet.create({
     column: { flex: 1, width: '100%', maxWidth: sizes.content, alignSelf: 'center' },
     panes: { flex: 1, flexDirection: 'row' },
     dayPane: { width: sizes.listPane },
+    freeDay: { paddingHorizontal: space.sm, paddingTop: space.md },
     gridAbove: { paddingHorizontal: space.sm },
     gridBeside: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
 });

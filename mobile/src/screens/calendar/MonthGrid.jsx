@@ -114,10 +114,10 @@ export function MonthGrid(grid) {
 }
 
 const styles = StyleSheet.create({
-    card: { paddingHorizontal: 0, paddingVertical: space.md },
+    card: { paddingHorizontal: 0, paddingTop: space.md, paddingBottom: space.xs },
     weekdays: { flexDirection: 'row', marginBottom: space.xs },
     weekday: { flex: 1 },
-    day: { alignSelf: 'stretch', minHeight: sizes.field, alignItems: 'center', gap: 1 },
+    day: { alignSelf: 'stretch', minHeight: sizes.touch, alignItems: 'center', gap: 1 },
     tallDay: { minHeight: 2 * sizes.field, paddingTop: space.xs, borderTopWidth: 1, borderColor: colors.line },
     disc: {
         minWidth: space.xxl,

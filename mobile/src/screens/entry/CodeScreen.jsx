@@ -7,6 +7,7 @@ import { Form } from '../../components/forms/Form';
 import { TextField } from '../../components/forms/TextField';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSignInOptions } from '../../hooks/useSignInOptions';
 import { signInBy } from '../../store/session';
 import { showDone } from '../../utils/feedback';
 import { EntryPage } from './EntryPage';
@@ -16,6 +17,7 @@ import { typedEmail } from './SignInForm';
 export function CodeScreen({ navigation, route }) {
     const { t } = useTranslation();
     const isReset = route.name === 'ResetPassword';
+    const { sendsMail } = useSignInOptions();
     const form = useSchemaForm(
         isReset ? passwordResetSchema : codeSignInSchema,
         { email: typedEmail.getState(), code: '', ...(isReset && { newPassword: '' }) },
@@ -34,12 +36,12 @@ export function CodeScreen({ navigation, route }) {
         >
             <Form form={form} action={t(isReset ? 'entry.reset' : 'entry.signIn')}>
                 <TextField name="email" kind="email" label={t('entry.email')} />
-                <Button look="tinted" icon="mail" title={t('entry.mailCode')} {...mailCode} />
+                {sendsMail && <Button look="tinted" icon="mail" title={t('entry.mailCode')} {...mailCode} />}
                 <TextField
                     name="code"
                     kind="code"
                     label={t('entry.code')}
-                    hint={t('entry.codeHint')}
+                    hint={t(sendsMail ? 'entry.codeHint' : 'entry.codeHintWithoutMail')}
                     isLast={!isReset}
                 />
                 {isReset && (

@@ -33,9 +33,17 @@ export function GroupsScreen() {
                 hasAddButton={isAdmin}
                 list={{ ...groups, items: [...groups.items].sort((a, b) => a.order - b.order) }}
                 renderRow={renderRow}
-                empty={<Prompt icon="users" title={t('groups.noneTitle')} message={t('groups.none')} />}
+                empty={
+                    <Prompt
+                        icon="users"
+                        title={t('groups.noneTitle')}
+                        message={t('groups.none')}
+                        action={t('groups.new')}
+                        onAction={isAdmin ? () => setEditing({}) : undefined}
+                    />
+                }
             />
-            {isAdmin && <AddButton label={t('groups.new')} onPress={() => setEditing({})} />}
+            {isAdmin && groups.items.length > 0 && <AddButton label={t('groups.new')} onPress={() => setEditing({})} />}
             {editing && <GroupSheet group={editing.group} onClose={() => setEditing(null)} />}
         </Page>
     );

@@ -7,13 +7,15 @@ import { HeaderBackdrop } from '../../components/HeaderBackdrop';
 import { SearchButton } from '../../components/SearchButton';
 import { Tappable } from '../../components/Tappable';
 import { colors, sizes, space } from '../../constants/theme';
-import { useOpenScreen } from '../../hooks/useLayout';
+import { useIsWide, useOpenScreen } from '../../hooks/useLayout';
 import { useMemberName } from '../../hooks/useMembers';
 import { useMinute } from '../../hooks/useMinute';
+import { useRecord } from '../../hooks/useRecords';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { useSession } from '../../store/session';
 import { InboxBell } from '../notifications/InboxBell';
 
+const LONG_NAME = 11;
 const ON_HEADER = { ground: colors.card, ink: colors.primary };
 
 function partOfDay(time) {
@@ -27,11 +29,12 @@ export function HomeHeader({ children }) {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
     const accountName = useSession((session) => session.account?.user.displayName);
-    const name = useMemberName(useWorkspace().memberId) || accountName;
+    const { memberId, workspaceId } = useWorkspace();
+    const name = useMemberName(memberId) || accountName;
+    const isTight = !useIsWide() && name?.length > LONG_NAME;
     const now = useMinute();
-    const workspaceName = useSession(({ account, workspaceId }) =>
-        account?.workspaces.length > 1 ? account.workspaces.find(({ id }) => id === workspaceId)?.name : null,
-    );
+    const workspace = useRecord('workspace', workspaceId);
+    const hasSeveral = useSession(({ account }) => account?.workspaces.length > 1);
     return (
         <View style={{ paddingTop: useSafeAreaInsets().top + space.xl }}>
             <HeaderBackdrop style={styles.backdrop} />
@@ -39,12 +42,17 @@ export function HomeHeader({ children }) {
                 <View style={styles.bar}>
                     <View style={styles.greeting}>
                         <AppText color={colors.onDark}>{t(`home.${partOfDay(now)}`)}</AppText>
-                        <AppText variant="title" color={colors.onDark} role="heading" numberOfLines={1}>
+                        <AppText
+                            variant={isTight ? 'heading' : 'title'}
+                            color={colors.onDark}
+                            role="heading"
+                            numberOfLines={2}
+                        >
                             {name}
                         </AppText>
-                        {Boolean(workspaceName) && (
+                        {hasSeveral && (
                             <AppText variant="caption" color={colors.onDark} numberOfLines={1}>
-                                {workspaceName}
+                                {workspace?.name}
                             </AppText>
                         )}
                     </View>

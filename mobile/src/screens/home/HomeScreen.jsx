@@ -51,13 +51,13 @@ export function HomeScreen() {
                     {canStartProjects && <FirstProject />}
                     <Shortcuts />
                     <CheckInCard />
-                    {!canStartProjects && <FirstProject />}
                     {systemAlerts.areEssential && <AlertPermissionCard onlyToAsk />}
                     <AddressReminder />
                     <WaitingOnMe />
                     <MyTodos />
                     <TodaysEvents />
                     <NewSiteRequests />
+                    {!canStartProjects && <FirstProject />}
                 </View>
             </ScrollView>
             {isScrolled && <View style={[styles.underStatusBar, { height: top }]} />}

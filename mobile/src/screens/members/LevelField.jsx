@@ -12,6 +12,7 @@ export function LevelField(props) {
             label={t('members.levelField')}
             hint={t('members.levelHint')}
             options={OPTIONS}
+            columns={OPTIONS.length / 2}
             {...props}
         />
     );

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { matchesQuery } from '@tcb/domain/search';
 import { membersApi } from '../../api/members';
 import { AddButton } from '../../components/AddButton';
 import { SearchBox } from '../../components/forms/TextBox';
@@ -10,7 +9,7 @@ import { QueryList } from '../../components/QueryList';
 import { usePlacements } from '../../hooks/useOrganisation';
 import { useList } from '../../hooks/useQuery';
 import { useIsAdmin } from '../../hooks/useViewer';
-import { byName } from '../../utils/people';
+import { byName, filterPeople } from '../../utils/people';
 import { PersonSheet } from '../search/PersonSheet';
 import { InviteSheet } from './InviteSheet';
 import { MemberRow } from './MemberRow';
@@ -26,12 +25,11 @@ export function MembersScreen() {
     const close = () => setChosen(null);
     const [isInviting, setIsInviting] = useState(false);
     const listed = useMemo(
-        () => members.items.filter(({ active }) => active || isAdmin).sort(byName),
+        () =>
+            members.items.filter(({ active }) => active || isAdmin).sort((a, b) => b.active - a.active || byName(a, b)),
         [members.items, isAdmin],
     );
     const placementOf = usePlacements();
-    const matches = (member) =>
-        matchesQuery(`${member.displayName} ${member.email ?? ''} ${placementOf(member)}`, query);
     return (
         <Page
             title={t('members.title')}
@@ -39,7 +37,7 @@ export function MembersScreen() {
         >
             <QueryList
                 hasAddButton={isAdmin}
-                list={{ ...members, items: query.trim() ? listed.filter(matches) : listed }}
+                list={{ ...members, items: filterPeople(listed, query, placementOf) }}
                 header={isAdmin && !query ? <OpenInvites /> : null}
                 renderRow={(member) => (
                     <MemberRow member={member} placement={placementOf(member)} onPress={() => setChosen(member)} />

@@ -13,6 +13,7 @@ import { useList } from '../../hooks/useQuery';
 import { useCan, useIsAdmin } from '../../hooks/useViewer';
 import { useLinkedSiteId } from '../../hooks/useWebsiteDesk';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { LinkSheet } from './LinkSheet';
 import { RequestTile } from './RequestTile';
 import { optionsOf } from './wording';
 
@@ -40,7 +41,7 @@ function NoRequests({ onLink }) {
             icon="globe"
             title={t('website.noSitesTitle')}
             message={t(onLink ? 'website.noSites' : 'website.askAdmin')}
-            action={t('website.setUp')}
+            action={t('website.link')}
             onAction={onLink}
         />
     );
@@ -50,6 +51,7 @@ export function DeskScreen() {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
     const openSites = useIsAdmin() ? () => openScreen('Sites') : undefined;
+    const [isLinking, setIsLinking] = useState(false);
     const [filter, setFilter] = useState({});
     const requests = useList(websiteApi.requests(filter));
     const isFiltered = Object.values(filter).some(Boolean);
@@ -66,7 +68,7 @@ export function DeskScreen() {
             onAction={() => setFilter({})}
         />
     ) : (
-        <NoRequests onLink={openSites} />
+        <NoRequests onLink={openSites && (() => setIsLinking(true))} />
     );
     return (
         <Page
@@ -77,6 +79,7 @@ export function DeskScreen() {
                 <FilterMenus menus={menus} filter={filter} onChange={setFilter} />
             )}
             <QueryList isCards list={requests} renderRow={renderRow} empty={empty} />
+            {isLinking && <LinkSheet onLinked={openSites} onClose={() => setIsLinking(false)} />}
         </Page>
     );
 }

@@ -7,6 +7,7 @@ import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { Captioned } from '../../components/Captioned';
 import { Card } from '../../components/Card';
+import { LocalAddressNotice } from '../../components/LocalAddressNotice';
 import { RoundButton } from '../../components/RoundButton';
 import { colors, radii, space, tones } from '../../constants/theme';
 import { monospace } from '../../constants/typography';
@@ -73,6 +74,7 @@ export function SiteCard({ site }) {
                 </View>
             </View>
             <Setting label={t('website.address')} text={site.webhookUrl} copyLabel={t('website.copyAddress')} />
+            <LocalAddressNotice url={site.webhookUrl} />
             <Setting
                 label={t('website.secret')}
                 text={secret}

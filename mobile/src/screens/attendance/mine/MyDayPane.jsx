@@ -8,7 +8,7 @@ import { Card } from '../../../components/Card';
 import { QueryList } from '../../../components/QueryList';
 import { Section } from '../../../components/Section';
 import { space } from '../../../constants/theme';
-import { useIsManager, useMyAttendance, useWorkClock } from '../../../hooks/useMyAttendance';
+import { useMyAttendance, useWorkClock } from '../../../hooks/useMyAttendance';
 import { useList } from '../../../hooks/useQuery';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { workdayName } from '../../../utils/attendanceWords';
@@ -26,8 +26,7 @@ const Note = ({ children }) => (
 
 function Today({ mine, onOpen }) {
     const { t } = useTranslation();
-    const { day, places } = mine;
-    const whenPlaceless = useIsManager() ? 'attendance.log.addPlace' : 'attendance.log.needsPlace';
+    const { day } = mine;
     return (
         <>
             <SharingCard mine={mine} />
@@ -35,7 +34,7 @@ function Today({ mine, onOpen }) {
                 {day ? (
                     <DayLog day={day} pings={day.lastPing ? [day.lastPing] : []} onOpenPings={() => onOpen(day.id)} />
                 ) : (
-                    <Note>{t(places.length > 0 ? 'attendance.log.none' : whenPlaceless)}</Note>
+                    <Note>{t('attendance.log.none')}</Note>
                 )}
             </Section>
         </>
