@@ -5,13 +5,13 @@ import { Glyph } from './Glyph';
 import { Tappable } from './Tappable';
 
 /** A choice that can be tapped. Its `role` is radio or checkbox when it shows `isOn`. */
-export function Chip({ title, icon, endIcon, isOn, role = 'button', ...props }) {
+export function Chip({ title, icon, endIcon, isOn, role = 'button', style, ...props }) {
     const ink = isOn ? tones.blue.ink : tones.grey.ink;
     return (
         <Tappable
             role={role}
             aria-checked={role === 'button' ? undefined : Boolean(isOn)}
-            style={[styles.chip, isOn && styles.on]}
+            style={[styles.chip, isOn && styles.on, style]}
             {...props}
         >
             {icon && <Glyph name={icon} size={14} color={ink} />}
