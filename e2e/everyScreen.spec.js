@@ -38,10 +38,21 @@ const overflows = ({ page }) =>
         return document.documentElement.scrollWidth > innerWidth ? ['the page scrolls sideways', ...off] : off;
     });
 
+/** Choices that are too low for a thumb. */
+const smallChoices = ({ page }) =>
+    page
+        .locator('[role=radio], [role=checkbox], [role=switch], [role=tab]')
+        .evaluateAll((choices) =>
+            choices
+                .filter(({ offsetHeight }) => offsetHeight > 0 && offsetHeight < 44)
+                .map((choice) => `too small: ${choice.ariaLabel ?? choice.textContent}`),
+        );
+
 async function faultsOn(device) {
     await expect(device.role('progressbar', 'Loading')).toHaveCount(0);
     await expect.soft(device.text(/^(Not available|This did not load)$/)).toHaveCount(0);
-    return [...(await overflows(device)), ...(await accessibilityFaults(device)), ...device.problems.splice(0)];
+    const found = [await overflows(device), await smallChoices(device), await accessibilityFaults(device)];
+    return [...found.flat(), ...device.problems.splice(0)];
 }
 
 /** Resolves with the faults of every screen of a tour, and of each of its segments. */
