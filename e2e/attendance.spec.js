@@ -46,6 +46,27 @@ test('a place is typed in, check-in waits for a connection, and the day ends fro
     await expect(mina.text('Done for today')).toBeVisible();
 });
 
+test('a manager without a place is led to make one, and can then check in @phone', async ({ open, team }) => {
+    const [mina, sam] = [
+        await open(team.admin, '/', locatedAt(metresAway(0))),
+        await open(team.sam, '/', locatedAt(metresAway(0))),
+    ];
+    await sam.press('Check in');
+    await expect(sam.text(/Ask a manager/)).toBeVisible();
+    await mina.press('Check in');
+    await expect(mina.button('Add myself to a place')).toBeVisible();
+    await expect(mina.text(/Ask a manager/)).toHaveCount(0);
+
+    await mina.press('Add myself to a place', 'New place', 'Use my location');
+    await mina.text(/^Found to within/).waitFor();
+    await mina.fill({ Name: 'Studio' });
+    await mina.role('checkbox', 'Sam Lee').click();
+    await mina.press('Save', 'Back', 'Check in');
+    await expect(mina.text('Checked in')).toBeVisible();
+    await expect(sam.text('Studio')).toBeVisible();
+    await expect(sam.text(/Ask a manager/)).toHaveCount(0);
+});
+
 test('check-in comes back when location is allowed again @phone', async ({ open, team }) => {
     await addPlace(team.admin, [team.sam]);
     const sam = await open();

@@ -15,7 +15,7 @@ export function useCheckButton(mine) {
     const { t } = useTranslation();
     const { perform, store, connection, workspaceId } = useWorkspace();
     const viewer = useViewer();
-    const { run, isBusy, failure } = useAttempt();
+    const { run, isBusy, failure, code } = useAttempt();
     const [failedIn, setFailedIn] = useState(null);
 
     function demandConnection(name) {
@@ -55,5 +55,6 @@ export function useCheckButton(mine) {
     }
 
     // A failure is about the state that it happened in, and goes once that has changed, here or on another screen.
-    return { onPress, isBusy, failure: failedIn === mine.state ? failure : null };
+    const stillHolds = failedIn === mine.state && !(code === 'no_place' && mine.places.length > 0);
+    return { onPress, isBusy, failure: stillHolds ? failure : null, lacksPlace: stillHolds && code === 'no_place' };
 }

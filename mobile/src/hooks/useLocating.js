@@ -18,7 +18,7 @@ export function useIsLocationDenied() {
  */
 export function useAttempt() {
     const { t } = useTranslation();
-    const [{ isBusy, failure }, setStatus] = useState({});
+    const [{ isBusy, failure, code }, setStatus] = useState({});
     const wordsFor = (error) => (error.problem ? t(`attendance.problems.${error.problem}`) : messageOf(error));
     async function run(work) {
         setStatus({ isBusy: true });
@@ -26,8 +26,8 @@ export function useAttempt() {
             await work();
             setStatus({});
         } catch (error) {
-            setStatus({ failure: error.problem === 'denied' ? null : wordsFor(error) });
+            setStatus({ failure: error.problem === 'denied' ? null : wordsFor(error), code: error.code });
         }
     }
-    return { run, isBusy, failure };
+    return { run, isBusy, failure, code };
 }

@@ -40,7 +40,7 @@ function NotLoaded({ error, reload }) {
 export function CheckInCard({ isFull }) {
     const { t } = useTranslation();
     const mine = useMyAttendance();
-    const { failure, ...press } = useCheckButton(mine);
+    const { failure, lacksPlace, ...press } = useCheckButton(mine);
     const isDenied = useIsLocationDenied();
     const isManager = useIsManager();
     const openScreen = useOpenScreen();
@@ -55,6 +55,7 @@ export function CheckInCard({ isFull }) {
 
     const isBlocked = state === 'out' && isDenied;
     const isPlaceless = state === 'out' && places.length === 0;
+    const mayAddPlace = isPlaceless && isManager && (isFull || lacksPlace);
     const whereToCheckIn = places.map(({ name }) => name).join(', ') || t('attendance.noPlace');
     const button = {
         out: <Button icon="map-pin" title={t('attendance.checkIn')} disabled={isBlocked} {...press} />,
@@ -72,13 +73,13 @@ export function CheckInCard({ isFull }) {
             </View>
             {isFull && <DayTimes day={day} />}
             {isFull && button}
-            {isBlocked ? <DeniedNotice /> : <FailureNotice message={failure} />}
-            {isPlaceless && isManager && (isFull || Boolean(failure)) && (
+            {isBlocked ? <DeniedNotice /> : <FailureNotice message={lacksPlace && isManager ? null : failure} />}
+            {mayAddPlace && (
                 <Button
                     look="tinted"
                     icon="plus"
                     title={t('attendance.setUpPlace')}
-                    onPress={() => openScreen('AttendancePlaces')}
+                    onPress={() => openScreen('AttendancePlaces', { addsMe: true })}
                 />
             )}
             {isPlaceless && !isManager && isFull && !failure && <Caption>{t('attendance.needsPlace')}</Caption>}

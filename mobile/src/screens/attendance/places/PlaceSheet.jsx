@@ -18,13 +18,19 @@ import { SpotFields } from './SpotFields';
 
 const blankPlace = () => ({ id: newId(), name: '', radiusM: ATTENDANCE.radiusM.usual, assignedMemberIds: [] });
 
-/** Edits `place`, or creates one. */
-export function PlaceSheet({ place, onClose }) {
+/** Edits `place`, or creates one. With `addsMe`, I start out among its members. */
+export function PlaceSheet({ place, addsMe, onClose }) {
     const { t } = useTranslation();
-    const { perform } = useWorkspace();
+    const { perform, memberId } = useWorkspace();
     const [before] = useState(() => place ?? blankPlace());
     const { id, name, lat = '', lng = '', radiusM, assignedMemberIds } = before;
-    const typed = { name, lat: String(lat), lng: String(lng), radiusM: String(radiusM), assignedMemberIds };
+    const typed = {
+        name,
+        lat: String(lat),
+        lng: String(lng),
+        radiusM: String(radiusM),
+        assignedMemberIds: addsMe ? [...new Set([...assignedMemberIds, memberId])] : assignedMemberIds,
+    };
 
     const form = useSchemaForm(newPlaceSchema, typed, async (fields) => {
         const { assignedMemberIds: chosen, ...rest } = fields;

@@ -32,7 +32,7 @@ function PlaceRow({ place, onPress }) {
     );
 }
 
-export function PlacesPane() {
+export function PlacesPane({ addsMe }) {
     const { t } = useTranslation();
     const places = useList(attendanceApi.places());
     const [editing, setEditing] = useState(null);
@@ -61,7 +61,7 @@ export function PlacesPane() {
                 }
             />
             {hasPlaces && <AddButton label={t('attendance.places.new')} onPress={() => setEditing({})} />}
-            {editing && <PlaceSheet place={editing.place} onClose={() => setEditing(null)} />}
+            {editing && <PlaceSheet place={editing.place} addsMe={addsMe} onClose={() => setEditing(null)} />}
         </>
     );
 }
