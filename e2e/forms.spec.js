@@ -1,4 +1,4 @@
-import { buildForm } from '../server/testing/forms.js';
+import { buildForm, COST_FIELD, submitForm } from '../server/testing/forms.js';
 import { teamWithSpace } from '../server/testing/spaces.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { addField, errorOf } from './support/forms.js';
@@ -92,6 +92,32 @@ test('a guest fills in a published form with a file and a signature, and learns 
     await mina.button('Reject and send the reason').click();
     await expect(ana.text('Rejected by Mina Park')).toBeVisible();
     await expect(ana.text('That wall is listed.')).toBeVisible();
+    await expect(mina.button('Correct and submit again')).toHaveCount(0);
+    await ana.press('Correct and submit again');
+    await expect(ana.field('Needed by')).toHaveValue('2027-06-03');
+});
+
+test('a rejected purchase is corrected from its own answers, as far as the form still takes them', async ({
+    open,
+    team: { admin, sam },
+}) => {
+    const item = { key: 'item', label: 'Item', type: 'text' };
+    const budget = { key: 'budget', label: 'Budget', type: 'multiChoice', options: ['Studio', 'Site'] };
+    const signed = { key: 'signed', label: 'Signature', type: 'signature' };
+    const form = await buildForm(admin, { fields: [item, COST_FIELD, budget, signed] });
+    const answers = { item: 'Plotter', cost: 2400, budget: ['Studio', 'Site'], signed: { typedName: 'Sam Lee' } };
+    const { id } = await submitForm(sam, form, answers);
+    await admin.post(`/form-submissions/${id}/decision`, { status: 'rejected', reason: 'Too dear' });
+    await admin.patch(`/forms/${form.id}`, { fields: [item, COST_FIELD, { ...budget, options: ['Studio'] }, signed] });
+
+    const device = await open(sam, `/submissions/${id}`);
+    await device.press('Correct and submit again');
+    await expect(device.field('Cost')).toHaveValue('2,400');
+    await device.fill({ Cost: '900' });
+    await device.press('Submit');
+    await expect(device.text('Waiting for Mina Park')).toBeVisible();
+    const [{ values }] = await admin.all('/form-submissions?status=submitted');
+    expect(values).toEqual({ item: 'Plotter', cost: 900, budget: ['Studio'] });
 });
 
 test('a long form keeps its title within reach after an error, and a text answer grows @phone', async ({

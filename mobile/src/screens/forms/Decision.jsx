@@ -10,11 +10,13 @@ import { FormSheet } from '../../components/forms/FormSheet';
 import { TextField } from '../../components/forms/TextField';
 import { space } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
-import { useMayDecide } from '../../hooks/useForms';
+import { useApprovers, useMayDecide } from '../../hooks/useForms';
 import { useMemberName } from '../../hooks/useMembers';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { dayAndTime } from '../../utils/dates';
+
+const MOST_NAMED = 4;
 
 function RejectSheet({ decide, onClose }) {
     const { t } = useTranslation();
@@ -41,6 +43,19 @@ function Outcome({ submission: { status, decidedBy, decidedAt, reason } }) {
     );
 }
 
+/** Names whom to ask, where they are few. */
+function Waits({ submission }) {
+    const { t } = useTranslation();
+    const names = useApprovers(submission)
+        .filter(({ id }) => id !== submission.submitterId)
+        .map(({ displayName }) => displayName);
+    const words =
+        names.length > 0 && names.length <= MOST_NAMED
+            ? t('forms.waitsFor', { names: names.join(` ${t('common.or')} `) })
+            : t('forms.waitsForApprover');
+    return <Caption isCentered>{words}</Caption>;
+}
+
 /** What was decided, or the buttons to decide with, or word that it waits. */
 export function Decision({ submission }) {
     const { t } = useTranslation();
@@ -53,7 +68,7 @@ export function Decision({ submission }) {
     return (
         <>
             {!isOpen && <Outcome submission={submission} />}
-            {isOpen && !mayDecide && <Caption isCentered>{t('forms.waitsForApprover')}</Caption>}
+            {isOpen && !mayDecide && <Waits submission={submission} />}
             {isOpen && mayDecide && (
                 <View style={styles.actions}>
                     <Button

@@ -13,10 +13,12 @@ import { colors, space } from '../../constants/theme';
 import { useMemberName } from '../../hooks/useMembers';
 import { useOne } from '../../hooks/useQuery';
 import { useSpace } from '../../hooks/useSpaces';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import { dayAndTime } from '../../utils/dates';
 import { answerText } from './answerText';
 import { Decision } from './Decision';
 import { Signature } from './filling/Signature';
+import { Resubmit } from './Resubmit';
 import { SubmissionPill } from './SubmissionTile';
 
 function Answer({ field, submission: { values, attachments } }) {
@@ -48,8 +50,9 @@ function Sender({ submission: { submitterId, createdAt, status } }) {
     );
 }
 
-export function SubmissionScreen({ route }) {
+export function SubmissionScreen({ route, navigation }) {
     const { t } = useTranslation();
+    const { memberId } = useWorkspace();
     const query = useOne(formsApi.submission(route.params.id));
     const submission = query.record;
     const place = useSpace(submission?.spaceId).record;
@@ -66,6 +69,12 @@ export function SubmissionScreen({ route }) {
                         ))}
                     </Card>
                     <Decision submission={submission} />
+                    {submission.status === 'rejected' && submission.submitterId === memberId && (
+                        <Resubmit
+                            submission={submission}
+                            onSubmitted={(id) => navigation.replace('Submission', { id })}
+                        />
+                    )}
                 </PageScroll>
             ) : (
                 <Awaiting query={query} />

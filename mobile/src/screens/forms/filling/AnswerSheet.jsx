@@ -28,16 +28,19 @@ function Answer({ field, files }) {
     return FIELDS[field.type]({ name: `values.${field.key}`, label }, field, files);
 }
 
-/** A form's `fields` to fill in. `onSubmit(values, uploadFiles)` is called once they are all in order. */
-export function AnswerSheet({ title, fields, action, onSubmit, onClose, children }) {
+/**
+ * A form's `fields` to fill in, starting from any `answers` by key. `onSubmit(values, uploadFiles)` is called once
+ * they are all in order.
+ */
+export function AnswerSheet({ title, fields, answers, action, onSubmit, onClose, children }) {
     const [trays] = useState(() => new Map());
-    const blanks = Object.fromEntries(fields.map(({ key, type }) => [key, BLANKS[type] ?? null]));
+    const start = Object.fromEntries(fields.map(({ key, type }) => [key, answers?.[key] ?? BLANKS[type] ?? null]));
 
     async function uploadFiles() {
         for (const tray of [...trays.values()]) await tray.upload();
     }
 
-    const form = useSchemaForm(answersSchemaOf(fields), { values: blanks }, async ({ values }) => {
+    const form = useSchemaForm(answersSchemaOf(fields), { values: start }, async ({ values }) => {
         for (const [name, tray] of trays) {
             const message = oversizeMessage(tray.items);
             if (message) throw Object.assign(new Error(message), { fields: { [name]: message } });

@@ -7,7 +7,7 @@ import { useWorkspace } from '../../../hooks/useWorkspace';
 import { showDone } from '../../../utils/feedback';
 import { AnswerSheet } from './AnswerSheet';
 
-export function FillSheet({ template, spaceId, onClose }) {
+export function FillSheet({ template, spaceId, answers, onSubmitted, onClose }) {
     const { t } = useTranslation();
     const { perform } = useWorkspace();
     const [id] = useState(newId);
@@ -17,12 +17,14 @@ export function FillSheet({ template, spaceId, onClose }) {
         await perform(formsApi.submit(template.id, { id, spaceId, templateVersion: template.version, values }));
         showDone(t('forms.sentForApproval'));
         onClose();
+        onSubmitted?.(id);
     }
 
     return (
         <AnswerSheet
             title={template.name}
             fields={template.fields}
+            answers={answers}
             action={t('forms.submit')}
             onSubmit={submit}
             onClose={onClose}
