@@ -70,6 +70,15 @@ test('a member changes their name, signs out a lost device and leaves @phone', a
     expect(await team.admin.get(`/members/${team.sam.id}`)).toMatchObject({ displayName: 'Samuel Lee', active: false });
 });
 
+test('a shared invite is revoked only after a question @phone', async ({ open, team: { admin } }) => {
+    const { code } = await admin.post('/invites', { maxUses: 25 });
+    const mina = await open(admin, '/members');
+    await mina.press(new RegExp(`^${code}`), 'Revoke invite');
+    await mina.role('alertdialog').getByRole('button', { name: 'Revoke invite' }).click();
+    await expect(mina.text('Open invites')).toHaveCount(0);
+    expect(await admin.all('/invites')).toEqual([]);
+});
+
 test('a whole department is chosen at once @phone', async ({ open, team: { admin } }) => {
     const design = await admin.post('/departments', { name: 'Design' });
     const designers = await Promise.all(['Ada', 'Ben', '김지호'].map((name) => addColleague(admin, name)));

@@ -10,9 +10,11 @@ import { useWorkspace } from '../../hooks/useWorkspace';
 export function InviteDetailsSheet({ invite, onClose }) {
     const { t } = useTranslation();
     const { perform } = useWorkspace();
-    const revoke = useAction(async () => {
-        await perform(invitesApi.revoke(invite.id));
-        onClose();
+    const revoke = useAction(() => perform(invitesApi.revoke(invite.id)).then(onClose), {
+        title: t('members.revokeTitle'),
+        message: t('members.revokeNote'),
+        action: t('members.revoke'),
+        isDestructive: true,
     });
     return (
         <Sheet title={t('members.inviteReady')} onClose={onClose}>
