@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DEFAULT_PERMISSIONS } from './access.js';
 import { buttonSchema } from './schemas/status.js';
-import { hasRules, isStuck, NO_RULES, refusePress, setWarnings, whoseTurn } from './status.js';
+import { hasRules, isStuck, NO_RULES, refusePress, setWarnings, whoElseMayPress, whoseTurn } from './status.js';
 
 const button = (id, fields) => ({ id, label: id, isDone: false, ...NO_RULES, ...fields });
 const person = (id, level, isGuest = false) => ({ id, level, isGuest, permissions: DEFAULT_PERMISSIONS });
@@ -58,6 +58,21 @@ test('what a press needs, even from an admin', () => {
     }
     const evidence = { note: 'Done', attachments: [{ mime: 'image/jpeg' }] };
     assert.equal(ruleBroken(admin, { needsNote: true, needsPhoto: true }, evidence), undefined);
+});
+
+test('closed buttons are explained together where the same people may press them', () => {
+    const managers = { who: 'level', minLevel: 7 };
+    const buttons = [
+        button('a'),
+        button('b', managers),
+        button('c', { who: 'owner' }),
+        button('d', managers),
+        button('e'),
+    ];
+    assert.equal(
+        whoElseMayPress({ viewer: PEOPLE[0], type: 'topic', item: TOPIC, set: { buttons } }),
+        'Only level 7 and above may press “b” or “d”. Only the owner may press “c”.',
+    );
 });
 
 test('a button is plain until it has a rule, whatever its wording', () => {

@@ -213,11 +213,16 @@ test('staff write down a phoned request and edit it offline, and the guest signs
     await sam.button('Use mine').click();
     await expect(shown(sam, 'opening-post')).toContainText('Bar tap drips');
 
-    for (const label of ['In progress', 'Ready to sign off']) await pressLabel(team.sam, request, label);
+    await sam.press('In progress');
+    await sam.button('Status: In progress').click();
+    await sam.press('Ready to sign off, with a note');
+    await sam.field('Note').pressSequentially('New washer. Try it, @an');
+    await sam.press('@Ana Ruiz', 'Move to Ready to sign off');
     const ana = await open(guest, '/waiting', { viewport: { width: 360, height: 640 } });
     const pill = ana.text('Ready for your sign-off');
     expect(await pill.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
     await pill.click();
+    await expect(shown(ana, 'status-panel')).toContainText(/Your turn.*Sam LeeNew washer. Try it, @Ana Ruiz/);
     await ana.button('Signed off').click();
     await expect(shown(sam, 'status-panel')).toContainText('Signed off');
 });
@@ -259,6 +264,11 @@ test('case 11: a guest reports with a photo and signs off, seeing only their spa
     await reply(sam, 'Reply to Harbour Cafe', 'Fixed today');
     await expectAccessible(sam);
     await expect(shown(ana, 'comment')).toHaveText([/Fixed today/]);
+    // The whole of its 44 points can be tapped.
+    await shown(ana, 'comment')
+        .getByRole('button', { name: /^Read by/ })
+        .click({ position: { x: 8, y: 42 } });
+    await ana.press('Close');
 
     const [request] = await admin.all('/topics');
     for (const label of ['In progress', 'Ready to sign off']) await pressLabel(team.sam, request, label);

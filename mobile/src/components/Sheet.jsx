@@ -146,6 +146,6 @@ const styles = StyleSheet.create({
     grip: { width: 40, height: space.xs, borderRadius: radii.round, backgroundColor: colors.outline },
     content: { paddingHorizontal: space.xl, gap: space.lg },
     heading: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md, marginBottom: -space.sm },
-    title: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
     leaving: { pointerEvents: 'none' },
 });

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { dotted } from './dotted';
 
 const MINUTE_MS = 60_000;
 
@@ -23,13 +24,11 @@ export const needsOf = ({ needsNote, needsPhoto }) =>
 
 /** A button's rules in a line, for the editor. */
 export const ruleSummary = (button) =>
-    [
+    dotted(
         button.who !== 'involved' && t(`status.whoInBrief.${button.who}`, { level: button.minLevel }),
         ...needsOf(button),
         button.turn && t(`status.turnOf.${button.turn}`),
         button.stuckAfterHours && t('status.stuckAfter', { time: hoursInWords(button.stuckAfterHours) }),
         button.nextIds && t('status.nextCount', { count: button.nextIds.length }),
         button.guestLabel && t('status.guestsSee', { label: button.guestLabel }),
-    ]
-        .filter(Boolean)
-        .join(' · ');
+    );

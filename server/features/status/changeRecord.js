@@ -32,6 +32,8 @@ export const changeType = {
         const { title, link, spaceId } = records.describe(viewer, row.itemType, row.item);
         return { title, link, spaceId, text: [sentenceFor(row, viewer), row.note].filter(Boolean).join(': ') };
     },
+    searchGroup: 'comments',
+    searchText: (row) => row.note,
 };
 
 export async function listHistory(scope, type, { params, query }) {

@@ -67,12 +67,12 @@ async function eraseHistory(tx, column, value) {
     const entries = await tx.db
         .deleteFrom('statusChanges')
         .where(column, '=', value)
-        .returning(['id', 'audience', 'attachments'])
+        .returning(['id', 'audience', 'note', 'attachments'])
         .execute();
     await retract(tx, { type: 'statusChange', ids: entries.map((entry) => entry.id) });
-    for (const { id, audience, attachments } of entries) {
+    for (const { id, audience, note, attachments } of entries) {
         tx.changed('statusChange', id, audience);
-
+        if (note) tx.unindex('statusChange', id);
         if (attachments.length > 0) await setAttachments(tx, { type: 'statusChange', id, audience }, []);
     }
 }
@@ -83,8 +83,9 @@ export const historyOf = ({ db }, itemId) =>
 /** For an item that is leaving its audience for a part of it. */
 export async function narrowHistory(tx, item, audience) {
     const narrowing = tx.db.updateTable('statusChanges').set({ audience }).where('itemId', '=', item.id);
-    for (const { id, attachments } of await narrowing.returning(['id', 'attachments']).execute()) {
+    for (const { id, note, attachments } of await narrowing.returning(['id', 'note', 'attachments']).execute()) {
         tx.changed('statusChange', id, item.audience);
+        if (note) tx.index('statusChange', { id, audience, note });
         const fileIds = attachments.map((file) => file.id);
         if (fileIds.length > 0) await setAttachments(tx, { type: 'statusChange', id, audience }, fileIds);
     }

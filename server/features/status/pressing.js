@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { findButton, refusePress, statusGroup, UNDO_MS, whoseTurn } from '@tcb/domain/status';
 import { conflict, forbidden, invalid } from '../../platform/errors.js';
 import { setAttachments } from '../files/attachments.js';
+import { mentionedIn } from '../members/mentions.js';
 import { notify, retract } from '../notifications/notify.js';
 import { moveItems, statusOfType } from './moving.js';
 import { loadSet } from './setRecord.js';
@@ -30,7 +31,7 @@ const lastEntryOf = (tx, item) =>
         .executeTakeFirst();
 
 /** Notifies people of the history entry that brought an item to `button`. */
-export async function tellOfMove(tx, type, item, button, { id, overruledId }) {
+export async function tellOfMove(tx, type, item, button, { id, overruledId, note = '' }) {
     const notice = { about: { type: 'statusChange', id }, group: statusGroup(item.id) };
     const { followerIds, standInIds } = statusOfType(tx, type);
     const standIns = (await standInIds?.(tx, item)) ?? [];
@@ -39,6 +40,7 @@ export async function tellOfMove(tx, type, item, button, { id, overruledId }) {
     const others = [...followers, ...standIns, overruledId].filter((each) => each && !waitedOn.includes(each));
     await notify(tx, { ...notice, kind: 'turn', to: waitedOn });
     await notify(tx, { ...notice, kind: 'status', to: others });
+    await notify(tx, { ...notice, kind: 'mention', to: await mentionedIn(tx, note, item.audience) });
 }
 
 /** Presses a button on a loaded row, as the transaction's viewer. Pressing the current one does nothing. */
@@ -54,6 +56,7 @@ export async function pressStatus(tx, type, item, press) {
     const entry = { id, kind: 'press', note, attachments, overruledId };
     const [from, to] = [findButton(set, item.statusId), findButton(set, statusId)];
     await moveItems(tx, type, [item], { from, to, entry, pressedAt: pressedAt < tx.now ? pressedAt : tx.now });
+    if (note && type === 'topic') tx.index('statusChange', { id, audience: item.audience, note });
     await tellOfMove(tx, type, item, to, entry);
 }
 

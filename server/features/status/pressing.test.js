@@ -125,6 +125,28 @@ test('followers hear of a press, and whoever it now waits on hears that it is th
     ]);
 });
 
+test("a press's note tells those whom it mentions, and an undo takes that back", async () => {
+    const { admin, sam, project } = await smallTeam(server);
+    const topic = await postTopic(sam, project);
+    await pressLabel(sam, topic, 'Doing', { note: '@Mina has the key' });
+    assert.deepEqual(await statusNotices(admin), ['mention: Moved from “To do” to “Doing”: @Mina has the key']);
+    await undo(sam, topic);
+    assert.deepEqual(await statusNotices(admin), []);
+});
+
+test("a press's note is found by those who see its topic, for as long as that lasts", async () => {
+    const { admin, guest, space, project } = await teamWithSpace(server);
+    const found = async (person) => (await person.get('/search?q=brass')).comments.map(({ hit }) => hit);
+    const request = await postTopic(admin, space, { title: 'Handles' });
+    await pressLabel(admin, request, 'Ask customer', { note: 'Brass or steel?' });
+    await pressLabel(admin, await postTopic(admin, project), 'Doing', { note: 'Brass is dear' });
+    const hit = { title: '#1 Handles', excerpt: 'Brass or steel?', link: `/topics/${request.id}` };
+    assert.deepEqual(await found(guest), [hit]);
+    assert.equal((await found(admin)).length, 2);
+    await admin.delete(`/topics/${request.id}`);
+    assert.deepEqual([(await found(guest)).length, (await found(admin)).length], [0, 1]);
+});
+
 test('guests meet only their wording: in sets, history, notifications, refusals and frames', async () => {
     const { admin, sam, guest, space } = await teamWithSpace(server);
     const set = await makeSet(admin, 'SECRET name', {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { findButton, nextSteps } from '@tcb/domain/status';
 import { space } from '../../constants/theme';
+import { dotted } from '../../utils/dotted';
 import { needsOf } from '../../utils/statusWords';
 import { Caption } from '../AppText';
 import { RoundButton } from '../RoundButton';
@@ -31,7 +32,7 @@ export function ChoicesSheet({ context, onPress, onPressWithNote, onClose }) {
                             <ButtonRow
                                 button={button}
                                 lines={3}
-                                detail={needsOf(button).join(' · ')}
+                                detail={dotted(...needsOf(button))}
                                 onPress={() => onPress(button)}
                             />
                         </View>

@@ -2,14 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { note } from '@tcb/domain/schemas/status';
 import { findButton, isPhoto, refusePress } from '@tcb/domain/status';
+import { isSharedTopic } from '@tcb/domain/topics';
 import { useAttachmentTray } from '../../hooks/useAttachmentTray';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useContainer, useContainerPeople } from '../../hooks/useTopics';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { queuePress } from '../../store/presses';
 import { AttachmentsField } from '../attachments/AttachmentsField';
 import { useField } from '../forms/Form';
 import { FormSheet } from '../forms/FormSheet';
-import { TextField } from '../forms/TextField';
+import { MentionField } from '../forms/MentionField';
 
 function PhotoField({ tray, label }) {
     const { error } = useField('photo');
@@ -22,6 +24,7 @@ export function PressSheet({ context, to, onClose }) {
     const workspace = useWorkspace();
     const tray = useAttachmentTray();
     const { type, item, set, viewer } = context;
+    const { people } = useContainerPeople(useContainer(item));
 
     const schema = z.object({ note }).superRefine((values, issues) => {
         const refusal = refusePress(context, { statusId: to.id, note: values.note, attachments: tray.items });
@@ -34,7 +37,7 @@ export function PressSheet({ context, to, onClose }) {
         onClose();
     });
 
-    const guestsRead = type === 'topic' && item.containerType === 'extranet' && !viewer.isGuest;
+    const guestsRead = type === 'topic' && isSharedTopic(item) && !viewer.isGuest;
     return (
         <FormSheet
             title={to.label}
@@ -42,7 +45,12 @@ export function PressSheet({ context, to, onClose }) {
             action={t('status.moveToButton', { label: to.label })}
             onClose={onClose}
         >
-            <TextField name="note" label={t('status.note')} hint={guestsRead && t('status.guestsReadNote')} multiline />
+            <MentionField
+                name="note"
+                label={t('status.note')}
+                hint={guestsRead && t('status.guestsReadNote')}
+                people={people}
+            />
             <PhotoField tray={tray} label={t(to.needsPhoto ? 'status.photo' : 'status.attachments')} />
         </FormSheet>
     );

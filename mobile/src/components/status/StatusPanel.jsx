@@ -10,6 +10,7 @@ import { Card } from '../Card';
 import { RoundButton } from '../RoundButton';
 import { ForOthersNote } from './ForOthersNote';
 import { NextSteps } from './NextSteps';
+import { NoteForMe } from './NoteForMe';
 import { Standing } from './Standing';
 import { StatusPill } from './StatusPill';
 import { TopicButtonsMenu } from './TopicButtonsMenu';
@@ -46,6 +47,7 @@ export function StatusPanel({ type, item, readOnly }) {
                         )}
                     </View>
                     <Standing item={item} button={button} style={styles.standing} />
+                    <NoteForMe item={item} button={button} />
                     {!readOnly && <NextSteps choices={choices} current={button} onPress={press} />}
                     {!readOnly && choices.length === 0 && <ForOthersNote context={context} />}
                 </Card>

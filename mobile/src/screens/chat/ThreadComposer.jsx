@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { quoteOf, whyNotEditable } from '@tcb/domain/chat';
 import { messagesApi } from '../../api/messages';
 import { Composer } from '../../components/Composer';
+import { Quote } from '../../components/Quote';
 import { RoundButton } from '../../components/RoundButton';
 import { space } from '../../constants/theme';
 import { newId } from '../../device/ids';
@@ -13,7 +14,6 @@ import { useWorkspace } from '../../hooks/useWorkspace';
 import { entriesOf } from '../../store/workspace/records';
 import { messagesOf } from '../../store/workspace/timelines';
 import { useConversation } from './messages/ConversationContext';
-import { Quote } from './messages/Quote';
 
 export function ThreadComposer({ threadId, people, isCovered, replyToId, onReplyDone }) {
     const { t } = useTranslation();

@@ -34,9 +34,9 @@ function usePlaceName({ containerType, containerId, projectId, spaceId }) {
 export function HitRow({ group, record, query, onPress }) {
     const { title, excerpt, icon = ICONS[group] } = record.hit;
     const writer = useMemberName(record.senderId ?? record.authorId);
-    const place = usePlaceName(record) ?? record.hit.place;
+    const place = usePlaceName(record) ?? record.origin?.title ?? record.hit.place;
     const isPerson = group === 'members';
-    const when = !isPerson && (record.sentAt ?? record.createdAt);
+    const when = !isPerson && (record.sentAt ?? record.createdAt ?? record.at);
     return (
         <Tappable role="link" onPress={onPress} style={styles.row}>
             {isPerson ? (

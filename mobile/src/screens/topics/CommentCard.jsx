@@ -61,7 +61,8 @@ export const CommentCard = memo(function CommentCard({ comment, isLinked, show }
 const styles = StyleSheet.create({
     card: { paddingVertical: space.md, gap: space.xs },
     linked: { boxShadow: `0 0 0 2px ${colors.accent}` },
-    head: { flexDirection: 'row', alignItems: 'flex-start' },
+    // Above the text, which would otherwise cover the lower part of its buttons.
+    head: { zIndex: 1, flexDirection: 'row', alignItems: 'flex-start' },
     byline: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
     facts: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
     more: { marginVertical: -space.md, marginRight: -space.md },

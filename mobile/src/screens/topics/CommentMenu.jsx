@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { mayDeletePost, mayEditComment } from '@tcb/domain/topics';
 import { commentsApi } from '../../api/comments';
 import { MenuSheet } from '../../components/MenuSheet';
-import { copyText } from '../../device/clipboard';
+import { useAction } from '../../hooks/useAction';
 import { isUnposted } from '../../hooks/useComments';
+import { useCopy } from '../../hooks/useCopy';
 import { useViewer } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
-import { showDone, showError } from '../../utils/feedback';
 import { CommentSheet } from './CommentSheet';
 import { ReceiptsSheet } from './ReceiptsSheet';
 
@@ -18,11 +17,15 @@ export function CommentMenu({ post: comment, container, show, onClose }) {
     const isOpen = !container?.archived;
     const isPosted = !isUnposted(comment);
 
-    async function remove() {
-        const question = { title: t('topics.deleteCommentTitle'), action: t('common.delete') };
-        if (!(await confirm({ ...question, isDestructive: true }))) return;
-        if (!(await outbox.takeBack(comment.id))) await perform(commentsApi.remove(comment.id));
-    }
+    const copy = useCopy(comment.body);
+    const remove = useAction(
+        async () => (await outbox.takeBack(comment.id)) || perform(commentsApi.remove(comment.id)),
+        {
+            title: t('topics.deleteCommentTitle'),
+            action: t('common.delete'),
+            isDestructive: true,
+        },
+    );
 
     const items = [
         isPosted && {
@@ -33,7 +36,7 @@ export function CommentMenu({ post: comment, container, show, onClose }) {
         comment.body && {
             icon: 'copy',
             title: t('topics.copyText'),
-            onPress: () => copyText(comment.body).then(() => showDone(t('topics.copied')), showError),
+            onPress: copy.onPress,
         },
         isOpen &&
             isPosted &&
@@ -47,7 +50,7 @@ export function CommentMenu({ post: comment, container, show, onClose }) {
                 icon: 'trash-2',
                 title: t('topics.deleteComment'),
                 isDanger: true,
-                onPress: () => remove().catch(showError),
+                onPress: remove.onPress,
             },
     ];
     return (

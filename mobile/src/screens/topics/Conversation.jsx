@@ -86,7 +86,6 @@ export function Conversation({ topic, container, commentId, isCovered, show, onP
     return (
         <View style={styles.column}>
             {isLoaded && comments.error && <StaleBanner query={comments} />}
-
             <FlashList
                 ref={list}
                 data={rows}

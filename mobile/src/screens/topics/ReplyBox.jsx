@@ -61,19 +61,22 @@ export function ReplyBox({ topic, container }) {
         return hasChoice && container ? t('topics.replyTo', { name: container.name }) : t('topics.comment');
     }
     return (
-        <Composer
-            draftId={topic.id}
-            placeholder={placeholder()}
-            people={internal ? staff : people}
-            above={hasChoice && <KindChoice internal={internal} onChange={(next) => drafts.set(kindId, next)} />}
-            onSend={({ text, attachments }) =>
-                outbox.add(commentsApi.add(newId(), topic.id, { body: text, internal, attachments }))
-            }
-        />
+        <View style={styles.column}>
+            <Composer
+                draftId={topic.id}
+                placeholder={placeholder()}
+                people={internal ? staff : people}
+                above={hasChoice && <KindChoice internal={internal} onChange={(next) => drafts.set(kindId, next)} />}
+                onSend={({ text, attachments }) =>
+                    outbox.add(commentsApi.add(newId(), topic.id, { body: text, internal, attachments }))
+                }
+            />
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
+    column: { flexShrink: 1, width: '100%', maxWidth: sizes.content, alignSelf: 'center' },
     kinds: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginVertical: -space.sm },
     kind: { minHeight: sizes.touch, justifyContent: 'center' },
     pill: { borderWidth: 1, borderColor: 'transparent', borderRadius: radii.round },

@@ -5,13 +5,13 @@ import { editsApi } from '../../api/edits';
 import { topicsApi } from '../../api/topics';
 import { MenuSheet } from '../../components/MenuSheet';
 import { GoBackContext } from '../../components/Page';
-import { copyText } from '../../device/clipboard';
+import { useAction } from '../../hooks/useAction';
 import { urlOfPath } from '../../hooks/useAppLinks';
+import { useCopy } from '../../hooks/useCopy';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useViewer } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
-import { showDone, showError } from '../../utils/feedback';
+import { showDone } from '../../utils/feedback';
 import { TopicPlanSheet } from './TopicPlanSheet';
 import { TopicSheet } from './TopicSheet';
 import { headingOf, wordsFor } from './wording';
@@ -26,61 +26,42 @@ export function TopicMenu({ topic, container, show, onClose }) {
     const words = wordsFor(topic);
     const isOpen = !topic.deletedAt && !container?.archived;
 
-    async function follow() {
+    const follow = useAction(async () => {
         await outbox.add(topicsApi.follow(id, !isFollowing));
         showDone(t(isFollowing ? 'topics.unfollowed' : 'topics.followed'));
-    }
+    });
+    const pin = useAction(() => outbox.add(editsApi.edit('topic', topic, { isPinned: !isPinned })));
+    const copyLink = useCopy(urlOfPath(`/topics/${id}`));
+    const remove = useAction(
+        async () => {
+            const placeholder = await perform(topicsApi.remove(id));
+            if (!placeholder) goBack?.();
+        },
+        {
+            title: t(`${words}.deleteTitle`),
+            message: t('topics.deleteWarning'),
+            action: t('common.delete'),
+            isDestructive: true,
+        },
+    );
 
-    async function remove() {
-        const question = { title: t(`${words}.deleteTitle`), message: t('topics.deleteWarning'), isDestructive: true };
-        if (!(await confirm({ ...question, action: t('common.delete') }))) return;
-        const placeholder = await perform(topicsApi.remove(id));
-        if (!placeholder) goBack?.();
-    }
-
+    const item = (icon, key, onPress) => ({ icon, title: t(key), onPress });
     const items = [
-        !topic.deletedAt && {
-            icon: isFollowing ? 'bell-off' : 'bell',
-            title: t(isFollowing ? 'topics.unfollow' : 'topics.follow'),
-            onPress: () => follow().catch(showError),
-        },
-        ...(isOpen
-            ? [
-                  mayEditTopic(viewer, topic) && {
-                      icon: 'edit-2',
-                      title: t('topics.edit'),
-                      onPress: () => show(TopicSheet),
-                  },
-                  mayPlanTopic(viewer, topic) && {
-                      icon: 'user-check',
-                      title: t(`${words}.plan`),
-                      onPress: () => show(TopicPlanSheet),
-                  },
-                  mayPinTopics(viewer) && {
-                      icon: 'bookmark',
-                      title: t(isPinned ? 'topics.unpin' : 'topics.pin'),
-                      onPress: () =>
-                          outbox.add(editsApi.edit('topic', topic, { isPinned: !isPinned })).catch(showError),
-                  },
-              ]
-            : []),
-        !topic.deletedAt && {
-            icon: 'link',
-            title: t('topics.copyLink'),
-            onPress: () => copyText(urlOfPath(`/topics/${id}`)).then(() => showDone(t('topics.copied')), showError),
-        },
+        !topic.deletedAt &&
+            (isFollowing
+                ? item('bell-off', 'topics.unfollow', follow.onPress)
+                : item('bell', 'topics.follow', follow.onPress)),
+        isOpen && mayEditTopic(viewer, topic) && item('edit-2', 'topics.edit', () => show(TopicSheet)),
+        isOpen && mayPlanTopic(viewer, topic) && item('user-check', `${words}.plan`, () => show(TopicPlanSheet)),
+        isOpen && mayPinTopics(viewer) && item('bookmark', isPinned ? 'topics.unpin' : 'topics.pin', pin.onPress),
+        !topic.deletedAt && item('link', 'topics.copyLink', copyLink.onPress),
         container && {
             icon: isSharedTopic(topic) ? 'globe' : 'briefcase',
             title: t('topics.goTo', { name: container.name }),
             onPress: () => openScreen(isSharedTopic(topic) ? 'Space' : 'Project', { id: container.id }),
         },
         isOpen &&
-            mayDeletePost(viewer, topic) && {
-                icon: 'trash-2',
-                title: t(`${words}.delete`),
-                isDanger: true,
-                onPress: () => remove().catch(showError),
-            },
+            mayDeletePost(viewer, topic) && { ...item('trash-2', `${words}.delete`, remove.onPress), isDanger: true },
     ];
     return <MenuSheet title={headingOf(topic)} items={items} onClose={onClose} />;
 }

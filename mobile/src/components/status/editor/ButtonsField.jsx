@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MOST_BUTTONS } from '@tcb/domain/schemas/status';
 import { setWarnings } from '@tcb/domain/status';
 import { radii, space, tones } from '../../../constants/theme';
+import { dotted } from '../../../utils/dotted';
 import { ruleSummary } from '../../../utils/statusWords';
 import { Caption } from '../../AppText';
 import { Button } from '../../Button';
@@ -55,7 +56,7 @@ export function ButtonsField({ start }) {
                 button={button}
                 icon={button.id === startId ? 'flag' : undefined}
                 label={t('status.editButtonNamed', { label: button.label })}
-                detail={[...marks, ruleSummary(button)].filter(Boolean).join(' · ') || t('status.noRules')}
+                detail={dotted(...marks, ruleSummary(button)) || t('status.noRules')}
                 onPress={() => setEdited(button)}
             />
         );

@@ -15,7 +15,6 @@ import { useAction } from '../../../hooks/useAction';
 import { useActiveMembers } from '../../../hooks/useMembers';
 import { useThread } from '../../../hooks/useThreads';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import { confirm } from '../../../store/confirm';
 import { PersonSheet } from '../../search/PersonSheet';
 import { LinkedRoomSheet } from '../sheets/MeetingSheet';
 import { GroupThreadSheet } from './GroupThreadSheet';
@@ -28,17 +27,13 @@ export function PeoplePane({ thread }) {
     const [sheet, setSheet] = useState(null);
     const [person, setPerson] = useState(null);
     const close = () => setSheet(null);
-    const leave = useAction(async () => {
-        const isSure = await confirm({
-            title: t('chat.leaveTitle'),
-            message: t('chat.leaveWarning'),
-            action: t('chat.leave'),
-            isDestructive: true,
-        });
-        if (!isSure) return;
-        await perform(threadsApi.edit(thread.id, { removeMemberIds: [memberId] }));
-        navigate('Chat');
-    });
+    const leave = useAction(
+        async () => {
+            await perform(threadsApi.edit(thread.id, { removeMemberIds: [memberId] }));
+            navigate('Chat');
+        },
+        { title: t('chat.leaveTitle'), message: t('chat.leaveWarning'), action: t('chat.leave'), isDestructive: true },
+    );
 
     const header = (
         <View style={styles.header}>

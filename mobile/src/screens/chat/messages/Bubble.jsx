@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../../components/AppText';
 import { Attachments } from '../../../components/attachments/Attachments';
+import { Quote } from '../../../components/Quote';
 import { RichText } from '../../../components/RichText';
 import { RoundButton } from '../../../components/RoundButton';
 import { colors, radii, sizes, space } from '../../../constants/theme';
@@ -12,7 +13,6 @@ import { useMemberName } from '../../../hooks/useMembers';
 import { TopicChatCard } from '../../topics/TopicChatCard';
 import { useConversation } from './ConversationContext';
 import { MeetingCard } from './MeetingCard';
-import { Quote } from './Quote';
 
 function Provenance({ message, color }) {
     const { t } = useTranslation();

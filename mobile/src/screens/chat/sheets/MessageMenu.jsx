@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { whyNotEditable } from '@tcb/domain/chat';
 import { messagesApi } from '../../../api/messages';
 import { MenuSheet } from '../../../components/MenuSheet';
-import { copyText } from '../../../device/clipboard';
+import { Quote } from '../../../components/Quote';
+import { useAction } from '../../../hooks/useAction';
+import { useCopy } from '../../../hooks/useCopy';
 import { useQueue } from '../../../hooks/useQueue';
 import { useCan } from '../../../hooks/useViewer';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import { confirm } from '../../../store/confirm';
 import { dayAndTime } from '../../../utils/dates';
-import { showDone, showError } from '../../../utils/feedback';
 import { useConversation } from '../messages/ConversationContext';
-import { Quote } from '../messages/Quote';
 import { summaryOf } from '../summaryOf';
 import { ReactionPicker } from './ReactionPicker';
 
@@ -29,21 +28,20 @@ export function MessageMenu({ message, thread, show, onReply, onClose }) {
     const item = (icon, name, onPress) => ({ icon, title: t(`chat.${name}`), onPress });
     const opens = (icon, sheet) => item(icon, `${sheet}Action`, () => show(sheet, message));
 
-    async function remove() {
-        const question = {
+    const copy = useCopy(meetingUrl ?? text);
+    const remove = useAction(
+        async () => (await outbox.takeBack(id)) || queue(messagesApi.remove(id, connection.now())),
+        {
             title: t('chat.deleteTitle'),
             message: t('chat.deleteWarning'),
             action: t('chat.delete'),
             isDestructive: true,
-        };
-        if (!(await confirm(question))) return;
-        if (!(await outbox.takeBack(id))) queue(messagesApi.remove(id, connection.now()));
-    }
+        },
+    );
 
     const items = [
         canWrite && !isClosed && item('corner-up-left', 'reply', () => onReply(message)),
-        (meetingUrl || text) &&
-            item('copy', 'copy', () => copyText(meetingUrl ?? text).then(() => showDone(t('chat.copied')), showError)),
+        (meetingUrl || text) && item('copy', 'copy', copy.onPress),
         isStored && opens('corner-up-right', 'forward'),
         canWrite &&
             item('bookmark', pinnedAt ? 'unpin' : 'pin', () =>
@@ -54,7 +52,7 @@ export function MessageMenu({ message, thread, show, onReply, onClose }) {
         message.reactions?.length > 0 && opens('smile', 'reactions'),
         message.notice && opens('check-square', 'confirmations'),
         canEdit && opens('edit-2', 'edit'),
-        isMine && !thread.archived && { ...item('trash-2', 'delete', remove), isDanger: true },
+        isMine && !thread.archived && { ...item('trash-2', 'delete', remove.onPress), isDanger: true },
     ];
     return (
         <MenuSheet title={dayAndTime(message.sentAt)} items={items} onClose={onClose}>

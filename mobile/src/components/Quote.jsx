@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText';
-import { Tappable } from '../../../components/Tappable';
-import { colors, sizes, space } from '../../../constants/theme';
-import { useMemberName } from '../../../hooks/useMembers';
-import { plainText } from '../../../utils/formatting';
+import { colors, sizes, space } from '../constants/theme';
+import { useMemberName } from '../hooks/useMembers';
+import { plainText } from '../utils/formatting';
+import { AppText } from './AppText';
+import { Tappable } from './Tappable';
 
-export function Quote({ quote, color, style, ...presses }) {
+/** What someone said, beside a rule and cut after `lines`. */
+export function Quote({ quote, lines = 2, color, style, ...presses }) {
     const { t } = useTranslation();
     const name = useMemberName(quote.senderId);
     const Container = presses.onPress ? Tappable : View;
@@ -15,7 +16,7 @@ export function Quote({ quote, color, style, ...presses }) {
             <AppText variant="label" color={color} numberOfLines={1}>
                 {name}
             </AppText>
-            <AppText variant="caption" color={color} numberOfLines={2}>
+            <AppText variant="caption" color={color} numberOfLines={lines}>
                 {quote.isDeleted ? t('chat.deleted') : plainText(quote.text)}
             </AppText>
         </Container>
