@@ -94,7 +94,7 @@ test('an admin duplicates a set, reorders it, adds a rule, and deletes a button 
     ]);
 
     await mina.button('Edit Work').click();
-    await inDialog(mina, 'Edit set', 'Edit Doing').click();
+    await inDialog(mina, 'Edit set', /^Edit Doing, /).click();
     await mina.button('Delete button').click();
     await inDialog(mina, 'Edit set', 'Save').click();
     await mina.role('radiogroup', '1 item at “Doing” moves to').getByRole('radio', { name: 'Done' }).click();

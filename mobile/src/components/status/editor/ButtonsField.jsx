@@ -51,12 +51,13 @@ export function ButtonsField({ start }) {
 
     function renderRow(button) {
         const marks = [button.id === startId && t('status.start'), button.isDone && t('status.done')];
+        const detail = dotted(...marks, ruleSummary(button)) || t('status.noRules');
         return (
             <ButtonRow
                 button={button}
                 icon={button.id === startId ? 'flag' : undefined}
-                label={t('status.editButtonNamed', { label: button.label })}
-                detail={dotted(...marks, ruleSummary(button)) || t('status.noRules')}
+                label={t('status.editButtonNamed', { label: button.label, detail })}
+                detail={detail}
                 onPress={() => setEdited(button)}
             />
         );
