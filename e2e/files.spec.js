@@ -3,20 +3,18 @@ import { unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { MEGABYTE } from '@tcb/domain/limits';
 import { picture, upload } from '../server/testing/files.js';
-import { inbox } from '../server/testing/library.js';
+import { inbox, textOf } from '../server/testing/library.js';
 import { teamWithSpace } from '../server/testing/spaces.js';
+import { teamWithPartner } from '../server/testing/tasks.js';
+import { placeOf } from '../server/testing/topics.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 
 const fileOf = (name, bytes, mimeType = 'application/octet-stream') => ({ name, mimeType, buffer: Buffer.from(bytes) });
 
-async function press(device, ...names) {
-    for (const name of names) await device.button(name).last().click();
-}
-
 /** Presses the buttons that lead to a picker, and picks. */
 async function pick(device, buttons, ...files) {
     const chooser = device.page.waitForEvent('filechooser');
-    await press(device, ...buttons);
+    await device.press(...buttons);
     await (await chooser).setFiles(files);
 }
 
@@ -130,21 +128,21 @@ test('pasted and dropped files wait through a reload, and can be cancelled and r
 test("a project's files are uploaded, renamed, moved, binned and restored @phone", async ({ open, team }) => {
     const mina = await open(team.admin, `/projects/${team.project.id}`);
     await mina.tab('Files').click();
-    await press(mina, 'Add files', 'New folder');
+    await mina.press('Add files', 'New folder');
     await mina.fill({ Name: 'Drawings' });
-    await press(mina, 'Create folder');
+    await mina.press('Create folder');
     await pick(mina, ['Add files', 'Document'], fileOf('scan.txt', 'first'), fileOf('Old.txt', 'old'));
-    await press(mina, 'Options for scan.txt', 'Rename');
+    await mina.press('Options for scan.txt', 'Rename');
     await mina.fill({ Name: 'Plan' });
-    await press(mina, 'Save', 'Options for Plan.txt', 'Move', 'Move to Drawings');
-    await press(mina, 'Options for Old.txt', 'Move to the bin', 'Folder options', 'Bin', 'Restore Old.txt');
+    await mina.press('Save', 'Options for Plan.txt', 'Move', 'Move to Drawings');
+    await mina.press('Options for Old.txt', 'Move to the bin', 'Folder options', 'Bin', 'Restore Old.txt');
     await expect(mina.text('The bin is empty')).toBeVisible();
-    await press(mina, 'Back');
+    await mina.press('Back');
     await expect(mina.button('Old.txt')).toBeVisible();
     await expectAccessible(mina);
 
     await expect(mina.button('Plan.txt')).toBeHidden();
-    await press(mina, 'Drawings');
+    await mina.press('Drawings');
     await expect(mina.button('Plan.txt')).toBeVisible();
 });
 
@@ -153,45 +151,45 @@ test("a project's file is shared, revised, approved and handed over", async ({ o
     await upload(admin, { containerType: 'project', containerId: project.id, name: 'Plan.txt', bytes: 'first' });
     const mina = await open(admin, `/projects/${project.id}`);
     await mina.tab('Files').click();
-    await press(mina, 'Options for Plan.txt', 'Share with a space', 'Share with Harbour Cafe');
+    await mina.press('Options for Plan.txt', 'Share with a space', 'Share with Harbour Cafe');
     await mina.button('Withdraw from Harbour Cafe').waitFor();
-    await press(mina, 'Close');
+    await mina.press('Close');
     const ana = await open(guest, `/spaces/${space.id}?segment=files`);
-    await press(ana, 'Plan.txt');
+    await ana.press('Plan.txt');
     expect(String((await download(ana, 'Save Plan.txt')).bytes)).toBe('first');
 
     await pick(mina, ['Add files', 'Document'], fileOf('Plan.txt', 'second'));
     await expect(mina.text('Harbour Cafe: Ana Ruiz')).toBeVisible();
     await mina.fill({ 'What changed': 'Pendants moved' });
-    await press(mina, 'Upload version 2');
+    await mina.press('Upload version 2');
     await expect(ana.text('Pendants moved')).toBeVisible();
-    await press(mina, 'Plan.txt');
+    await mina.press('Plan.txt');
     await expect(mina.text('Still on v1')).toBeVisible();
-    await press(mina, 'Remind Ana Ruiz', 'Ask for approval');
+    await mina.press('Remind Ana Ruiz', 'Ask for approval');
     await mina.role('checkbox', 'Ana Ruiz').click();
-    await press(mina, 'Ask');
-    await press(ana, 'Add comment');
+    await mina.press('Ask');
+    await ana.press('Add comment');
     await ana.fill({ Comment: 'Lovely' });
-    await press(ana, 'Post', 'Approve v2', 'Approve version 2');
+    await ana.press('Post', 'Approve v2', 'Approve version 2');
     await expect(mina.text('Approved')).toBeVisible();
     await expectAccessible(mina);
-    await press(mina, 'Harbour Cafe 1 comment · Approved');
+    await mina.press('Harbour Cafe 1 comment · Approved');
     await expect(mina.text('Lovely')).toBeVisible();
 
-    await press(ana, 'Back', 'Folder options');
+    await ana.press('Back', 'Folder options');
     const zip = await download(ana, /^Download everything as a ZIP/);
     expect([zip.name, Object.keys(unzipSync(zip.bytes))]).toEqual(['Harbour Cafe.zip', ['Plan.txt', 'index.csv']]);
     await expect(mina.text('Downloaded v2').first()).toBeVisible();
-    await press(mina, 'File options', 'Withdraw');
+    await mina.press('File options', 'Withdraw');
     await mina.role('alertdialog').getByRole('button', { name: 'Withdraw' }).click();
     await expect(ana.text('No files yet')).toBeVisible();
 
     await mina.page.goto(`/spaces/${space.id}?segment=files`);
-    await press(mina, 'Add files', 'Share files from a project');
+    await mina.press('Add files', 'Share files from a project');
     await mina.role('checkbox', 'Plan.txt').click();
     await expect(mina.page.getByTestId('share-preview')).toContainText('Pendants moved');
     await expectAccessible(mina);
-    await press(mina, 'Share 1 file');
+    await mina.press('Share 1 file');
     await expect(ana.button('Plan.txt')).toContainText('Approved');
     await expect.poll(() => inbox(guest)).not.toContain('fileVersion: Plan.txt');
 });
@@ -224,4 +222,31 @@ test('a guest is asked for a file, and Collections leads back to where things ar
     await mina.button('Wall.jpg').click();
     await mina.button('Show where it came from').click();
     await expect(mina.message('Behind the east wall')).toBeVisible();
+});
+
+test("staff pass a partner's drawing and its revision on to the customer", async ({ open, server }) => {
+    const { admin, guest, partner, partnerSpace } = await teamWithPartner(server);
+    for (const name of ['A', 'B', 'C', 'D', 'E']) await admin.post('/projects', { name });
+    const drawing = await upload(partner, { ...placeOf(partnerSpace), name: 'Counter.txt', bytes: 'first' });
+    const mina = await open(admin, `/files/${drawing.id}`);
+    await mina.press('File options', 'Copy to a project');
+    await mina.fill({ 'Find a project': 'river' });
+    await mina.role('radio', 'Riverside fit-out').click();
+    await mina.press('Copy to Riverside fit-out', 'Share with a space', 'Share with Harbour Cafe', 'Close', 'Back');
+
+    await upload(partner, { versionOf: drawing.id, name: 'Counter.txt', bytes: 'second' });
+    await expect(mina.text('Counter.txt · still on v1')).toBeVisible();
+    await mina.press('File options', 'Copy to a project', 'Copy to Riverside fit-out');
+    await expect(mina.text('Harbour Cafe: Ana Ruiz')).toBeVisible();
+    await mina.press('Copy as version 2');
+    await expect.poll(async () => textOf(guest, (await guest.all('/files'))[0])).toBe('second');
+});
+
+test('a request for a file is taken back only after a question @phone', async ({ open, server }) => {
+    const { admin, guest, space } = await teamWithSpace(server);
+    const asked = { title: 'Your logo', guestId: guest.id, dueDate: '2099-06-03' };
+    await admin.post(`/spaces/${space.id}/file-requests`, asked);
+    const mina = await open(admin, `/spaces/${space.id}?segment=files`);
+    await mina.press('Stop asking for Your logo', 'Stop asking');
+    await expect(mina.text('Your logo')).toBeHidden();
 });

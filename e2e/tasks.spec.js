@@ -187,3 +187,22 @@ test('an admin joins a project, archives it, restores it and deletes it', async 
     await expect(ana.text('Create your first project').last()).toBeVisible();
     expect(await team.sam.all('/tasks')).toEqual([]);
 });
+
+test('a project is planned from its empty chart, gains a member, and is left by them', async ({ open, team }) => {
+    const { admin, jo, project } = team;
+    const mina = await open(admin, `/projects/${project.id}?segment=gantt`);
+    await mina.press('New task');
+    await mina.fill({ Title: 'Tiles', 'End date': '2099-06-03' });
+    await mina.press('Create task');
+    await expect(mina.cards('gantt-bar')).toHaveCount(1);
+    await mina.press('Project options', 'Description and members', 'Change members');
+    await mina.role('checkbox', /^Jo/).click();
+    await mina.press('Save');
+    await expect.poll(() => jo.all('/projects')).toHaveLength(1);
+
+    const leaver = await open(jo, `/projects/${project.id}`);
+    await leaver.press('Project options', 'Leave project');
+    await leaver.role('alertdialog').getByRole('button', { name: 'Leave project' }).click();
+    await expect(leaver.text('No projects yet').last()).toBeVisible();
+    expect(await jo.all('/projects')).toEqual([]);
+});

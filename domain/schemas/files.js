@@ -36,6 +36,18 @@ export const uploadSchema = z
 
 export const versionNoteSchema = z.object({ note });
 
+export const fileCopySchema = z
+    .object({
+        id: id.optional(),
+        projectId: id.optional().describe('Makes it a new file of this project'),
+        versionOf: id.optional().describe('Makes it the next version of this file'),
+        note: note.default(''),
+    })
+    .refine(({ projectId, versionOf }) => Boolean(projectId) !== Boolean(versionOf), {
+        path: ['projectId'],
+        error: 'Give either projectId or versionOf',
+    });
+
 export const FILE_SORTS = ['name', 'newest', 'largest'];
 
 export const fileListSchema = paging

@@ -16,6 +16,7 @@ export const filesApi = {
         listQuery('file', '/files', { ...container, folderId: folderId ?? 'top', sort }),
     named: (container, folderId, name) =>
         listQuery('file', '/files', { ...container, folderId: folderId ?? 'top', name }),
+    namedInProject: (containerId, name) => listQuery('file', '/files', { containerType: 'project', containerId, name }),
     bin: (container) => listQuery('file', '/files/bin', container),
     history: (id) => answerQuery(`${pathOf(id)}/history`, undefined, ['file', 'fileApproval', 'fileComment', 'space']),
     holders: (id) => answerQuery(`${pathOf(id)}/holders`, undefined, ['file', 'fileReceipts', 'space']),
@@ -29,6 +30,8 @@ export const filesApi = {
         fields,
     }),
     edit: (id, body) => write('file', 'PATCH', pathOf(id), body, id),
+    /** `body` has a `projectId`, or a `versionOf` and a `note`. */
+    copy: (id, body) => write('file', 'POST', `${pathOf(id)}/copies`, body),
     remove: (id) => write('file', 'DELETE', pathOf(id), undefined, id),
     restore: (id) => write('file', 'POST', `${pathOf(id)}/restore`, undefined, id),
 

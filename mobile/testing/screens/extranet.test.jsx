@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { teamWithSpace } from '../../../server/testing/spaces';
-import { buttonIds, shareTask } from '../../../server/testing/tasks';
+import { buttonIds, shareTask, teamWithPartner } from '../../../server/testing/tasks';
 import { addComment, postTopic } from '../../../server/testing/topics';
 import { fill, launchApp, see, TABLET, tap } from '../support/app';
 import { phoneHardware } from '../support/hardware';
@@ -54,4 +54,35 @@ test('on a tablet an admin invites guests, views the space as one, and reads the
     await tap('Space menu');
     await tap('Activity');
     await see('Mina Park invited max@example.com');
+});
+
+test('a space without guests offers to invite some, and then leads to the open invite', async () => {
+    const { admin } = await teamWithSpace(server.current);
+    await admin.post('/spaces', { name: 'Oak & Co' });
+    await launchApp(admin, TABLET);
+    await tap(/^Extranet/, 'tab');
+    await tap(/^Oak & Co/);
+    await tap('Invite guests');
+    await fill({ 'Email addresses': 'tom@example.com' });
+    await tap('Create invites');
+    await see(/Give this link or QR code/);
+    await tap('Close');
+    await tap('See invites');
+    await see(/^Link works until/);
+});
+
+test("a space's first page shows what waits on me there, and nothing from elsewhere", async () => {
+    const { admin, guest, space, partnerSpace } = await teamWithPartner(server.current);
+    await guest.post(
+        '/workspaces/join',
+        await admin.post(`/spaces/${partnerSpace.id}/invites`, { email: guest.email }),
+    );
+    const ask = ({ id }, title) =>
+        admin.post(`/spaces/${id}/file-requests`, { title, guestId: guest.id, dueDate: '2099-06-03' });
+    await ask(space, 'Your logo');
+    await ask(partnerSpace, 'A certificate');
+    await launchApp(guest);
+    await tap(/^Harbour Cafe/);
+    await see('Your logo');
+    expect(screen.queryByText('A certificate')).toBeNull();
 });

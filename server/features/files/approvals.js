@@ -27,11 +27,11 @@ const FIELDS = [
 ];
 
 const WORDS = {
-    pending: 'Please approve',
-    approved: 'Approved',
-    changesRequested: 'Changes requested to',
-    superseded: 'A newer one has replaced',
-    lapsed: 'The person asked has left without deciding on',
+    pending: () => 'Please approve',
+    approved: (name) => `${name} approved`,
+    changesRequested: (name) => `${name} requested changes to`,
+    superseded: () => 'A newer one has replaced',
+    lapsed: (name) => `${name} has left without deciding on`,
 };
 
 const pendingInSight = (scope) =>
@@ -45,14 +45,14 @@ const pendingInSight = (scope) =>
 
 export const approvalType = {
     name: 'fileApproval',
-    load: loadWithFile('fileApprovals'),
+    load: loadWithFile('fileApprovals', 'approverId'),
     canView: mayViewFiles,
     present: (row) => pick(row, FIELDS),
     describe(row) {
         const remark = row.state === 'pending' ? row.message : row.comment;
         return {
             title: row.fileName,
-            text: `${WORDS[row.state]} version ${row.versionNumber}${remark && `: ${remark}`}`,
+            text: `${WORDS[row.state](row.personName)} version ${row.versionNumber}${remark && `: ${remark}`}`,
             link: `/files/${row.fileId}`,
             pill: { label: 'Approve', color: STATUS_COLORS.amber },
             spaceId: spaceIdOf(row),

@@ -8,13 +8,13 @@ import { loadWithFile } from './record.js';
 
 export const commentType = {
     name: 'fileComment',
-    load: loadWithFile('fileComments'),
+    load: loadWithFile('fileComments', 'authorId'),
     canView: mayViewFiles,
     present: (row) =>
         pick(row, ['id', 'fileId', 'authorId', 'body', 'versionNumber', 'createdAt', 'editedAt', 'version']),
     searchGroup: 'comments',
     searchText: (row) => row.body,
-    describe: (row) => ({ title: row.fileName, text: row.body, link: `/files/${row.fileId}` }),
+    describe: (row) => ({ title: row.fileName, text: `${row.personName}: ${row.body}`, link: `/files/${row.fileId}` }),
 };
 
 const commentsOn = (db, file) => db.selectFrom('fileComments').where('fileId', '=', file.id);

@@ -1,5 +1,6 @@
 import * as schemas from '@tcb/domain/schemas/files';
 import { downloadArchive } from './archive.js';
+import { copyToProject } from './copying.js';
 import { editFile } from './editing.js';
 import { createFolder, deleteFolder, editFolder, listFolders } from './folders.js';
 import { listBin } from './listing.js';
@@ -33,9 +34,18 @@ export const libraryRoutes = [
         write: restoreFile,
     },
     {
+        method: 'POST',
+        path: '/files/:id/copies',
+        summary: "Copy a file's current version into a project, as a new file or as the next version of one",
+        access: 'staff',
+        body: schemas.fileCopySchema,
+        creates: 'file',
+        write: copyToProject,
+    },
+    {
         method: 'GET',
         path: '/files/:id/history',
-        summary: "A file's versions, approvals and shares",
+        summary: "A file's versions, approvals, shares and copies",
         access: 'member',
         read: readHistory,
     },

@@ -1,6 +1,7 @@
 import { approvalStateOf, mayViewFiles } from '@tcb/domain/files';
 import { prepared } from '../../platform/database/prepared.js';
 import { groupRows, pick, rowsById } from '../../platform/database/rows.js';
+import { refreshNotices } from '../notifications/notify.js';
 import { folderIdOf } from './finding.js';
 import { containerAudienceOf, sharesOf } from './rows.js';
 
@@ -38,6 +39,16 @@ async function loadParents(db, files, readerIds, records) {
     }
     return (file) => parents.get(file.parentType)?.get(file.parentId);
 }
+
+const selectFiles = prepared((db, p) =>
+    db
+        .selectFrom('files')
+        .leftJoin('projects', 'projects.id', 'files.containerId')
+        .leftJoin('spaces', 'spaces.id', 'files.containerId')
+        .selectAll('files')
+        .select(({ fn }) => fn.coalesce('projects.name', 'spaces.name').as('containerName'))
+        .where('files.id', 'in', p.ids),
+);
 
 const selectApprovals = prepared((db, p) =>
     db
@@ -84,7 +95,7 @@ function originOf({ parent, parentType }, viewer, records) {
 export const fileType = {
     name: 'file',
     async load(db, ids, readerIds, records) {
-        const files = (await rowsById(db, 'files', ids)).filter((file) => file.state !== 'withdrawn');
+        const files = (await selectFiles(db, { ids })).filter((file) => file.state !== 'withdrawn');
         const parentOf = await loadParents(db, files, readerIds, records);
         const relativesOf = await loadRelatives(
             db,
@@ -114,17 +125,25 @@ export const fileType = {
     describe(row, viewer, records) {
         const origin = originOf(row, viewer, records);
         if (origin) return { title: row.name, text: origin.title, link: origin.link };
-        return { title: row.name, text: `Version ${row.versionNumber}`, link: `/files/${row.id}` };
+        const text = [row.containerName, `Version ${row.versionNumber}`].filter(Boolean).join(' · ');
+        return { title: row.name, text, link: `/files/${row.id}` };
     },
+    containerChanged: (tx, { id }) =>
+        refreshNotices(tx, { type: 'file', ids: tx.db.selectFrom('files').select('id').where('containerId', '=', id) }),
 };
 
-/** The `load` of a type whose rows belong to a file. They are out of everyone's sight while it is not listed. */
-export function loadWithFile(table) {
+/**
+ * The `load` of a type whose rows belong to a file. They are out of everyone's sight while it is not listed.
+ * Each gets the `personName` of the member in `personColumn`.
+ */
+export function loadWithFile(table, personColumn) {
     const select = prepared((db, p) =>
         db
             .selectFrom(table)
             .innerJoin('files', 'files.id', `${table}.fileId`)
+            .innerJoin('members', 'members.id', `${table}.${personColumn}`)
             .selectAll(table)
+            .select('members.displayName as personName')
             .select(['files.audience', 'files.name as fileName', 'files.containerType', 'files.containerId'])
             .where(`${table}.id`, 'in', p.ids)
             .where('files.state', '=', 'listed'),

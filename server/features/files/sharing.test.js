@@ -228,6 +228,28 @@ describe('files shared with guests', () => {
         assert.deepEqual([await inbox(sam), (await sam.get('/search?q=copper')).comments], [[], []]);
     });
 
+    test('notifications say where a file is, also after a renaming, and who decided or commented', async () => {
+        const { admin, guest, space, inSpace } = await teamWithLibraries(server);
+        const file = await upload(guest, inSpace);
+        await askToApprove(admin, file, guest);
+        const [{ id }] = (await history(guest, file)).approvals;
+        await guest.post(`/file-approvals/${id}/decision`, { decision: 'approved' });
+        await guest.post(`/files/${file.id}/comments`, { body: 'Lovely' });
+        const texts = (notifications) => notifications.map(({ text }) => text).sort();
+        assert.deepEqual(texts(await admin.all('/notifications')), [
+            'Ana Ruiz approved version 1',
+            'Ana Ruiz: Lovely',
+            'Harbour Cafe · Version 1',
+        ]);
+
+        const { cursor } = await admin.get('/changes');
+        await admin.patch(`/spaces/${space.id}`, { name: 'Quay' });
+        const changed = (await admin.get(`/changes?cursor=${cursor}`)).items.filter(
+            ({ type }) => type === 'notification',
+        );
+        assert.deepEqual(texts(changed.map(({ record }) => record)), ['Quay · Version 1']);
+    });
+
     test('an archived space can be read, but is neither changed nor given new versions', async () => {
         const { admin, guest, space, inProject, inSpace } = await teamWithLibraries(server);
         const file = await upload(admin, { ...inProject, bytes: 'handed over' });

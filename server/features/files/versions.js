@@ -6,7 +6,7 @@ import { CONTENT_FIELDS } from './blobs.js';
 import { findChangeable, findListed } from './finding.js';
 import { insertReceipts } from './receipts.js';
 import { approvalOf } from './record.js';
-import { named } from './rows.js';
+import { named, spaceIdOf } from './rows.js';
 import { updateShares } from './sharing.js';
 import { announceVersion } from './telling.js';
 
@@ -63,7 +63,24 @@ export async function findVersion({ db }, file, number = file.versionNumber) {
     return { ...file, ...pick(version, CONTENT_FIELDS), name: versionName(file, version), versionNumber: number };
 }
 
-/** A file's versions and approvals, newest first, and those of its shares that the viewer can see. */
+/** The project files in sight that were copied from a space's own file, each with the latest version that it took. */
+async function copiesOf(scope, file) {
+    if (scope.viewer.isGuest || !spaceIdOf(file) || file.sourceId) return [];
+    const taken = await scope.db
+        .selectFrom('fileVersions as original')
+        .innerJoin('fileVersions as copy', 'copy.blobId', 'original.blobId')
+        .select(({ fn }) => ['copy.fileId', fn.max('original.number').as('number')])
+        .where('original.fileId', '=', file.id)
+        .groupBy('copy.fileId')
+        .orderBy('copy.fileId')
+        .execute();
+    const numbers = new Map(taken.map(({ fileId, number }) => [fileId, number]));
+    return (await scope.records('file', [...numbers.keys()]))
+        .filter(({ containerType, deletedAt }) => containerType === 'project' && !deletedAt)
+        .map((copy) => ({ ...copy, copiedVersionNumber: numbers.get(copy.id) }));
+}
+
+/** A file's versions and approvals, newest first, and those of its shares and copies that the viewer can see. */
 export async function readHistory(scope, { params }) {
     const file = await findListed(scope, params.id);
     const shares = await scope.records(
@@ -99,5 +116,6 @@ export async function readHistory(scope, { params }) {
             approvals.map(({ id }) => id),
         ),
         shares: shares.map((share) => ({ ...share, commentCount: commentCountOf(share) })),
+        copies: await copiesOf(scope, file),
     };
 }

@@ -247,3 +247,16 @@ test('withdrawing a task unassigns its guest, and deleting the project empties e
         [null],
     );
 });
+
+test("a share names its assignees to the project's staff alone, and follows when one is unassigned", async () => {
+    const { admin, guest, partner, partnerSpace, space, customerShare, task } = await teamWithPartner(server);
+    const own = await admin.post('/tasks', { spaceId: space.id, title: 'Keys', assigneeIds: [admin.id] });
+    const assignees = async (person, { id }) => (await person.get(`/shared-tasks/${id}`)).assigneeIds;
+    assert.deepEqual(await assignees(admin, customerShare), [partner.id]);
+    assert.deepEqual([await assignees(guest, customerShare), await assignees(guest, own)], [[], []]);
+
+    const { cursor } = await admin.get('/changes');
+    await admin.delete(`/spaces/${partnerSpace.id}/shares/task/${task.id}`);
+    const { items } = await admin.get(`/changes?cursor=${cursor}`);
+    assert.deepEqual(items.find(({ id }) => id === customerShare.id).record.assigneeIds, []);
+});

@@ -3,10 +3,11 @@ import { STATUS_FIELDS } from '@tcb/domain/status';
 import { prepared } from '../../platform/database/prepared.js';
 import { pick } from '../../platform/database/rows.js';
 import { forbidden } from '../../platform/errors.js';
+import { refreshNotices } from '../notifications/notify.js';
 import { statusPill, withButtons } from '../status/items.js';
 import { assignedTo, assigneesOfTasks } from '../tasks/assignees.js';
 import { tasksOnTurn } from '../tasks/lists.js';
-import { tasksWithContainers } from '../tasks/rows.js';
+import { idsOf, tasksWithContainers } from '../tasks/rows.js';
 import { countTasks } from './figures.js';
 import { removeShares } from './shares.js';
 
@@ -55,11 +56,14 @@ export const sharedTaskType = {
     name: 'sharedTask',
     load: loadSharedTasks,
     canView: seesTasks,
-    present: (row, viewer) => ({
-        ...pick(row, ['id', 'taskId', 'spaceId', ...FROM_TASK, 'archived', 'createdAt', 'version']),
-        assigneeIds: row.assigneeIds.filter((id) => id === viewer.id),
-        canOpenTask: viewer.audiences.has(row.taskAudience),
-    }),
+    present(row, viewer) {
+        const canOpenTask = !viewer.isGuest && viewer.audiences.has(row.taskAudience);
+        return {
+            ...pick(row, ['id', 'taskId', 'spaceId', ...FROM_TASK, 'archived', 'createdAt', 'version']),
+            assigneeIds: row.assigneeIds.filter((id) => canOpenTask || id === viewer.id),
+            canOpenTask,
+        };
+    },
     searchGroup: 'tasks',
     searchText: (row) => row.title,
     isSearchHit: (viewer, row) => viewer.isGuest || !viewer.audiences.has(row.taskAudience),
@@ -89,5 +93,7 @@ export const sharedTaskType = {
     async archivingChanged(tx, container) {
         for (const { id, audience } of await sharesIn(tx.db, container.id)) tx.changed('sharedTask', id, audience);
     },
+    containerChanged: async (tx, container) =>
+        refreshNotices(tx, { type: 'sharedTask', ids: idsOf(await sharesIn(tx.db, container.id)) }),
     containerDeleted: async (tx, container) => removeShares(tx, await sharesIn(tx.db, container.id)),
 };

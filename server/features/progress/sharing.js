@@ -3,7 +3,7 @@ import { logActivity } from '../spaces/activity.js';
 import { storeAssignees } from '../tasks/assignees.js';
 import { findOpenTask } from '../tasks/commands.js';
 import { loadTask } from '../tasks/rows.js';
-import { addShare, removeShares } from './shares.js';
+import { addShare, removeShares, sharesChanged } from './shares.js';
 
 const shareIn = (task, space) => task?.shares.find((share) => share.spaceId === space.id);
 
@@ -39,7 +39,9 @@ export async function unshareTask(tx, space, taskId) {
         throw invalid('itemId', 'This task was made in the space. Delete it instead.');
     await removeShares(tx, [share]);
     const others = task.shares.filter((each) => each !== share);
-    await storeAssignees(tx, task.id, await assigneesLeft(tx, task, others));
+    const assigneeIds = await assigneesLeft(tx, task, others);
+    await storeAssignees(tx, task.id, assigneeIds);
+    if (assigneeIds.length < task.assigneeIds.length) await sharesChanged(tx, [task.id]);
     await tx.update('tasks', 'task', task, {});
     await logActivity(tx, space.id, { verb: 'taskWithdrawn', subject: task.title });
 }

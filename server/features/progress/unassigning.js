@@ -1,4 +1,5 @@
 import { logActivity } from '../spaces/activity.js';
+import { sharesChanged } from './shares.js';
 
 /** An unfinished task stops being a guest's once no space shows it to them. A finished one still says who did it. */
 export async function unassignGuestsWhoLeft(tx, memberIds, container) {
@@ -28,6 +29,7 @@ export async function unassignGuestsWhoLeft(tx, memberIds, container) {
             .where((eb) => eb.and({ taskId: task.id, memberId }))
             .execute();
         await tx.update('tasks', 'task', task, {});
+        await sharesChanged(tx, [task.id]);
         if (!container) continue;
         await logActivity(tx, container.id, { verb: 'taskUnassigned', subject: task.title, actorId: null });
     }

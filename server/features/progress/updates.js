@@ -4,7 +4,7 @@ import { membersOfAudience } from '../../platform/audiences.js';
 import { pick } from '../../platform/database/rows.js';
 import { forbidden, invalid } from '../../platform/errors.js';
 import { copyAttachments, setAttachments } from '../files/attachments.js';
-import { notify, retract } from '../notifications/notify.js';
+import { notify, refreshNotices, retract } from '../notifications/notify.js';
 import { findOpenContainer } from '../projects/containers.js';
 import { logActivity } from '../spaces/activity.js';
 import { idsOf } from '../tasks/rows.js';
@@ -53,6 +53,11 @@ export const progressUpdateType = {
         link: `/spaces/${row.spaceId}`,
         spaceId: row.spaceId,
     }),
+    containerChanged: (tx, { id }) =>
+        refreshNotices(tx, {
+            type: 'progressUpdate',
+            ids: tx.db.selectFrom('progressUpdates').select('id').where('spaceId', '=', id),
+        }),
 };
 
 /** Publishing a report accepts it. Returns the report, and its task's share in the space that it goes to. */

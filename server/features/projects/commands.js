@@ -34,7 +34,10 @@ export async function createProject(tx, { body: { id, name, description, memberI
 
 export async function editProject(tx, { params, body: { addMemberIds, removeMemberIds, reassign, ...fields } }) {
     const project = await tx.row('project', params.id);
-    tx.demand('edit', 'project');
+    const othersRemoved = removeMemberIds.filter((id) => id !== tx.viewer.id);
+    const isOnlyLeaving =
+        removeMemberIds.length > 0 && ![Object.keys(fields), addMemberIds, othersRemoved].flat().length;
+    if (!isOnlyLeaving) tx.demand('edit', 'project');
     const { archived = project.archived, statusSetId = project.statusSetId } = fields;
     // Who is in an archived project can still change, and nothing else.
     const changesContent = Object.keys(fields).some((field) => field !== 'archived');

@@ -41,7 +41,7 @@ export const projects = {
         {
             method: 'PATCH',
             path: '/projects/:id',
-            summary: 'Edit a project, its members or its status set; archive or restore it',
+            summary: 'Edit a project, its members or its status set; archive, restore or leave it',
             access: 'staff',
             body: projectEditSchema,
             answers: 'project',

@@ -25,6 +25,16 @@ test("the thread follows the project's name and members", async () => {
     assert.equal(await sam.status('GET', `/threads/${threadId}/messages`), 404);
 });
 
+test('any member may leave a project, and change nothing else on the way out', async () => {
+    const { admin, sam, jo, project } = await smallTeam(server);
+    const leave = (more) => sam.status('PATCH', `/projects/${project.id}`, { removeMemberIds: [sam.id], ...more });
+    for (const more of [{ archived: true }, { addMemberIds: [jo.id] }, { removeMemberIds: [sam.id, admin.id] }]) {
+        assert.equal(await leave(more), 403);
+    }
+    assert.equal(await leave(), 204);
+    assert.deepEqual([await sam.all('/projects'), await sam.all('/threads')], [[], []]);
+});
+
 test('a member of another workspace cannot be added', async () => {
     const [admin, stranger] = [await signUpAdmin(server), await signUpAdmin(server)];
     const { body } = await admin.request('POST', '/projects', { name: 'Leak', memberIds: [stranger.id] });

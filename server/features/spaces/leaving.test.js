@@ -33,14 +33,14 @@ const ENDINGS = {
 for (const [how, end] of Object.entries(ENDINGS)) {
     test(`nothing waits on a guest who is ${how}, and the staff's devices hear of it`, async () => {
         const team = await waitOnPartner();
-        const { sam, partnerSpace, task, file, shared, request } = team;
+        const { sam, partnerSpace, task, customerShare, file, shared, request } = team;
         const { cursor } = await sam.get('/changes');
         await end(team);
 
         const { items } = await sam.get(`/changes?cursor=${cursor}`);
         const now = ({ id }) => items.find((item) => item.id === id).record;
         assert.deepEqual([now(file).approval, now(shared).approval], [null, null]);
-        assert.deepEqual([now(request), now(task).assigneeIds], [null, []]);
+        assert.deepEqual([now(request), now(task).assigneeIds, now(customerShare).assigneeIds], [null, [], []]);
         assert.equal((await history(sam, file)).approvals[0].state, 'lapsed');
         assert.deepEqual(await inbox(sam), ['approval: Plan.txt']);
         const summaries = (await sam.get('/spaces/summaries')).items;

@@ -1,12 +1,11 @@
 import { can } from '@tcb/domain/access';
 import { audiences as audienceOf } from '@tcb/domain/audiences';
 import { DAY_MS } from '@tcb/domain/dates';
+import { LIMITS } from '@tcb/domain/limits';
 import { DAYS_KEPT_IN_TODOS } from '@tcb/domain/tasks';
 import { findContainer } from '../projects/containers.js';
 import { assignedTo } from './assignees.js';
 import { idsOf, isInOpenContainer, tasksWithContainers } from './rows.js';
-
-const MOST_WAITING = 50;
 
 const openButtons = (db) => db.selectFrom('statusButtons').select('statusButtons.id').where('isDone', '=', false);
 
@@ -57,7 +56,7 @@ export const tasksOnTurn = (db, turns) =>
         .where('statusButtons.isDone', '=', false)
         .where(isInOpenContainer)
         .orderBy('tasks.statusAt')
-        .limit(MOST_WAITING);
+        .limit(LIMITS.waitingPerType);
 
 /** What is assigned to me is in my to-dos. This is what I asked for and must now answer. */
 export async function waitingTasks({ db, viewer, audiences }) {

@@ -17,8 +17,8 @@ function fittingScale(rows) {
     return last - first < LONGEST_BY_DAY ? 'day' : 'week';
 }
 
-/** A bar for each dated task, in its status colour. It is read-only without `onMove(task, days)`. */
-export function Gantt({ tasks, onOpen, onMove }) {
+/** A bar for each dated task, in its status colour. It is read-only without `onMove(task, days)`. `onAdd` is offered while it is empty. */
+export function Gantt({ tasks, onOpen, onMove, onAdd }) {
     const { t } = useTranslation();
     const rows = useMemo(() => rowsOf(tasks), [tasks]);
     const today = dayOf(useToday());
@@ -31,7 +31,15 @@ export function Gantt({ tasks, onOpen, onMove }) {
     const undatedCount = tasks.length - rows.length;
     const undated = undatedCount > 0 && t('tasks.undated', { count: undatedCount });
     if (rows.length === 0) {
-        return <Prompt icon="bar-chart-2" title={t('tasks.noBarsTitle')} message={undated || t('tasks.noBars')} />;
+        return (
+            <Prompt
+                icon="bar-chart-2"
+                title={t('tasks.noBarsTitle')}
+                message={undated || t('tasks.noBars')}
+                action={t('tasks.new')}
+                onAction={onAdd}
+            />
+        );
     }
     const note = [undated, onMove && t('tasks.dragHint')].filter(Boolean).join(' ');
     return (

@@ -1,21 +1,18 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { projectsApi } from '../../api/projects';
 import { FilterMenus } from '../../components/FilterMenus';
 import { Page } from '../../components/Page';
 import { SegmentPager } from '../../components/SegmentPager';
 import { Segments } from '../../components/Segments';
-import { useProjects } from '../../hooks/useProjects';
+import { useAllProjects } from '../../hooks/useProjects';
 import { useOne } from '../../hooks/useQuery';
 import { GatheredFiles, GatheredImages } from './GatheredFiles';
 import { GatheredMembers } from './GatheredMembers';
 
 export function CollectionsScreen({ route }) {
     const { t } = useTranslation();
-    const { items: projects, hasMore, error, loadMore } = useProjects();
-    useEffect(() => {
-        if (hasMore && !error) loadMore();
-    });
+    const projects = useAllProjects().items;
     const [segment, setSegment] = useState(route.params?.segment ?? 'files');
     const [{ projectId }, setFilter] = useState({ projectId: route.params?.projectId });
     const project = useOne(projectId && projectsApi.one(projectId)).record;

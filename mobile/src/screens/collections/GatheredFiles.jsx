@@ -36,7 +36,7 @@ function GatheredRow({ file }) {
         <EntryRow
             start={<Thumbnail file={file} />}
             name={file.name}
-            detail={[file.origin?.title ?? home?.name, sizeLabel(file.sizeBytes), briefTime(file.createdAt)]
+            detail={[sizeLabel(file.sizeBytes), briefTime(file.createdAt), file.origin?.title ?? home?.name]
                 .filter(Boolean)
                 .join(' · ')}
             end={<RoundButton look="plain" {...useSaveButton(file)} />}

@@ -13,6 +13,7 @@ import { useFilePicker } from '../../hooks/useFilePicker';
 import { useMemberName } from '../../hooks/useMembers';
 import { useToday } from '../../hooks/useToday';
 import { useWorkspace } from '../../hooks/useWorkspace';
+import { confirm } from '../../store/confirm';
 import { queueUploads } from '../../store/files/uploads';
 import { calendarDate } from '../../utils/dates';
 import { showError } from '../../utils/feedback';
@@ -30,6 +31,15 @@ export function RequestCard({ request, may }) {
         useFilePicker({ onItems: (items) => queueUploads(workspace, items, { requestId: id }).catch(showError) }),
     );
     const uploads = useQueuedUploads((fields) => fields.requestId === id);
+
+    async function cancel() {
+        const question = {
+            title: `${t('files.cancelRequest', { name: title })}?`,
+            action: t('files.stopAskingAction'),
+        };
+        if (await confirm({ ...question, isDestructive: true }))
+            await workspace.perform(fileRequestsApi.remove(id)).catch(showError);
+    }
     return (
         <>
             <Card style={styles.card}>
@@ -51,7 +61,7 @@ export function RequestCard({ request, may }) {
                             look="quiet"
                             icon="x"
                             label={t('files.cancelRequest', { name: title })}
-                            onPress={() => workspace.perform(fileRequestsApi.remove(id)).catch(showError)}
+                            onPress={cancel}
                             style={styles.cancel}
                         />
                     )}

@@ -18,6 +18,7 @@ import { useButtonLookup } from '../../hooks/useStatus';
 import { useToday } from '../../hooks/useToday';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { TaskRow } from '../tasks/TaskRow';
+import { WaitingOnMe } from '../topics/WaitingOnMe';
 import { AddTasks } from './AddTasks';
 import { PercentChart } from './PercentChart';
 import { printedReport } from './printedReport';
@@ -28,6 +29,9 @@ import { UpdateCard } from './UpdateCard';
 import { UpdateSheet } from './UpdateSheet';
 
 const MOST_ROWS = 3;
+
+/** What waits on me and has a place of its own on this page. */
+const SHOWN_BELOW = ['sharedTask', 'taskReport'];
 
 function ShortList({ title, tasks, onSeeAll }) {
     if (tasks.length === 0) return null;
@@ -71,6 +75,7 @@ export function ProgressPane({ spaceId }) {
                 onOpenTasks={show('tasks')}
                 onPrint={() => printHtml(printedReport({ space, tasks: items, summary, updates, buttonOf, today }))}
             />
+            <WaitingOnMe only={(item) => item.spaceId === spaceId && !SHOWN_BELOW.includes(item.type)} />
             <ShortList
                 title={t('progress.yourTasks')}
                 tasks={items.filter(isMine).sort(byDeadline)}

@@ -25,7 +25,7 @@ import { ReportSheet } from './ReportSheet';
 export function SharedTaskScreen({ route, navigation }) {
     const { t } = useTranslation();
     const { id } = route.params;
-    const { isGuest } = useWorkspace();
+    const { isGuest, memberId } = useWorkspace();
     const query = useOne(progressApi.sharedTask(id));
     const share = query.record;
     const space = useSpace(share?.spaceId).record;
@@ -52,7 +52,7 @@ export function SharedTaskScreen({ route, navigation }) {
             <PageScroll>
                 <SharedBanner spaceId={share.spaceId} />
                 <TaskFacts task={share}>
-                    {share.assigneeIds.length > 0 && (
+                    {share.assigneeIds.includes(memberId) && (
                         <Fact icon="user">
                             <AppText>{t('progress.yours')}</AppText>
                         </Fact>

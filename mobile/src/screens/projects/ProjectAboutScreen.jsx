@@ -10,13 +10,18 @@ import { Section } from '../../components/Section';
 import { space } from '../../constants/theme';
 import { useActiveMembers } from '../../hooks/useMembers';
 import { useOne } from '../../hooks/useQuery';
+import { useSheet } from '../../hooks/useSheet';
+import { useCan } from '../../hooks/useViewer';
 import { MemberRow } from '../members/MemberRow';
+import { ProjectSheet } from './ProjectSheet';
 
 export function ProjectAboutScreen({ route }) {
     const { t } = useTranslation();
     const query = useOne(projectsApi.one(route.params.id));
     const project = query.record;
     const members = useActiveMembers(project?.memberIds);
+    const canEdit = useCan('edit', 'project');
+    const { sheet, show } = useSheet({ project });
     const header = (
         <View style={styles.about}>
             {Boolean(project?.description) && (
@@ -24,7 +29,11 @@ export function ProjectAboutScreen({ route }) {
                     <AppText selectable>{project.description}</AppText>
                 </Card>
             )}
-            <Section title={t('common.members', { count: members.length })} />
+            <Section
+                title={t('common.members', { count: members.length })}
+                action={t('projects.changeMembers')}
+                onAction={canEdit ? () => show(ProjectSheet) : undefined}
+            />
         </View>
     );
     return (
@@ -38,6 +47,7 @@ export function ProjectAboutScreen({ route }) {
             ) : (
                 <Awaiting query={query} />
             )}
+            {sheet}
         </Page>
     );
 }

@@ -21,6 +21,7 @@ import { SpaceSheet } from './SpaceSheet';
 function ViewAsSheet({ space, onClose }) {
     const { t } = useTranslation();
     const items = useGuestsOf(space).map((guest) => ({
+        key: guest.id,
         start: <Avatar name={guest.displayName} tone={tones.violet} />,
         title: guest.displayName,
         detail: guest.email,

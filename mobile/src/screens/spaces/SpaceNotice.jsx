@@ -1,10 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { spacesApi } from '../../api/spaces';
 import { AppText } from '../../components/AppText';
 import { Glyph } from '../../components/Glyph';
 import { Tappable } from '../../components/Tappable';
 import { radii, sizes, space as spacing, tones } from '../../constants/theme';
+import { useOpenScreen } from '../../hooks/useLayout';
+import { useList } from '../../hooks/useQuery';
+import { useSheet } from '../../hooks/useSheet';
 import { useIsAdmin } from '../../hooks/useViewer';
 import { InviteGuestsSheet } from './InviteGuestsSheet';
 
@@ -27,26 +30,34 @@ function Notice({ icon, tone, text, action, onPress }) {
     );
 }
 
+/** Inviting the same address again would end the link that is already out, so an open invite leads to People. */
+function NoGuestsYet({ space, onInvite }) {
+    const { t } = useTranslation();
+    const openScreen = useOpenScreen();
+    const count = useList(spacesApi.invites(space.id)).items.length;
+    const offer =
+        count > 0
+            ? {
+                  text: t('spaces.invitesOut', { count }),
+                  action: t('spaces.seeInvites'),
+                  onPress: () => openScreen('SpacePeople', { id: space.id }),
+              }
+            : { text: t('spaces.noGuests'), action: t('spaces.invite'), onPress: onInvite };
+    return <Notice icon="user-plus" tone={tones.violet} {...offer} />;
+}
+
 /** Above a space's panes: that it is archived, or that it has no guests yet. */
 export function SpaceNotice({ space }) {
     const { t } = useTranslation();
     const isAdmin = useIsAdmin();
-    const [isInviting, setIsInviting] = useState(false);
+    const { sheet, show } = useSheet({ space });
     if (space.archived) return <Notice icon="archive" tone={tones.grey} text={t('spaces.archivedNotice')} />;
     const isEmpty = space.guestIds.length === 0;
     if (!isAdmin) return isEmpty && <Notice icon="user-plus" tone={tones.grey} text={t('spaces.noGuestsAskAdmin')} />;
     return (
         <>
-            {isEmpty && (
-                <Notice
-                    icon="user-plus"
-                    tone={tones.violet}
-                    text={t('spaces.noGuests')}
-                    action={t('spaces.invite')}
-                    onPress={() => setIsInviting(true)}
-                />
-            )}
-            {isInviting && <InviteGuestsSheet space={space} onClose={() => setIsInviting(false)} />}
+            {isEmpty && <NoGuestsYet space={space} onInvite={() => show(InviteGuestsSheet)} />}
+            {sheet}
         </>
     );
 }

@@ -6,17 +6,21 @@ import { Awaiting } from '../../components/Awaiting';
 import { Gantt } from '../../components/gantt/Gantt';
 import { StaleBanner } from '../../components/OfflineBanner';
 import { useOpenTask } from '../../hooks/useProgress';
+import { useSheet } from '../../hooks/useSheet';
 import { useTasksIn } from '../../hooks/useTasks';
 import { useContainer } from '../../hooks/useTopics';
 import { useCan } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { showError } from '../../utils/feedback';
+import { TaskEditor } from './TaskEditor';
 
 export function GanttPane({ containerType, containerId }) {
     const { outbox } = useWorkspace();
     const container = useContainer({ containerType, containerId });
     const tasks = useTasksIn(containerType, containerId);
     const canMove = useCan('edit', 'task') && container?.archived === false;
+    const canCreate = useCan('create', 'task') && container?.archived === false;
+    const { sheet, show } = useSheet({ containerType, container });
     const openTask = useOpenTask();
     const move = useCallback(
         (task, days) => {
@@ -32,7 +36,13 @@ export function GanttPane({ containerType, containerId }) {
     return (
         <>
             {tasks.error && <StaleBanner query={tasks} />}
-            <Gantt tasks={tasks.items} onOpen={openTask} onMove={canMove ? move : undefined} />
+            <Gantt
+                tasks={tasks.items}
+                onOpen={openTask}
+                onMove={canMove ? move : undefined}
+                onAdd={canCreate ? () => show(TaskEditor) : undefined}
+            />
+            {sheet}
         </>
     );
 }

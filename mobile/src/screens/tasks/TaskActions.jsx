@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canSteerProgress } from '@tcb/domain/progress';
 import { canDeleteTask, canEditTask } from '@tcb/domain/tasks';
@@ -8,6 +7,7 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { RoundButton } from '../../components/RoundButton';
 import { useAction } from '../../hooks/useAction';
 import { useOpenScreen } from '../../hooks/useLayout';
+import { useSheet } from '../../hooks/useSheet';
 import { useContainer } from '../../hooks/useTopics';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { confirm } from '../../store/confirm';
@@ -22,8 +22,7 @@ export function TaskActions({ task, viewer }) {
     const openScreen = useOpenScreen();
     const { containerType, containerId } = task;
     const container = useContainer({ containerType, containerId });
-    const [sheet, setSheet] = useState(null);
-    const close = () => setSheet(null);
+    const { sheet, show } = useSheet({ task, containerType, container });
 
     const remove = useAction(async () => {
         const message = t(task.sharedSpaceIds.length > 0 ? 'tasks.deleteSharedNote' : 'tasks.deleteNote');
@@ -46,7 +45,7 @@ export function TaskActions({ task, viewer }) {
             canSteerProgress(viewer) && {
                 icon: 'share-2',
                 title: t('progress.shareWithGuests'),
-                onPress: () => setSheet('share'),
+                onPress: () => show(ShareTaskSheet),
             },
         isStored &&
             canDeleteTask(viewer, task) && {
@@ -59,14 +58,14 @@ export function TaskActions({ task, viewer }) {
     return (
         <>
             {canEditTask(viewer, task) && (
-                <RoundButton icon="edit-2" label={t('tasks.edit')} onPress={() => setSheet('edit')} />
+                <RoundButton icon="edit-2" label={t('tasks.edit')} onPress={() => show(TaskEditor)} />
             )}
-            <RoundButton icon="more-vertical" label={t('tasks.options')} onPress={() => setSheet('menu')} />
-            {sheet === 'menu' && <MenuSheet title={task.title} items={items} onClose={close} />}
-            {sheet === 'share' && <ShareTaskSheet task={task} onClose={close} />}
-            {sheet === 'edit' && (
-                <TaskEditor task={task} containerType={containerType} container={container} onClose={close} />
-            )}
+            <RoundButton
+                icon="more-vertical"
+                label={t('tasks.options')}
+                onPress={() => show(MenuSheet, { title: task.title, items })}
+            />
+            {sheet}
         </>
     );
 }

@@ -18,9 +18,10 @@ import { space } from '../../constants/theme';
 import { newId } from '../../device/ids';
 import { useAttachmentTray } from '../../hooks/useAttachmentTray';
 import { useEdit } from '../../hooks/useEdit';
-import { labelOf } from '../../hooks/usePerson';
+import { hasLeft, labelOf } from '../../hooks/usePerson';
 import { useRecords } from '../../hooks/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSpaces } from '../../hooks/useSpaces';
 import { useStatusSet } from '../../hooks/useStatus';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { showDone } from '../../utils/feedback';
@@ -45,7 +46,9 @@ function useCandidates(container, { sharedSpaceIds, assigneeIds }) {
             insiderIds.has(id) || guestSpaceIds?.some((spaceId) => sharedSpaceIds.includes(spaceId));
         return members
             .filter((member) => assigneeIds.includes(member.id) || (member.active && canSee(member)))
-            .map((member) => ({ ...member, displayName: labelOf(member, container) }))
+            .map((member) =>
+                hasLeft(member, container) ? { ...member, displayName: labelOf(member, container) } : member,
+            )
             .sort(byName);
     }, [members, container, sharedSpaceIds, assigneeIds]);
 }
@@ -55,6 +58,7 @@ export function TaskEditor({ task, containerType, container, onClose }) {
     const { t } = useTranslation();
     const { outbox } = useWorkspace();
     const startId = useStatusSet(container?.statusSetId)?.startId;
+    const spaces = useSpaces().items;
     const { seen, save } = useEdit('task', task ?? BLANK);
     const [addsAnother, setAddsAnother] = useState(false);
     const [created, setCreated] = useState(null);
@@ -115,6 +119,7 @@ export function TaskEditor({ task, containerType, container, onClose }) {
             <PeopleField
                 name="assigneeIds"
                 label={t('tasks.fields.assigneeIds')}
+                hint={!isShared && spaces.some(({ archived }) => !archived) && t('tasks.shareToAssign')}
                 people={useCandidates(container, seen)}
             />
             <TextField name="notes" label={t('tasks.fields.notes')} multiline />

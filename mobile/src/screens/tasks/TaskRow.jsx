@@ -34,7 +34,7 @@ export function TaskRow({ task, showsPlace }) {
     const isDone = useStatusOf(task).button?.isDone;
     const isLate = isOverdue(task, isDone, today);
     const names = useRecords('member', task.assigneeIds).map((member) => member.displayName);
-    const who = isShare(task) ? names.length > 0 && t('progress.yours') : names.join(', ');
+    const who = isShare(task) && !task.canOpenTask ? names.length > 0 && t('progress.yours') : names.join(', ');
     const when = isDone ? spanText(task) : dueText(task, today);
     const rest = showsPlace ? task.containerName : who;
     const isShared = task.containerType === 'project' && task.sharedSpaceIds.length > 0;

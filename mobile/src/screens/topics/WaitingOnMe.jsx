@@ -8,13 +8,13 @@ import { WaitingRow } from './WaitingRow';
 
 const MOST_ROWS = 3;
 
-/** A section of Home, or with `spaceId` of a space's page. It takes no room while nothing waits. */
-export function WaitingOnMe({ spaceId }) {
+/** A section of Home, or of a page that wants `only` some items. It takes no room while nothing waits. */
+export function WaitingOnMe({ only }) {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
     const waiting = useWaiting();
-    const items = waiting.items.filter((item) => !spaceId || item.spaceId === spaceId);
-    const hasFailed = !waiting.isLoaded && Boolean(waiting.error);
+    const items = only ? waiting.items.filter(only) : waiting.items;
+    const hasFailed = !only && !waiting.isLoaded && Boolean(waiting.error);
     if (items.length === 0 && !hasFailed) return null;
     return (
         <Section title={t('topics.waiting')} onAction={() => openScreen('Waiting')}>

@@ -67,7 +67,7 @@ function ListedFile({ file }) {
                 {history.answer ? (
                     <>
                         <EarlierVersions {...parts} />
-                        <Relatives file={file} shares={history.answer.shares} />
+                        <Relatives {...parts} />
                     </>
                 ) : (
                     <Awaiting query={history} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { projectsApi } from '../../../api/projects';
 import { Avatar } from '../../../components/Avatar';
 import { RowCard } from '../../../components/Card';
 import { Glyph } from '../../../components/Glyph';
@@ -6,6 +7,7 @@ import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { colors, tones } from '../../../constants/theme';
 import { useOpenScreen } from '../../../hooks/useLayout';
+import { useOne } from '../../../hooks/useQuery';
 import { useSpace } from '../../../hooks/useSpaces';
 
 const FACE = 36;
@@ -37,8 +39,15 @@ function ShareRow({ file, share }) {
     return <LeadsToFile id={share.id} icon="globe" tone={tones.violet} title={title} detail={detail} />;
 }
 
-/** From a project's file to its shares, and from a share back to the project's file. */
-export function Relatives({ file, shares }) {
+function CopyRow({ file, copy: { id, name, containerId, copiedVersionNumber: number } }) {
+    const { t } = useTranslation();
+    const project = useOne(projectsApi.one(containerId)).record;
+    const detail = t(number < file.versionNumber ? 'files.copyIsBehind' : 'files.copyIsCurrent', { name, number });
+    return <LeadsToFile id={id} icon="briefcase" title={project?.name} detail={detail} lines={2} />;
+}
+
+/** From a project's file to its shares, from a share back to it, and from a space's own file to its copies. */
+export function Relatives({ file, history: { shares, copies } }) {
     const { t } = useTranslation();
     if (file.sourceProjectId) {
         return (
@@ -52,12 +61,15 @@ export function Relatives({ file, shares }) {
             </RowCard>
         );
     }
-    if (shares.length === 0) return null;
+    if (shares.length + copies.length === 0) return null;
     return (
-        <Section title={t('files.sharedWithTitle')}>
+        <Section title={t(shares.length > 0 ? 'files.sharedWithTitle' : 'files.copies')}>
             <RowCard>
                 {shares.map((share) => (
                     <ShareRow key={share.id} file={file} share={share} />
+                ))}
+                {copies.map((copy) => (
+                    <CopyRow key={copy.id} file={file} copy={copy} />
                 ))}
             </RowCard>
         </Section>

@@ -6,11 +6,12 @@ import { MenuSheet } from '../../../components/MenuSheet';
 import { canShareFiles } from '../../../device/downloads';
 import { useFileActions } from '../../../hooks/useFileContent';
 import { useFilePicker } from '../../../hooks/useFilePicker';
-import { useViewer } from '../../../hooks/useViewer';
+import { useCan, useViewer } from '../../../hooks/useViewer';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { confirm } from '../../../store/confirm';
 import { showDone, showError } from '../../../utils/feedback';
 import { useWithdrawal } from '../../spaces/sharing/useWithdrawal';
+import { CopySheet } from './CopySheet';
 import { MoveSheet } from './MoveSheet';
 import { RenameSheet } from './NameSheets';
 import { ShareSheet } from './ShareSheet';
@@ -31,6 +32,7 @@ export function FileMenu({ library: { may, home, spaceId }, file, show, onGone, 
     const withdraw = useWithdrawal('file');
     const isShare = Boolean(file.sourceId);
     const [canEdit, canManage, canDelete] = [mayEditFile, mayManageFile, mayDeleteFile].map((rule) => may(rule, file));
+    const canCopy = useCan('create', 'file') && Boolean(spaceId) && !isShare;
 
     async function moveToBin() {
         const message = t('files.binShared', { count: file.shareCount });
@@ -51,6 +53,7 @@ export function FileMenu({ library: { may, home, spaceId }, file, show, onGone, 
         canShareFiles && { icon: 'share', title: t('files.sendCopy'), onPress: () => share(file) },
         canManage && !isShare && leadsTo('upload', 'files.newVersion', VersionSourceMenu),
         canManage && !spaceId && leadsTo('share-2', 'files.share', ShareSheet),
+        canCopy && leadsTo('copy', 'files.copyToProject', CopySheet),
         canEdit && !isShare && leadsTo('edit-2', 'files.rename', RenameSheet),
         canEdit && leadsTo('corner-up-right', 'files.move', MoveSheet),
         canDelete &&

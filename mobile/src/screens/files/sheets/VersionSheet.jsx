@@ -42,36 +42,50 @@ function Recipients({ file }) {
     );
 }
 
-/** Makes the picked `item` the next version of `file`. With `keepBoth`, it was picked under a name that is taken. */
-export function VersionSheet({ file, item, keepBoth, onClose }) {
+/** Asks what changed, then `save(note)` makes `content` the next version of `file`. `keepBoth` offers a new file instead. */
+export function NextVersionSheet({ file, content, uri, notice, action, save, keepBoth, onClose }) {
     const { t } = useTranslation();
-    const workspace = useWorkspace();
     const number = file.versionNumber + 1;
-    // With its container, so that the folder's list shows its progress too.
-    const fields = { versionOf: file.id, containerType: file.containerType, containerId: file.containerId };
-    const form = useSchemaForm(versionNoteSchema, { note: '' }, ({ note }) =>
-        queueUploads(workspace, [item], { ...fields, note }).then(onClose),
-    );
+    const form = useSchemaForm(versionNoteSchema, { note: '' }, ({ note }) => save(note).then(onClose));
     const keeping = useAction(() => keepBoth().then(onClose));
     return (
         <FormSheet
             title={t('files.nextVersion', { number, name: file.name })}
             form={form}
-            action={t('files.uploadVersion', { number })}
+            action={t(action, { number })}
             onClose={onClose}
         >
-            {keepBoth && <AppText>{t('files.nameTaken', file)}</AppText>}
+            {notice && <AppText>{notice}</AppText>}
             <View style={styles.picked}>
                 <Row
-                    start={<Thumbnail file={item.file} uri={item.source.uri} />}
-                    title={item.file.name}
-                    detail={kindAndSize(item.file)}
+                    start={<Thumbnail file={content} uri={uri} />}
+                    title={content.name}
+                    detail={kindAndSize(content)}
                 />
             </View>
             <TextField name="note" label={t('files.note')} hint={t('files.noteHint')} multiline />
             <Recipients file={file} />
             {keepBoth && <Button look="outline" title={t('files.keepBoth')} {...keeping} />}
         </FormSheet>
+    );
+}
+
+/** The same for a picked `item`, whose upload is queued. With `keepBoth`, its name is taken. */
+export function VersionSheet({ file, item, ...sheet }) {
+    const { t } = useTranslation();
+    const workspace = useWorkspace();
+    // With its container, so that the folder's list shows its progress too.
+    const fields = { versionOf: file.id, containerType: file.containerType, containerId: file.containerId };
+    return (
+        <NextVersionSheet
+            file={file}
+            content={item.file}
+            uri={item.source.uri}
+            notice={sheet.keepBoth && t('files.nameTaken', file)}
+            action="files.uploadVersion"
+            save={(note) => queueUploads(workspace, [item], { ...fields, note })}
+            {...sheet}
+        />
     );
 }
 

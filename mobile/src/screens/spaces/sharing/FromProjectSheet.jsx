@@ -1,50 +1,38 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { spacesApi } from '../../../api/spaces';
-import { Caption } from '../../../components/AppText';
-import { Awaiting } from '../../../components/Awaiting';
 import { Button } from '../../../components/Button';
-import { ChoiceChips } from '../../../components/ChoiceChips';
 import { Sheet } from '../../../components/Sheet';
 import { useAction } from '../../../hooks/useAction';
-import { useProjects } from '../../../hooks/useProjects';
 import { useRecords } from '../../../hooks/useRecords';
 import { useWorkspace } from '../../../hooks/useWorkspace';
+import { ProjectChooser } from '../../projects/ProjectChooser';
 import { ItemChoices } from './ItemChoices';
 
 function Picker({ space, kind, onClose }) {
     const { t } = useTranslation();
     const { perform } = useWorkspace();
-    const projects = useProjects();
-    const [pickedId, setPickedId] = useState(null);
     const [chosenIds, setChosenIds] = useState([]);
     const chosen = useRecords(kind.type, chosenIds);
-    const projectId = pickedId ?? projects.items[0]?.id;
     const share = useAction(async () => {
         for (const { id } of chosen) await perform(spacesApi.share(space.id, kind.type, id));
         onClose();
     });
 
-    if (!projectId) {
-        return projects.isLoaded ? <Caption>{t('spaces.noProjects')}</Caption> : <Awaiting query={projects} />;
-    }
     return (
         <>
-            <ChoiceChips
-                label={t('projects.one')}
-                options={projects.items.map(({ id, name }) => ({ value: id, label: name }))}
-                value={projectId}
-                onChange={setPickedId}
-            />
-            {projects.hasMore && <Button look="plain" title={t('common.seeAll')} onPress={projects.loadMore} />}
-            <ItemChoices
-                key={projectId}
-                kind={kind}
-                projectId={projectId}
-                spaceId={space.id}
-                chosenIds={chosenIds}
-                onChange={setChosenIds}
-            />
+            <ProjectChooser>
+                {({ id }) => (
+                    <ItemChoices
+                        key={id}
+                        kind={kind}
+                        projectId={id}
+                        spaceId={space.id}
+                        chosenIds={chosenIds}
+                        onChange={setChosenIds}
+                    />
+                )}
+            </ProjectChooser>
             {chosen.length > 0 && (
                 <>
                     {kind.renderPreview(chosen)}
