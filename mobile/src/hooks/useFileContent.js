@@ -16,7 +16,7 @@ export const useTransferOf = (file) => useTransfers((all) => all[file.id] ?? all
 
 /**
  * The `uri` of a picture's thumbnail or, with `isFull`, of the picture: from the device's copy while it is
- * queued. One that `hasFailed` is tried again when the connection returns.
+ * queued. One that failed is tried again when the connection returns.
  */
 export function usePicture({ id, versionNumber, name }, isFull) {
     const workspace = useWorkspace();
@@ -45,7 +45,7 @@ export function usePicture({ id, versionNumber, name }, isFull) {
 
     const hasFailed = loaded.failedAttempt === attempt;
     const uri = atHand ?? (loaded.subject === subject ? loaded.uri : null);
-    return { uri: hasFailed ? null : uri, hasFailed, onError: () => setLoaded({ failedAttempt: attempt }) };
+    return { uri: hasFailed ? null : uri, onError: () => setLoaded({ failedAttempt: attempt }) };
 }
 
 /** `open`, `save` and `share` take a file, and `saveDownload` anything from `store/files/downloads`. */

@@ -33,6 +33,16 @@ export function useSpaceTasks(spaceId) {
     return { ...(sets.isLoaded ? shares : sets), ...shown };
 }
 
+/** A guest presses a share that is assigned to them, and staff one whose task they can see. */
+export const useCanPress = (item) => {
+    const { isGuest } = useWorkspace();
+    return (
+        Boolean(item) &&
+        !item.archived &&
+        (!isShare(item) || (isGuest ? item.assigneeIds.length > 0 : item.canOpenTask))
+    );
+};
+
 /** Opens a task, or its share for someone who cannot see the task itself. */
 export function useOpenTask() {
     const openScreen = useOpenScreen();

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { splitFileName } from '@tcb/domain/files';
 import { briefTime } from './dates';
+import { dotted } from './dotted';
 
 const UNITS = ['B', 'KB', 'MB', 'GB'];
 const PHOTO_PIXELS = 6_000_000;
@@ -19,9 +20,7 @@ export const kindAndSize = ({ name, sizeBytes }) =>
 
 /** "v3 · 2.4 MB · Tue" */
 export const fileFacts = ({ versionNumber: number, sizeBytes, updatedAt }) =>
-    [number > 1 && t('files.short', { number }), sizeLabel(sizeBytes), briefTime(updatedAt)]
-        .filter(Boolean)
-        .join(' · ');
+    dotted(number > 1 && t('files.short', { number }), sizeLabel(sizeBytes), briefTime(updatedAt));
 
 const ICONS = [
     [/^image\//, 'image'],

@@ -23,6 +23,8 @@ export function dueText({ startDate, endDate }, today) {
     return t('tasks.due', { date: calendarDate(endDate) });
 }
 
+export const unsentText = ({ unsent }) => unsent && t(unsent.failure ? 'tasks.notSent' : 'common.pending');
+
 export const doneText = (done, total) => (total === 0 ? t('tasks.noneYet') : t('tasks.doneOf', { done, count: total }));
 
 /** What comes next, from a space's `summarise`. */

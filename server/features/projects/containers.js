@@ -1,4 +1,6 @@
 import { membersOfAudiences } from '../../platform/audiences.js';
+import { pageOfIds } from '../../platform/database/paging.js';
+import { groupRows, pick, rowsById } from '../../platform/database/rows.js';
 import { forbidden } from '../../platform/errors.js';
 
 /** Topics, tasks and files live in a project or in an extranet space. */
@@ -13,6 +15,18 @@ export async function findOpenContainer(tx, containerType, containerId) {
     if (container.archived) throw forbidden(`${container.name} is archived, so it cannot be changed`);
     return container;
 }
+
+/** For admins: only the `fields` of the projects or the spaces that they are not in, newest first. */
+export const joinableIn = (table, fields) =>
+    async function listJoinable({ db, viewer, audiences }, { query }) {
+        const others = db
+            .selectFrom(table)
+            .where('workspaceId', '=', viewer.workspaceId)
+            .where('audience', 'not in', audiences);
+        const { ids, next } = await pageOfIds(others, query, { by: 'createdAt', direction: 'desc' });
+        const withId = groupRows(await rowsById(db, table, ids), 'id');
+        return { items: ids.flatMap(withId).map((row) => pick(row, fields)), next };
+    };
 
 const tellRecordTypes =
     (hook) =>

@@ -1,7 +1,8 @@
 import { paging } from '@tcb/domain/schemas/fields';
 import { newProjectSchema, projectEditSchema, projectListSchema } from '@tcb/domain/schemas/projects';
 import { createProject, deleteProject, editProject, joinProject } from './commands.js';
-import { listJoinableProjects, listProjects, projectType } from './record.js';
+import { joinableIn } from './containers.js';
+import { listProjects, projectType } from './record.js';
 
 export const projects = {
     recordTypes: [projectType],
@@ -29,7 +30,7 @@ export const projects = {
             summary: 'List the names of the projects that I am not in',
             access: 'admin',
             query: paging,
-            read: listJoinableProjects,
+            read: joinableIn('projects', ['id', 'name']),
         },
         {
             method: 'GET',

@@ -1,6 +1,5 @@
 import { percentDone } from '@tcb/domain/tasks';
 import { membersOfAudiences } from '../../platform/audiences.js';
-import { pageOfIds } from '../../platform/database/paging.js';
 import { prepared } from '../../platform/database/prepared.js';
 import { groupRows, pick, rowsById } from '../../platform/database/rows.js';
 
@@ -61,11 +60,4 @@ export function listProjects(scope, { query }) {
         .where('audience', 'in', scope.audiences)
         .$if(Boolean(query.archived), (projects) => projects.where('archived', '=', query.archived === 'true'));
     return scope.page('project', mine, query, NEWEST_FIRST);
-}
-
-export async function listJoinableProjects(scope, { query }) {
-    const others = allProjects(scope).where('audience', 'not in', scope.audiences);
-    const { ids, next } = await pageOfIds(others, query, NEWEST_FIRST);
-    const rows = new Map((await rowsById(scope.db, 'projects', ids)).map((row) => [row.id, row]));
-    return { items: ids.filter((id) => rows.has(id)).map((id) => pick(rows.get(id), ['id', 'name'])), next };
 }

@@ -6,10 +6,11 @@ import {
     shareSchema,
     spaceEditSchema,
 } from '@tcb/domain/schemas/spaces';
+import { joinableIn } from '../projects/containers.js';
 import { activityType, listActivity } from './activity.js';
 import { createSpace, deleteSpace, editSpace, joinSpace, removeSpaceMember } from './commands.js';
 import { editGuest, endingAccess, guestType, listGuests, noteVisit } from './guests.js';
-import { listJoinableSpaces, listSpaces, spaceType } from './record.js';
+import { listSpaces, spaceType } from './record.js';
 import { shareItem, typeOfShare, withdrawItem } from './shares.js';
 import { listSummaries } from './summaries.js';
 
@@ -47,7 +48,7 @@ export const spaces = {
             summary: 'List the names of the spaces that I am not in',
             access: 'admin',
             query: paging,
-            read: listJoinableSpaces,
+            read: joinableIn('spaces', ['id', 'name', 'kind', 'archived']),
         },
         {
             method: 'POST',

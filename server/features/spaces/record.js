@@ -1,6 +1,5 @@
 import { audiences } from '@tcb/domain/audiences';
 import { membersOfAudiences } from '../../platform/audiences.js';
-import { pageOfIds } from '../../platform/database/paging.js';
 import { pick, rowsById } from '../../platform/database/rows.js';
 
 const FIELDS = [
@@ -45,13 +44,3 @@ export const loadSpace = async (scope, id) => (await scope.services.records.load
 export const mySpaces = (scope) => scope.db.selectFrom('spaces').where('audience', 'in', scope.audiences);
 
 export const listSpaces = (scope, { query }) => scope.page('space', mySpaces(scope), query, NEWEST_FIRST);
-
-export async function listJoinableSpaces(scope, { query }) {
-    const others = scope.db
-        .selectFrom('spaces')
-        .where('workspaceId', '=', scope.viewer.workspaceId)
-        .where('audience', 'not in', scope.audiences);
-    const { ids, next } = await pageOfIds(others, query, NEWEST_FIRST);
-    const rows = new Map((await rowsById(scope.db, 'spaces', ids)).map((row) => [row.id, row]));
-    return { items: ids.map((id) => pick(rows.get(id), ['id', 'name', 'kind', 'archived'])), next };
-}

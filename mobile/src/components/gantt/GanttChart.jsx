@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { colors, sizes, space } from '../../constants/theme';
+import { dotted } from '../../utils/dotted';
+import { unsentText } from '../../utils/taskWords';
 import { AppText, Caption } from '../AppText';
 import { Tappable } from '../Tappable';
 import { GanttBar, ROW_HEIGHT } from './GanttBar';
@@ -15,15 +17,13 @@ const TITLES_SHARE = 0.3;
 const WIDEST_TITLES = 220;
 
 const RowTitle = memo(function RowTitle({ task, status }) {
-    const { t } = useTranslation();
-    const unsent = task.unsent && t(task.unsent.failure ? 'tasks.notSent' : 'common.pending');
     return (
         <>
             <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {task.title}
             </AppText>
             <Caption variant="tiny" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                {[status, unsent].filter(Boolean).join(' · ')}
+                {dotted(status, unsentText(task))}
             </Caption>
         </>
     );

@@ -15,6 +15,7 @@ import { useIsWide } from '../../hooks/useLayout';
 import { useList } from '../../hooks/useQuery';
 import { useRecord } from '../../hooks/useRecords';
 import { briefTime } from '../../utils/dates';
+import { dotted } from '../../utils/dotted';
 import { sizeLabel } from '../../utils/files';
 import { EntryRow } from '../files/LibraryRows';
 
@@ -36,9 +37,7 @@ function GatheredRow({ file }) {
         <EntryRow
             start={<Thumbnail file={file} />}
             name={file.name}
-            detail={[sizeLabel(file.sizeBytes), briefTime(file.createdAt), file.origin?.title ?? home?.name]
-                .filter(Boolean)
-                .join(' · ')}
+            detail={dotted(sizeLabel(file.sizeBytes), briefTime(file.createdAt), file.origin?.title ?? home?.name)}
             end={<RoundButton look="plain" {...useSaveButton(file)} />}
             onPress={() => openOrigin(file)}
         >

@@ -9,18 +9,10 @@ import { Prompt } from '../../components/Prompt';
 import { QueryList } from '../../components/QueryList';
 import { Row } from '../../components/Row';
 import { tones } from '../../constants/theme';
-import { useAction } from '../../hooks/useAction';
 import { useLibrary } from '../../hooks/useLibrary';
 import { useList } from '../../hooks/useQuery';
-import { useWorkspace } from '../../hooks/useWorkspace';
-import { showDone } from '../../utils/feedback';
 import { sizeLabel } from '../../utils/files';
-
-export function useRestore(file) {
-    const { t } = useTranslation();
-    const { perform } = useWorkspace();
-    return useAction(() => perform(filesApi.restore(file.id)).then(() => showDone(t('files.restored', file))));
-}
+import { useRestore } from './useRestore';
 
 function BinnedRow({ file, canRestore }) {
     const { t } = useTranslation();

@@ -91,7 +91,7 @@ export function FilesPane(props) {
                 sort={sort}
                 onOpen={setFolderId}
                 onSort={() => show(MenuSheet, { title: t('files.sortBy'), items: sorts })}
-                onMenu={() => show(PlaceMenu, { openScreen })}
+                onMenu={() => show(PlaceMenu)}
             />
         </View>
     );

@@ -9,11 +9,11 @@ import { Chip, chipRow } from '../../components/Chip';
 import { Pill } from '../../components/Pill';
 import { RoundButton } from '../../components/RoundButton';
 import { space, tones } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
 import { useFilePicker } from '../../hooks/useFilePicker';
 import { useMemberName } from '../../hooks/useMembers';
 import { useToday } from '../../hooks/useToday';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
 import { queueUploads } from '../../store/files/uploads';
 import { calendarDate } from '../../utils/dates';
 import { showError } from '../../utils/feedback';
@@ -31,15 +31,11 @@ export function RequestCard({ request, may }) {
         useFilePicker({ onItems: (items) => queueUploads(workspace, items, { requestId: id }).catch(showError) }),
     );
     const uploads = useQueuedUploads((fields) => fields.requestId === id);
-
-    async function cancel() {
-        const question = {
-            title: `${t('files.cancelRequest', { name: title })}?`,
-            action: t('files.stopAskingAction'),
-        };
-        if (await confirm({ ...question, isDestructive: true }))
-            await workspace.perform(fileRequestsApi.remove(id)).catch(showError);
-    }
+    const cancel = useAction(() => workspace.perform(fileRequestsApi.remove(id)), {
+        title: `${t('files.cancelRequest', { name: title })}?`,
+        action: t('files.stopAskingAction'),
+        isDestructive: true,
+    });
     return (
         <>
             <Card style={styles.card}>
@@ -61,7 +57,7 @@ export function RequestCard({ request, may }) {
                             look="quiet"
                             icon="x"
                             label={t('files.cancelRequest', { name: title })}
-                            onPress={cancel}
+                            onPress={cancel.onPress}
                             style={styles.cancel}
                         />
                     )}

@@ -10,14 +10,13 @@ import { SharedBanner } from '../../components/SharedBanner';
 import { StatusPanel } from '../../components/status/StatusPanel';
 import { useAction } from '../../hooks/useAction';
 import { useSeenGroup } from '../../hooks/useInbox';
-import { useOpenTask, useReports } from '../../hooks/useProgress';
+import { useCanPress, useOpenTask, useReports } from '../../hooks/useProgress';
 import { useOne } from '../../hooks/useQuery';
 import { useSpace } from '../../hooks/useSpaces';
 import { useCan } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { useWithdrawal } from '../spaces/sharing/useWithdrawal';
 import { Fact, TaskFacts } from '../tasks/TaskFacts';
-import { useCanPress } from '../tasks/TaskRow';
 import { ReportHistory } from './ReportHistory';
 import { ReportSheet } from './ReportSheet';
 

@@ -11,7 +11,6 @@ import { space } from '../../constants/theme';
 import { useAction } from '../../hooks/useAction';
 import { useViewer } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
 import { Byline } from './Byline';
 import { HealthPill } from './HealthPill';
 
@@ -20,13 +19,11 @@ export function UpdateCard({ update, isArchived }) {
     const { perform } = useWorkspace();
     const viewer = useViewer();
     const { id, taskTitle, taskPercent, percent, health, note, attachments } = update;
-    const remove = useAction(async () => {
-        const question = {
-            title: t('progress.removeTitle'),
-            message: t('progress.removeNote'),
-            action: t('progress.remove'),
-        };
-        if (await confirm({ ...question, isDestructive: true })) await perform(progressApi.removeUpdate(id));
+    const remove = useAction(() => perform(progressApi.removeUpdate(id)), {
+        title: t('progress.removeTitle'),
+        message: t('progress.removeNote'),
+        action: t('progress.remove'),
+        isDestructive: true,
     });
     return (
         <Card testID="update">

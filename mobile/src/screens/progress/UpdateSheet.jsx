@@ -5,12 +5,12 @@ import { newUpdateSchema } from '@tcb/domain/schemas/progress';
 import { progressApi } from '../../api/progress';
 import { Caption } from '../../components/AppText';
 import { AttachmentsField } from '../../components/attachments/AttachmentsField';
-import { useAttachmentTray } from '../../hooks/useAttachmentTray';
 import { ChoiceField } from '../../components/forms/ChoiceField';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { TextField } from '../../components/forms/TextField';
 import { SharedBanner } from '../../components/SharedBanner';
 import { newId } from '../../device/ids';
+import { useAttachmentTray } from '../../hooks/useAttachmentTray';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useWorkspace } from '../../hooks/useWorkspace';
 

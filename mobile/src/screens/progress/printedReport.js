@@ -3,7 +3,6 @@ import moment from 'moment';
 import { byDeadline } from '@tcb/domain/tasks';
 import { dayOf, extentOf, rowsOf } from '../../components/gantt/timeline';
 import { colors } from '../../constants/theme';
-
 import { markup } from '../../utils/markup';
 import { doneText, nextText, spanText } from '../../utils/taskWords';
 import { HEALTH_LOOKS } from './HealthPill';

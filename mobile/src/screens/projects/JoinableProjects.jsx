@@ -10,18 +10,16 @@ import { useAction } from '../../hooks/useAction';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useList } from '../../hooks/useQuery';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
 
 function JoinableRow({ id, name }) {
     const { t } = useTranslation();
     const { perform } = useWorkspace();
     const openScreen = useOpenScreen();
     const label = t('projects.joinNamed', { name });
-    const join = useAction(async () => {
-        if (!(await confirm({ title: `${label}?`, message: t('projects.joinNote'), action: t('projects.join') })))
-            return;
-        await perform(projectsApi.join(id));
-        openScreen('Project', { id });
+    const join = useAction(() => perform(projectsApi.join(id)).then(() => openScreen('Project', { id })), {
+        title: `${label}?`,
+        message: t('projects.joinNote'),
+        action: t('projects.join'),
     });
     return (
         <Row

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { projectsApi } from '../../api/projects';
 import { MenuSheet } from '../../components/MenuSheet';
 import { RoundButton } from '../../components/RoundButton';
+import { useAction } from '../../hooks/useAction';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useActiveMembers } from '../../hooks/useMembers';
 import { useSheet } from '../../hooks/useSheet';
 import { useCan } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
-import { showDone, showError } from '../../utils/feedback';
+import { showDone } from '../../utils/feedback';
 import { ProjectSheet } from './ProjectSheet';
 
 function Menu({ project: { id, name, archived, memberIds }, show, onClose }) {
@@ -20,21 +20,22 @@ function Menu({ project: { id, name, archived, memberIds }, show, onClose }) {
     const [canEdit, canDelete] = [useCan('edit', 'project'), useCan('delete', 'project')];
     const isLast = useActiveMembers(memberIds).length === 1;
 
-    const toggleArchived = () =>
-        perform(projectsApi.edit(id, { archived: !archived })).then(
-            () => showDone(t(archived ? 'projects.restored' : 'projects.archived')),
-            showError,
-        );
-
-    const takesItAway = (icon, key, note, call) => ({
-        icon,
-        title: t(`projects.${key}`),
-        isDanger: true,
-        async onPress() {
-            const question = { title: t(`projects.${key}Title`, { name }), message: t(`projects.${note}`) };
-            if (!(await confirm({ ...question, action: t(`projects.${key}`), isDestructive: true }))) return;
-            await perform(call).then(() => navigation.goBack(), showError);
-        },
+    const toggleArchived = useAction(async () => {
+        await perform(projectsApi.edit(id, { archived: !archived }));
+        showDone(t(archived ? 'projects.restored' : 'projects.archived'));
+    });
+    const andGo = (call) => () => perform(call).then(() => navigation.goBack());
+    const leave = useAction(andGo(projectsApi.edit(id, { removeMemberIds: [memberId] })), {
+        title: t('projects.leaveTitle', { name }),
+        message: t(isLast ? 'projects.leaveLastNote' : 'projects.leaveNote'),
+        action: t('projects.leave'),
+        isDestructive: true,
+    });
+    const remove = useAction(andGo(projectsApi.remove(id)), {
+        title: t('projects.deleteTitle', { name }),
+        message: t('projects.deleteNote'),
+        action: t('projects.delete'),
+        isDestructive: true,
     });
 
     const items = [
@@ -43,15 +44,10 @@ function Menu({ project: { id, name, archived, memberIds }, show, onClose }) {
         canEdit && {
             icon: archived ? 'rotate-ccw' : 'archive',
             title: t(archived ? 'projects.restore' : 'projects.archive'),
-            onPress: toggleArchived,
+            onPress: toggleArchived.onPress,
         },
-        takesItAway(
-            'log-out',
-            'leave',
-            isLast ? 'leaveLastNote' : 'leaveNote',
-            projectsApi.edit(id, { removeMemberIds: [memberId] }),
-        ),
-        canDelete && takesItAway('trash-2', 'delete', 'deleteNote', projectsApi.remove(id)),
+        { icon: 'log-out', title: t('projects.leave'), isDanger: true, onPress: leave.onPress },
+        canDelete && { icon: 'trash-2', title: t('projects.delete'), isDanger: true, onPress: remove.onPress },
     ];
     return <MenuSheet title={name} items={items} onClose={onClose} />;
 }

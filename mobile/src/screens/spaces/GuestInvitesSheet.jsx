@@ -15,13 +15,7 @@ import { useToday } from '../../hooks/useToday';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { useSession } from '../../store/session';
 import { showDone } from '../../utils/feedback';
-
-/** A link also stops working after the last day of the access that it gives. */
-export const linkEndOf = ({ expiresAt, accessEndsOn }) =>
-    accessEndsOn && accessEndsOn < expiresAt.slice(0, 10) ? accessEndsOn : expiresAt;
-
-export const hasExpired = ({ expiresAt, accessEndsOn }, today) =>
-    expiresAt <= new Date().toISOString() || Boolean(accessEndsOn && accessEndsOn < today);
+import { hasExpired, linkEndOf } from './inviteDates';
 
 function InviteButtons({ invite, sendsMail, onRevoked }) {
     const { t } = useTranslation();

@@ -10,6 +10,7 @@ import { useList } from '../../hooks/useQuery';
 import { useSheet } from '../../hooks/useSheet';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { calendarDate } from '../../utils/dates';
+import { dotted } from '../../utils/dotted';
 import { GuestSheet } from './GuestSheet';
 
 /** Staff also read when each guest last came and when their access ends, and can act on them. */
@@ -21,16 +22,18 @@ export function GuestRows({ spaceId, guests }) {
 
     function renderGuest(guest) {
         const place = places.find(({ memberId }) => memberId === guest.id);
-        const facts = place && [
-            t('spaces.lastCame', { when: moment.min(moment(place.lastVisitAt), moment()).fromNow() }),
-            place.accessEndsOn && t('spaces.until', { date: calendarDate(place.accessEndsOn) }),
-        ];
+        const facts =
+            place &&
+            dotted(
+                t('spaces.lastCame', { when: moment.min(moment(place.lastVisitAt), moment()).fromNow() }),
+                place.accessEndsOn && t('spaces.until', { date: calendarDate(place.accessEndsOn) }),
+            );
         return (
             <Row
                 key={guest.id}
                 start={<Avatar name={guest.displayName} tone={tones.violet} />}
                 title={guest.displayName}
-                detail={facts?.filter(Boolean).join(' · ')}
+                detail={facts}
                 end={<GuestBadge />}
                 onPress={place && (() => show(GuestSheet, { guest, place }))}
             />

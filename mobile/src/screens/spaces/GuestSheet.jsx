@@ -7,12 +7,11 @@ import { DateField } from '../../components/forms/DateField';
 import { FormSheet } from '../../components/forms/FormSheet';
 import { MenuSheet } from '../../components/MenuSheet';
 import { colors } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useCan, useIsAdmin, useViewer } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
 import { startGuestPreview } from '../../store/guestPreview';
-import { showError } from '../../utils/feedback';
 
 function LastDaySheet({ guest, place, onClose }) {
     const { t } = useTranslation();
@@ -36,11 +35,12 @@ export function GuestSheet({ guest, place, show, onClose }) {
     const isAdmin = useIsAdmin();
     const canRemove = useCan('edit', 'extranet');
 
-    async function remove() {
-        const title = t('spaces.removeTitle', { name: guest.displayName });
-        const question = { title, message: t('spaces.removeWarning'), action: t('spaces.remove'), isDestructive: true };
-        if (await confirm(question)) await perform(spacesApi.removeMember(place.spaceId, guest.id)).catch(showError);
-    }
+    const remove = useAction(() => perform(spacesApi.removeMember(place.spaceId, guest.id)), {
+        title: t('spaces.removeTitle', { name: guest.displayName }),
+        message: t('spaces.removeWarning'),
+        action: t('spaces.remove'),
+        isDestructive: true,
+    });
 
     const items = [
         canViewAsGuest(viewer) && {
@@ -53,7 +53,7 @@ export function GuestSheet({ guest, place, show, onClose }) {
             title: t('spaces.setLastDay'),
             onPress: () => show(LastDaySheet, { guest, place }),
         },
-        canRemove && { icon: 'user-x', title: t('spaces.remove'), isDanger: true, onPress: remove },
+        canRemove && { icon: 'user-x', title: t('spaces.remove'), isDanger: true, onPress: remove.onPress },
     ];
     return (
         <MenuSheet title={guest.displayName} items={items} onClose={onClose}>

@@ -10,7 +10,8 @@ import { tones } from '../../constants/theme';
 import { useList } from '../../hooks/useQuery';
 import { useToday } from '../../hooks/useToday';
 import { calendarDate } from '../../utils/dates';
-import { GuestInvitesSheet, hasExpired, linkEndOf } from './GuestInvitesSheet';
+import { GuestInvitesSheet } from './GuestInvitesSheet';
+import { hasExpired, linkEndOf } from './inviteDates';
 
 /** For admins: who was invited and has not come yet. */
 export function InvitedGuests({ spaceId }) {

@@ -7,14 +7,13 @@ import { Avatar } from '../../components/Avatar';
 import { MenuSheet } from '../../components/MenuSheet';
 import { RoundButton } from '../../components/RoundButton';
 import { colors, tones } from '../../constants/theme';
+import { useAction } from '../../hooks/useAction';
 import { useOpenScreen } from '../../hooks/useLayout';
 import { useSheet } from '../../hooks/useSheet';
 import { useGuestsOf } from '../../hooks/useSpaces';
 import { useCan, useIsAdmin, useViewer } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
 import { startGuestPreview } from '../../store/guestPreview';
-import { showError } from '../../utils/feedback';
 import { InviteGuestsSheet } from './InviteGuestsSheet';
 import { SpaceSheet } from './SpaceSheet';
 
@@ -44,17 +43,22 @@ function SpaceMenu({ space, show, onClose }) {
     const navigation = useNavigation();
     const { id, name, archived } = space;
 
-    /** After an action that `takesItAway`, there is nothing left to show here. */
-    const asks = (key, call, takesItAway) => async () => {
-        const question = {
-            title: t(`spaces.${key}Title`, { name }),
-            message: t(`spaces.${key}Warning`),
-            action: t(`spaces.${key}`),
-            isDestructive: takesItAway,
-        };
-        if (await confirm(question))
-            await perform(call).then(() => takesItAway && navigation.navigate('Extranet'), showError);
-    };
+    const asking = (key, isDestructive) => ({
+        title: t(`spaces.${key}Title`, { name }),
+        message: t(`spaces.${key}Warning`),
+        action: t(`spaces.${key}`),
+        isDestructive,
+    });
+    const andGo = (call) => () => perform(call).then(() => navigation.navigate('Extranet'));
+    const toggleArchived = useAction(
+        () => perform(spacesApi.edit(id, { archived: !archived })),
+        asking(archived ? 'reopen' : 'archive'),
+    );
+    const leave = useAction(
+        andGo(spacesApi.removeMember(id, memberId)),
+        asking(space.staffIds.length > 1 ? 'leave' : 'leaveLast', true),
+    );
+    const remove = useAction(andGo(spacesApi.remove(id)), asking('delete', true));
 
     const items = [
         { icon: 'users', title: t('spaces.people'), onPress: () => openScreen('SpacePeople', { id }) },
@@ -65,25 +69,11 @@ function SpaceMenu({ space, show, onClose }) {
         canEdit && {
             icon: archived ? 'rotate-ccw' : 'archive',
             title: t(archived ? 'spaces.reopen' : 'spaces.archive'),
-            onPress: asks(archived ? 'reopen' : 'archive', spacesApi.edit(id, { archived: !archived })),
+            onPress: toggleArchived.onPress,
         },
-        {
-            icon: 'log-out',
-            title: t('spaces.leave'),
-            isDanger: true,
-            onPress: asks(
-                space.staffIds.length > 1 ? 'leave' : 'leaveLast',
-                spacesApi.removeMember(id, memberId),
-                true,
-            ),
-        },
+        { icon: 'log-out', title: t('spaces.leave'), isDanger: true, onPress: leave.onPress },
         canDelete &&
-            archived && {
-                icon: 'trash-2',
-                title: t('spaces.delete'),
-                isDanger: true,
-                onPress: asks('delete', spacesApi.remove(id), true),
-            },
+            archived && { icon: 'trash-2', title: t('spaces.delete'), isDanger: true, onPress: remove.onPress },
     ];
     return <MenuSheet title={name} items={items} onClose={onClose} />;
 }

@@ -10,7 +10,6 @@ import { useOpenScreen } from '../../hooks/useLayout';
 import { useSheet } from '../../hooks/useSheet';
 import { useContainer } from '../../hooks/useTopics';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import { confirm } from '../../store/confirm';
 import { ShareTaskSheet } from '../progress/ShareTaskSheet';
 import { TaskEditor } from './TaskEditor';
 
@@ -24,12 +23,11 @@ export function TaskActions({ task, viewer }) {
     const container = useContainer({ containerType, containerId });
     const { sheet, show } = useSheet({ task, containerType, container });
 
-    const remove = useAction(async () => {
-        const message = t(task.sharedSpaceIds.length > 0 ? 'tasks.deleteSharedNote' : 'tasks.deleteNote');
-        const question = { title: t('tasks.deleteTitle', { title: task.title }), message, action: t('tasks.delete') };
-        if (!(await confirm({ ...question, isDestructive: true }))) return;
-        await perform(tasksApi.remove(task.id));
-        navigation.goBack();
+    const remove = useAction(() => perform(tasksApi.remove(task.id)).then(() => navigation.goBack()), {
+        title: t('tasks.deleteTitle', { title: task.title }),
+        message: t(task.sharedSpaceIds.length > 0 ? 'tasks.deleteSharedNote' : 'tasks.deleteNote'),
+        action: t('tasks.delete'),
+        isDestructive: true,
     });
 
     const isInProject = containerType === 'project';

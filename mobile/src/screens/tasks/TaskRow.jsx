@@ -7,23 +7,12 @@ import { besidePill } from '../../components/status/besidePill';
 import { StatusPill } from '../../components/status/StatusPill';
 import { Tappable } from '../../components/Tappable';
 import { colors, sizes, space, tones } from '../../constants/theme';
-import { isShare, useOpenTask } from '../../hooks/useProgress';
+import { isShare, useCanPress, useOpenTask } from '../../hooks/useProgress';
 import { useRecords } from '../../hooks/useRecords';
 import { useStatusOf } from '../../hooks/useStatus';
 import { useStillTap } from '../../hooks/useStillTap';
 import { useToday } from '../../hooks/useToday';
-import { useWorkspace } from '../../hooks/useWorkspace';
-import { dueText, spanText } from '../../utils/taskWords';
-
-/** A guest presses a share that is assigned to them, and staff one whose task they can see. */
-export const useCanPress = (item) => {
-    const { isGuest } = useWorkspace();
-    return (
-        Boolean(item) &&
-        !item.archived &&
-        (!isShare(item) || (isGuest ? item.assigneeIds.length > 0 : item.canOpenTask))
-    );
-};
+import { dueText, spanText, unsentText } from '../../utils/taskWords';
 
 /** A task or a shared task. Beside its deadline stand its assignees, or its project if it `showsPlace`. */
 export function TaskRow({ task, showsPlace }) {
@@ -38,7 +27,7 @@ export function TaskRow({ task, showsPlace }) {
     const when = isDone ? spanText(task) : dueText(task, today);
     const rest = showsPlace ? task.containerName : who;
     const isShared = task.containerType === 'project' && task.sharedSpaceIds.length > 0;
-    const unsent = task.unsent && t(task.unsent.failure ? 'tasks.notSent' : 'common.pending');
+    const unsent = unsentText(task);
     return (
         <View testID="task" style={[besidePill.row, styles.row]}>
             <Tappable

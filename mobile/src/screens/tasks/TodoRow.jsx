@@ -4,7 +4,6 @@ import Swipeable, { SwipeDirection } from 'react-native-gesture-handler/Reanimat
 import { AppText } from '../../components/AppText';
 import { useStatusPress } from '../../components/status/useStatusPress';
 import { colors, radii, space } from '../../constants/theme';
-
 import { statusTone } from '../../utils/statusTone';
 import { TaskRow } from './TaskRow';
 
@@ -34,7 +33,6 @@ export function TodoRow({ task }) {
 
     function pressRevealed(direction) {
         swipeable.current?.reset();
-
         const revealed = direction === SwipeDirection.RIGHT ? next : previous;
         if (revealed) press(revealed);
     }
@@ -46,7 +44,6 @@ export function TodoRow({ task }) {
                 renderRightActions={revealing(previous)}
                 overshootLeft={false}
                 overshootRight={false}
-
                 onSwipeableOpen={pressRevealed}
                 containerStyle={styles.track}
                 childrenContainerStyle={styles.row}

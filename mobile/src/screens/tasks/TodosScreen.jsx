@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { DAYS_KEPT_IN_TODOS } from '@tcb/domain/tasks';
 import { addDays } from '@tcb/domain/dates';
 import { Caption } from '../../components/AppText';
@@ -9,7 +8,6 @@ import { Segments } from '../../components/Segments';
 import { tones } from '../../constants/theme';
 import { useDueTasks } from '../../hooks/useTasks';
 import { useToday } from '../../hooks/useToday';
-
 import { TaskGroups } from './TaskGroups';
 import { TodoRow } from './TodoRow';
 

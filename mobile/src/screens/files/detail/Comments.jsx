@@ -14,13 +14,13 @@ import { RoundButton } from '../../../components/RoundButton';
 import { Section } from '../../../components/Section';
 import { UnsentState } from '../../../components/UnsentState';
 import { space } from '../../../constants/theme';
+import { useAction } from '../../../hooks/useAction';
 import { useSeenGroup } from '../../../hooks/useInbox';
 import { useMemberName } from '../../../hooks/useMembers';
 import { useList } from '../../../hooks/useQuery';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import { confirm } from '../../../store/confirm';
 import { briefTime } from '../../../utils/dates';
-import { showError } from '../../../utils/feedback';
+import { dotted } from '../../../utils/dotted';
 import { CommentSheet } from '../sheets/CommentSheet';
 
 const oldestFirst = (a, b) => a.createdAt.localeCompare(b.createdAt);
@@ -31,19 +31,15 @@ function Comment({ library: { may }, comment, show }) {
     const { id, authorId, body, versionNumber: number, createdAt, editedAt, unsent } = comment;
     const name = useMemberName(authorId);
     const isMine = authorId === memberId;
-    const facts = [number && t('files.short', { number }), briefTime(createdAt), editedAt && t('files.edited')];
-
-    async function remove() {
-        const question = {
-            title: t('files.deleteCommentTitle'),
-            action: t('files.deleteComment'),
-            isDestructive: true,
-        };
-        if (await confirm(question)) await perform(fileCommentsApi.remove(id)).catch(showError);
-    }
+    const facts = dotted(number && t('files.short', { number }), briefTime(createdAt), editedAt && t('files.edited'));
+    const remove = useAction(() => perform(fileCommentsApi.remove(id)), {
+        title: t('files.deleteCommentTitle'),
+        action: t('files.deleteComment'),
+        isDestructive: true,
+    });
     const items = [
         isMine && { icon: 'edit-2', title: t('files.editComment'), onPress: () => show(CommentSheet, { comment }) },
-        { icon: 'trash-2', title: t('files.deleteComment'), isDanger: true, onPress: remove },
+        { icon: 'trash-2', title: t('files.deleteComment'), isDanger: true, onPress: remove.onPress },
     ];
 
     return (
@@ -53,7 +49,7 @@ function Comment({ library: { may }, comment, show }) {
                     {name}
                 </AppText>
                 <GuestBadge memberId={authorId} />
-                <Caption style={styles.facts}>{facts.filter(Boolean).join(' · ')}</Caption>
+                <Caption style={styles.facts}>{facts}</Caption>
                 {!unsent && may((viewer) => isMine || can(viewer, 'delete', 'file')) && (
                     <RoundButton
                         look="quiet"

@@ -6,6 +6,7 @@ import { Row } from '../../../components/Row';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import { dayName } from '../../../utils/dates';
+import { dotted } from '../../../utils/dotted';
 import { ApprovalPill } from '../ApprovalPill';
 import { ApprovalLine, VersionHeading } from './VersionFacts';
 
@@ -43,7 +44,7 @@ export function EarlierVersions({ file, history, show }) {
                         key={version.versionNumber}
                         title={t('files.version', { number: version.versionNumber })}
                         lines={2}
-                        detail={[dayName(version.createdAt), version.note].filter(Boolean).join(' · ')}
+                        detail={dotted(dayName(version.createdAt), version.note)}
                         end={<ApprovalPill state={standingOf(version)} />}
                         onPress={() => show(EarlierVersionSheet, { file, version, approvals: approvalsOf(version) })}
                     />

@@ -13,10 +13,11 @@ import { useLibrary } from '../../../hooks/useLibrary';
 import { useAnswer, useOne } from '../../../hooks/useQuery';
 import { useSheet } from '../../../hooks/useSheet';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import { useRestore } from '../BinScreen';
+import { dotted } from '../../../utils/dotted';
 import { QueuedUploads, useQueuedUploads } from '../QueuedUploads';
 import { FileMenu } from '../sheets/FileMenu';
 import { ShareSheet } from '../sheets/ShareSheet';
+import { useRestore } from '../useRestore';
 import { Comments } from './Comments';
 import { CurrentVersion } from './CurrentVersion';
 import { EarlierVersions } from './EarlierVersions';
@@ -52,7 +53,7 @@ function ListedFile({ file }) {
         </>
     );
     return (
-        <Page title={file.name} subtitle={[place, sharing].filter(Boolean).join(' · ')} actions={actions}>
+        <Page title={file.name} subtitle={dotted(place, sharing)} actions={actions}>
             <PageScroll>
                 {library.spaceId && <SharedBanner spaceId={library.spaceId} />}
                 {file.name.length > FITS_THE_HEADER && (

@@ -33,9 +33,14 @@ export function Preview({ file }) {
             >
                 <Thumbnail file={file} fit="contain" iconSize={ICON_SIZE} style={[styles.box, shape]}>
                     {!file.hasThumbnail && (
-                        <AppText variant="label" color={tones.blue.ink}>
-                            {`${t('files.open')} · ${kindAndSize(file)}`}
-                        </AppText>
+                        <>
+                            <AppText variant="strong" color={tones.blue.ink}>
+                                {t('files.open')}
+                            </AppText>
+                            <AppText variant="caption" color={tones.blue.ink}>
+                                {kindAndSize(file)}
+                            </AppText>
+                        </>
                     )}
                 </Thumbnail>
             </Tappable>
@@ -47,7 +52,7 @@ export function Preview({ file }) {
 }
 
 const styles = StyleSheet.create({
-    box: { width: '100%', borderRadius: radii.card, gap: space.sm },
+    box: { width: '100%', borderRadius: radii.card, gap: space.xs },
     button: { position: 'absolute', top: space.sm, right: space.sm },
     bar: { position: 'absolute', left: space.lg, right: space.lg, bottom: space.md },
 });

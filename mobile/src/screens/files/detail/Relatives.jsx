@@ -9,6 +9,7 @@ import { colors, tones } from '../../../constants/theme';
 import { useOpenScreen } from '../../../hooks/useLayout';
 import { useOne } from '../../../hooks/useQuery';
 import { useSpace } from '../../../hooks/useSpaces';
+import { dotted } from '../../../utils/dotted';
 
 const FACE = 36;
 
@@ -27,14 +28,12 @@ function LeadsToFile({ id, icon, tone, ...row }) {
 function ShareRow({ file, share }) {
     const { t } = useTranslation();
     const number = share.versionNumber;
-    const detail = [
+    const detail = dotted(
         t('files.commentCount', { count: share.commentCount }),
         number < file.versionNumber
             ? t('files.staysOn', { number })
             : share.approval && t(`files.states.${share.approval}`),
-    ]
-        .filter(Boolean)
-        .join(' · ');
+    );
     const title = useSpace(share.containerId).record?.name;
     return <LeadsToFile id={share.id} icon="globe" tone={tones.violet} title={title} detail={detail} />;
 }

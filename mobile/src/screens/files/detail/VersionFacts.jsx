@@ -6,12 +6,13 @@ import { RoundButton } from '../../../components/RoundButton';
 import { colors, space } from '../../../constants/theme';
 import { useMemberName } from '../../../hooks/useMembers';
 import { dayName } from '../../../utils/dates';
+import { dotted } from '../../../utils/dotted';
 import { sizeLabel } from '../../../utils/files';
 import { ApprovalPill } from '../ApprovalPill';
 
 /** "Sam Lee · Today · 2.4 MB" */
 export function useVersionLine({ uploaderId, createdAt, sizeBytes }) {
-    return [useMemberName(uploaderId), dayName(createdAt), sizeLabel(sizeBytes)].filter(Boolean).join(' · ');
+    return dotted(useMemberName(uploaderId), dayName(createdAt), sizeLabel(sizeBytes));
 }
 
 /** One person's part in the approval of a version. */

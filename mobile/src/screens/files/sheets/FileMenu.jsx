@@ -4,11 +4,11 @@ import { filesApi } from '../../../api/files';
 import { usePickChoices } from '../../../components/attachments/AttachButton';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { canShareFiles } from '../../../device/downloads';
+import { useAction } from '../../../hooks/useAction';
 import { useFileActions } from '../../../hooks/useFileContent';
 import { useFilePicker } from '../../../hooks/useFilePicker';
 import { useCan, useViewer } from '../../../hooks/useViewer';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import { confirm } from '../../../store/confirm';
 import { showDone, showError } from '../../../utils/feedback';
 import { useWithdrawal } from '../../spaces/sharing/useWithdrawal';
 import { CopySheet } from './CopySheet';
@@ -34,14 +34,19 @@ export function FileMenu({ library: { may, home, spaceId }, file, show, onGone, 
     const [canEdit, canManage, canDelete] = [mayEditFile, mayManageFile, mayDeleteFile].map((rule) => may(rule, file));
     const canCopy = useCan('create', 'file') && Boolean(spaceId) && !isShare;
 
-    async function moveToBin() {
-        const message = t('files.binShared', { count: file.shareCount });
-        const question = { title: t('files.binTitle', file), message, action: t('files.toBin'), isDestructive: true };
-        if (file.shareCount > 0 && !(await confirm(question))) return;
-        await perform(filesApi.remove(file.id));
-        showDone(t('files.binned', file));
-        onGone?.();
-    }
+    const moveToBin = useAction(
+        async () => {
+            await perform(filesApi.remove(file.id));
+            showDone(t('files.binned', file));
+            onGone?.();
+        },
+        file.shareCount > 0 && {
+            title: t('files.binTitle', file),
+            message: t('files.binShared', { count: file.shareCount }),
+            action: t('files.toBin'),
+            isDestructive: true,
+        },
+    );
 
     const leadsTo = (icon, title, Component) => ({
         icon,
@@ -61,7 +66,7 @@ export function FileMenu({ library: { may, home, spaceId }, file, show, onGone, 
                 icon: 'trash-2',
                 title: t('files.toBin'),
                 isDanger: true,
-                onPress: () => moveToBin().catch(showError),
+                onPress: moveToBin.onPress,
             },
         // Also in an archived space, since it only takes something away from guests.
         isShare &&

@@ -5,6 +5,7 @@ import { usePickChoices } from '../../../components/attachments/AttachButton';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { SharedBanner } from '../../../components/SharedBanner';
 import { useFileActions } from '../../../hooks/useFileContent';
+import { useOpenScreen } from '../../../hooks/useLayout';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { archiveOf } from '../../../store/files/downloads';
 import { showError } from '../../../utils/feedback';
@@ -56,8 +57,9 @@ export function AddMenu({ library: { home, spaceId, may }, folder, picker, show,
 }
 
 /** For the open `folder`, or the top level. */
-export function PlaceMenu({ library, folder, openScreen, onClose }) {
+export function PlaceMenu({ library, folder, onClose }) {
     const { t } = useTranslation();
+    const openScreen = useOpenScreen();
     const { containerType, containerId } = library.container;
     const items = [
         useArchiveChoice(library, folder),
