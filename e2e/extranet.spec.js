@@ -102,3 +102,14 @@ test('a guest with an account joins a second space, and a spent link leads back 
     await expect(ana.page).toHaveURL(`/spaces/${second.id}`);
     await expect(ana.role('heading', 'Second site')).toBeVisible();
 });
+
+test("People offers a retry when its guests' details did not load @phone", async ({ open, server }) => {
+    const { admin, space } = await teamWithSpace(server);
+    const mina = await open(admin, `/spaces/${space.id}`);
+    await mina.page.route('**/guests?*', (route) => route.fulfill({ status: 400, json: { error: {} } }));
+    await chooseFromMenu(mina, 'People');
+    await mina.button(/Retry/).waitFor();
+    await mina.page.unrouteAll();
+    await mina.press(/Retry/, /^Ana Ruiz/);
+    await expect(mina.button('Remove from space')).toBeVisible();
+});

@@ -90,3 +90,22 @@ test("a partner's offline report is sent back, corrected and published to the cu
     await expect.poll(async () => [...(await inbox(partner)), ...(await inbox(guest))]).toEqual([]);
     expect(await admin.get(`/tasks/${task.id}`)).toMatchObject({ percent: 75, statusVersion: 2 });
 });
+
+test("a space's own tasks are handed over when their assignee leaves it @phone", async ({ open, server }) => {
+    const { admin, sam, space } = await teamWithSpace(server);
+    const task = await admin.post('/tasks', { spaceId: space.id, title: 'Keys', assigneeIds: [sam.id] });
+    await sam.delete(`/spaces/${space.id}/members/${sam.id}`);
+    const mina = await open(admin, `/spaces/${space.id}/tasks`);
+    await mina.press('Hand over');
+    await mina.role('checkbox', 'Mina Park').click();
+    await mina.press('Hand over');
+    await expect.poll(async () => (await admin.get(`/tasks/${task.id}`)).assigneeIds).toEqual([admin.id]);
+});
+
+test("the task editor names each guest's space @phone", async ({ open, server }) => {
+    const { admin, task } = await teamWithPartner(server);
+    const mina = await open(admin, `/tasks/${task.id}`);
+    await mina.press('Edit task');
+    await expect(mina.role('checkbox', 'Ana Ruiz')).toContainText('Harbour Cafe');
+    await expect(mina.role('checkbox', 'Tom Oakes')).toContainText('Oak & Co');
+});

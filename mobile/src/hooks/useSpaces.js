@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { useMemo } from 'react';
 import { spacesApi } from '../api/spaces';
+import { dotted } from '../utils/dotted';
 import { useActiveMembers } from './useMembers';
 import { useAnswer, useList, useOne } from './useQuery';
 
@@ -21,6 +22,15 @@ export const useGuestsOf = (space) => useActiveMembers(space?.guestIds ?? NOBODY
 export function useGuestNames(space) {
     const names = useGuestsOf(space).map((guest) => guest.displayName);
     return names.join(', ') || t('spaces.guestCount', { count: 0 });
+}
+
+/** For a `PeopleField` that mixes firms: each guest's `detail` names their spaces. */
+export function useWithSpaceNames(people) {
+    const spaces = useSpaces().items;
+    const namesOf = ({ id }) => spaces.filter(({ guestIds }) => guestIds.includes(id)).map(({ name }) => name);
+    return people.map((person) =>
+        person.isGuest ? { ...person, detail: dotted(...namesOf(person), person.email) } : person,
+    );
 }
 
 export const useStaffOf = (space) => useActiveMembers(space?.staffIds ?? NOBODY);

@@ -10,7 +10,7 @@ import { ifViewable } from './listing.js';
 import { insertReceipts } from './receipts.js';
 import { loadWithFile } from './record.js';
 import { spaceIdOf } from './rows.js';
-import { logInSpace, withVersion } from './telling.js';
+import { logInSpace, withSomeStaff, withVersion } from './telling.js';
 
 const FIELDS = [
     'id',
@@ -147,7 +147,7 @@ export async function decideApproval(tx, { params, body: { decision, comment } }
     const notice = noticeOf(approval);
     await markGroupRead(tx, tx.viewer.id, notice.group);
     await refreshNotices(tx, notice.about);
-    await notify(tx, { kind: 'approval', to: [approval.askedBy], ...notice });
+    await notify(tx, { kind: 'approval', to: await withSomeStaff(tx, file, [approval.askedBy]), ...notice });
     await logInSpace(tx, file, decision === 'approved' ? 'fileApproved' : 'fileChangesRequested', withVersion(file));
     return approval.id;
 }

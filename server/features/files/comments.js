@@ -5,6 +5,7 @@ import { mentionedIn } from '../members/mentions.js';
 import { notify, refreshNotices, retract } from '../notifications/notify.js';
 import { findChangeable, findListed } from './finding.js';
 import { loadWithFile } from './record.js';
+import { withSomeStaff } from './telling.js';
 
 export const commentType = {
     name: 'fileComment',
@@ -43,7 +44,9 @@ export async function addComment(tx, { params, body: { id, body } }) {
     tx.index('fileComment', { ...comment, audience });
 
     const notice = { about: { type: 'fileComment', id }, group: `fileComments:${file.id}` };
-    await notify(tx, { ...notice, kind: 'comment', to: await followersOf(tx, file) });
+    const followers = await followersOf(tx, file);
+    const to = tx.viewer.isGuest ? await withSomeStaff(tx, file, followers) : followers;
+    await notify(tx, { ...notice, kind: 'comment', to });
     await notify(tx, { ...notice, kind: 'mention', to: await mentionedIn(tx, body, audience) });
     return id;
 }

@@ -250,6 +250,13 @@ describe('files shared with guests', () => {
         assert.deepEqual(texts(changed.map(({ record }) => record)), ['Quay · Version 1']);
     });
 
+    test("a guest's comment that no colleague follows goes to all the space's staff", async () => {
+        const { admin, sam, guest, inSpace } = await teamWithLibraries(server);
+        const [own, sams] = [await upload(guest, { ...inSpace, name: 'Own.txt' }), await upload(sam, inSpace)];
+        for (const { id } of [own, sams]) await guest.post(`/files/${id}/comments`, { body: 'Ignore page 2' });
+        assert.deepEqual(await inbox(admin), ['comment: Own.txt', 'fileVersion: Own.txt']);
+    });
+
     test('an archived space can be read, but is neither changed nor given new versions', async () => {
         const { admin, guest, space, inProject, inSpace } = await teamWithLibraries(server);
         const file = await upload(admin, { ...inProject, bytes: 'handed over' });

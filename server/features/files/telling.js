@@ -1,7 +1,7 @@
 import { membersOfAudience } from '../../platform/audiences.js';
 import { notify, refreshNotices, retract } from '../notifications/notify.js';
 import { logActivity } from '../spaces/activity.js';
-import { containerAudienceOf, spaceIdOf } from './rows.js';
+import { containerAudienceOf, spaceIdOf, staffAudienceOf } from './rows.js';
 
 const DEPENDENTS = { fileComment: 'fileComments', fileApproval: 'fileApprovals' };
 
@@ -30,6 +30,13 @@ export async function forgetDependents(tx, fileIds) {
         for (const { id } of rows) tx.unindex(type, id);
         await retract(tx, { type, ids: rows.map(({ id }) => id) });
     }
+}
+
+/** These people, and all the staff of the file's place if none of those is among them, so that someone there hears. */
+export async function withSomeStaff(tx, file, memberIds) {
+    const audience = staffAudienceOf(file);
+    for (const id of memberIds) if ((await tx.viewerOf(id))?.audiences.has(audience)) return memberIds;
+    return [...memberIds, ...(await membersOfAudience(tx.db, audience))];
 }
 
 /** Tells the other side of a space that a file has arrived. A batch of files is one notification. */

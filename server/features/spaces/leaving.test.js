@@ -85,3 +85,11 @@ test("a colleague's leaving a project closes what was asked of them, and undoes 
     await admin.patch(`/projects/${project.id}`, { removeMemberIds: [sam.id] });
     assert.equal((await admin.get(`/files/${file.id}`)).approval, 'changesRequested');
 });
+
+test("a guest's decision reaches the space's staff after the colleague who asked has left", async () => {
+    const { admin, sam, partner, shared } = await waitOnPartner();
+    await admin.patch(`/members/${sam.id}`, { active: false });
+    const [{ id }] = (await history(partner, shared)).approvals;
+    await partner.post(`/file-approvals/${id}/decision`, { decision: 'approved' });
+    assert.deepEqual(await inbox(admin), ['approval: Plan.txt']);
+});

@@ -56,7 +56,7 @@ export function PeopleField({ name, label, hint, people, emptyHint }) {
                 <SearchBox label={t('common.findPeople')} value={query} onChangeText={setQuery} />
             )}
             <View style={styles.rows}>
-                {matches.slice(0, MOST_ROWS).map(({ id, displayName, email, isGuest }) => {
+                {matches.slice(0, MOST_ROWS).map(({ id, displayName, email, detail = email, isGuest }) => {
                     const isChosen = chosenIds.includes(id);
                     return (
                         <Row
@@ -66,7 +66,7 @@ export function PeopleField({ name, label, hint, people, emptyHint }) {
                             label={displayName}
                             start={<Avatar name={displayName} size={36} tone={isGuest ? tones.violet : undefined} />}
                             title={displayName}
-                            detail={email}
+                            detail={detail}
                             end={
                                 <>
                                     {isGuest && <GuestBadge />}

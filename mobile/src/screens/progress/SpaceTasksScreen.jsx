@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Awaiting } from '../../components/Awaiting';
 import { Gantt } from '../../components/gantt/Gantt';
 import { Page } from '../../components/Page';
@@ -7,8 +8,10 @@ import { Prompt } from '../../components/Prompt';
 import { SegmentPager } from '../../components/SegmentPager';
 import { Segments } from '../../components/Segments';
 import { SharedBanner } from '../../components/SharedBanner';
-import { useCanSteer, useOpenTask, useSpaceTasks } from '../../hooks/useProgress';
+import { space as spacing } from '../../constants/theme';
+import { isShare, useCanSteer, useOpenTask, useSpaceTasks } from '../../hooks/useProgress';
 import { useSpace } from '../../hooks/useSpaces';
+import { LeftBehind } from '../tasks/LeftBehind';
 import { TaskGroups } from '../tasks/TaskGroups';
 import { TaskRow } from '../tasks/TaskRow';
 import { AddTasks } from './AddTasks';
@@ -36,7 +39,14 @@ export function SpaceTasksScreen({ route }) {
             <TaskGroups
                 list={tasks}
                 hasAddButton={canSteer}
-                header={<SharedBanner spaceId={id} />}
+                header={
+                    <View style={styles.header}>
+                        <SharedBanner spaceId={id} />
+                        {canSteer && (
+                            <LeftBehind tasks={tasks.items.filter((task) => !isShare(task))} container={space} />
+                        )}
+                    </View>
+                }
                 empty={<Prompt icon="check-square" title={t('tasks.noneYet')} message={t('progress.noTasks')} />}
                 renderTask={(task) => <TaskRow task={task} />}
             />
@@ -57,3 +67,7 @@ export function SpaceTasksScreen({ route }) {
         </Page>
     );
 }
+
+const styles = StyleSheet.create({
+    header: { gap: spacing.md, marginBottom: spacing.xs },
+});

@@ -4,6 +4,7 @@ import { spacesApi } from '../../api/spaces';
 import { Avatar } from '../../components/Avatar';
 import { RowCard } from '../../components/Card';
 import { GuestBadge } from '../../components/GuestBadge';
+import { StaleBanner } from '../../components/OfflineBanner';
 import { Row } from '../../components/Row';
 import { tones } from '../../constants/theme';
 import { useList } from '../../hooks/useQuery';
@@ -17,11 +18,11 @@ import { GuestSheet } from './GuestSheet';
 export function GuestRows({ spaceId, guests }) {
     const { t } = useTranslation();
     const { isGuest } = useWorkspace();
-    const places = useList(!isGuest && spacesApi.guests(spaceId)).items;
+    const places = useList(!isGuest && spacesApi.guests(spaceId));
     const { sheet, show } = useSheet();
 
     function renderGuest(guest) {
-        const place = places.find(({ memberId }) => memberId === guest.id);
+        const place = places.items.find(({ memberId }) => memberId === guest.id);
         const facts =
             place &&
             dotted(
@@ -42,6 +43,7 @@ export function GuestRows({ spaceId, guests }) {
 
     return (
         <>
+            {places.error && <StaleBanner query={places} />}
             <RowCard>{guests.map(renderGuest)}</RowCard>
             {sheet}
         </>

@@ -21,7 +21,7 @@ import { useEdit } from '../../hooks/useEdit';
 import { hasLeft, labelOf } from '../../hooks/usePerson';
 import { useRecords } from '../../hooks/useRecords';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSpaces } from '../../hooks/useSpaces';
+import { useSpaces, useWithSpaceNames } from '../../hooks/useSpaces';
 import { useStatusSet } from '../../hooks/useStatus';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { showDone } from '../../utils/feedback';
@@ -120,7 +120,7 @@ export function TaskEditor({ task, containerType, container, onClose }) {
                 name="assigneeIds"
                 label={t('tasks.fields.assigneeIds')}
                 hint={!isShared && spaces.some(({ archived }) => !archived) && t('tasks.shareToAssign')}
-                people={useCandidates(container, seen)}
+                people={useWithSpaceNames(useCandidates(container, seen))}
             />
             <TextField name="notes" label={t('tasks.fields.notes')} multiline />
             <AttachmentsField tray={tray} label={t('tasks.fields.attachments')} />

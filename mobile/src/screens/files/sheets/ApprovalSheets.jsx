@@ -7,7 +7,7 @@ import { PeopleField } from '../../../components/forms/PeopleField';
 import { TextField } from '../../../components/forms/TextField';
 import { useActiveMembers } from '../../../hooks/useMembers';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useSpaces } from '../../../hooks/useSpaces';
+import { useSpaces, useWithSpaceNames } from '../../../hooks/useSpaces';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 
 /** A revision usually goes back to those who were asked about the version before. `approvals` come newest first. */
@@ -55,7 +55,7 @@ export function AskApprovalSheet({ library: { home, spaceId }, file, history: { 
             <PeopleField
                 name="approverIds"
                 label={t('files.approvers')}
-                people={people}
+                people={useWithSpaceNames(people)}
                 hint={!spaceId && shares.length === 0 && t('files.shareToAsk')}
                 emptyHint={t('files.nobodyToAsk')}
             />
