@@ -79,6 +79,14 @@ test('a shared invite is revoked only after a question @phone', async ({ open, t
     expect(await admin.all('/invites')).toEqual([]);
 });
 
+test('a member list that failed says so, rather than showing me alone @phone', async ({ open, team }) => {
+    const mina = await open();
+    await mina.page.route(/\/api\/members(\?|$)/, (route) => route.abort());
+    await mina.signIn(team.admin, '/members');
+    await expect(mina.button(/^Mina Park/)).toBeVisible();
+    await expect(mina.text('This did not load')).toBeVisible();
+});
+
 test('a whole department is chosen at once @phone', async ({ open, team: { admin } }) => {
     const design = await admin.post('/departments', { name: 'Design' });
     const designers = await Promise.all(['Ada', 'Ben', '김지호'].map((name) => addColleague(admin, name)));

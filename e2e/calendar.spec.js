@@ -103,3 +103,16 @@ test("Home's figures follow the server, open their lists, and stay while offline
     await sam.page.clock.fastForward(DAY_MS);
     await expect(sam.button(/All day/)).toHaveText([/Stock-take/]);
 });
+
+test("Home's shortcuts stay where they are while the projects load @phone", async ({ open, team }) => {
+    const mina = await open();
+    const held = [];
+    await mina.page.route(/\/api\/projects(\?|$)/, (route) => held.push(route));
+    await mina.signIn(team.admin);
+    const before = await mina.button('Board').boundingBox();
+    await expect.poll(() => held.length).toBeGreaterThan(0);
+    await mina.page.unrouteAll({ behavior: 'ignoreErrors' });
+    await Promise.allSettled(held.map((route) => route.continue()));
+    await expect(mina.role('progressbar', 'Loading')).toHaveCount(0);
+    expect(await mina.button('Board').boundingBox()).toEqual(before);
+});

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { membersApi } from '../../api/members';
 import { AddButton } from '../../components/AddButton';
+import { Awaiting } from '../../components/Awaiting';
 import { SearchBox } from '../../components/forms/TextBox';
 import { Page } from '../../components/Page';
 import { Prompt } from '../../components/Prompt';
@@ -30,6 +31,8 @@ export function MembersScreen() {
         [members.items, isAdmin],
     );
     const placementOf = usePlacements();
+    // The device may know a few members before the list has come.
+    const shown = filterPeople(listed, query, placementOf);
     return (
         <Page
             title={t('members.title')}
@@ -37,7 +40,8 @@ export function MembersScreen() {
         >
             <QueryList
                 hasAddButton={isAdmin}
-                list={{ ...members, items: filterPeople(listed, query, placementOf) }}
+                list={{ ...members, items: shown }}
+                footer={!members.isLoaded && shown.length > 0 ? <Awaiting query={members} /> : null}
                 header={isAdmin && !query ? <OpenInvites /> : null}
                 renderRow={(member) => (
                     <MemberRow member={member} placement={placementOf(member)} onPress={() => setChosen(member)} />
