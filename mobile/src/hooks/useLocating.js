@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deviceLocation } from '../device/location';
 import { readPermission, usePermission } from '../store/location/permission';
-import { messageOf } from '../utils/feedback';
+import { announce, messageOf } from '../utils/feedback';
 
 export function useIsLocationDenied() {
     useEffect(() => {
@@ -27,6 +27,7 @@ export function useAttempt() {
             setStatus({});
         } catch (error) {
             setStatus({ failure: error.problem === 'denied' ? null : wordsFor(error), code: error.code });
+            if (error.problem !== 'denied') announce(wordsFor(error));
         }
     }
     return { run, isBusy, failure, code };

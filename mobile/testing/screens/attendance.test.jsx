@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
 import { addPlace, metresAway, startSharedDay } from '../../../server/testing/attendance';
 import { signOut, useSession } from '../../src/store/session';
 import { fill, launchApp, see, tap } from '../support/app';
@@ -62,6 +62,7 @@ test('a denied permission disables check-in until it is allowed in the settings'
     phonePosition.isOn = true;
     await tap('Check in');
     await see('Not at a check-in place (400 m away)');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Not at a check-in place (400 m away)');
     phonePosition.position = metresAway(30);
     await tap('Check in');
     await see(/^Since /);

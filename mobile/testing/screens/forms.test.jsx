@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { AccessibilityInfo } from 'react-native';
 import { fill, launchApp, see, tap } from '../support/app';
 import { pickerCopy } from '../support/phoneFiles';
 import { runServer, smallTeam } from '../support/server';
@@ -36,6 +37,7 @@ test('a form is built, signed on the phone and approved, and a site request is h
     await tap('Fill in');
     await tap('Submit');
     await see('Enter a number');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter a number');
     await fill({ 'The number': '1,200' });
     getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: pickerCopy(Buffer.from('Boxes')), name: 'note.txt' }] });
     await tap('Document');
@@ -48,6 +50,7 @@ test('a form is built, signed on the phone and approved, and a site request is h
     await tap('Use signature');
     await tap('Submit');
     await tap('Delivery note, Mina Park, Submitted');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Submitted for approval');
     await tap('Approve');
     await see('Approved by Mina Park');
     const [{ category, values, attachments }] = await admin.all('/form-submissions');

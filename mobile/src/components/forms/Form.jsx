@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Dimensions, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
+import { messagesIn } from '../../hooks/useSchemaForm';
 import { Caption } from '../AppText';
 import { Button } from '../Button';
 import { FieldError } from './Labelled';
@@ -12,11 +13,6 @@ const FormContext = createContext(null);
 /** Beyond this share of the window, a form's first fields may be out of sight from its button. */
 const TALL_SHARE = 0.6;
 
-const countWrong = (errors) =>
-    typeof errors?.message === 'string'
-        ? 1
-        : Object.values(errors ?? {}).reduce((sum, each) => sum + countWrong(each), 0);
-
 /** Lays out the fields of a `useSchemaForm`, then its failure and its submit button. */
 export function Form({ form, action, children }) {
     const { t } = useTranslation();
@@ -24,7 +20,7 @@ export function Form({ form, action, children }) {
     const measure = ({ nativeEvent }) =>
         setIsTall(nativeEvent.layout.height > TALL_SHARE * Dimensions.get('window').height);
     const { root, ...fieldErrors } = form.formState.errors;
-    const count = isTall ? countWrong(fieldErrors) : 0;
+    const count = isTall ? messagesIn(fieldErrors).length : 0;
     return (
         <FormContext value={form}>
             <View style={styles.form} onLayout={measure}>
