@@ -15,7 +15,7 @@ const key = z
     .regex(/^[a-z]\w{0,39}$/i, KEY_RULE)
     .refine((value) => !(value in {}) && value !== 'prototype', 'This key is reserved');
 
-export const fieldSchema = z
+const fieldSchema = z
     .object({
         key,
         label: name('Enter a label'),

@@ -3,7 +3,7 @@ import { groupRows, pick } from '../../platform/database/rows.js';
 import { attendanceRecordType } from './record.js';
 
 /** The places of these members, as a function from member id to their places by name. */
-export async function placesOfMembers(db, memberIds) {
+async function placesOfMembers(db, memberIds) {
     const rows = await db
         .selectFrom('placeMembers')
         .innerJoin('attendancePlaces', 'attendancePlaces.id', 'placeId')
