@@ -137,7 +137,8 @@ test('a long form keeps its title within reach after an error, and a text answer
         return stuck;
     };
     await first.evaluate((field) => field.scrollIntoView());
-    expect(await first.evaluate(stuckFrames)).toEqual([]);
+    // While the sheet slides up, it hangs below the window.
+    await expect.poll(() => first.evaluate(stuckFrames)).toEqual([]);
 
     const { height } = await first.boundingBox();
     await first.fill('One\nTwo\nThree');
