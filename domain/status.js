@@ -120,6 +120,17 @@ export function refuseChoice(context, statusId) {
 
 export const nextSteps = (context) => context.set.buttons.filter((button) => !refuseChoice(context, button.id));
 
+/**
+ * The usual way on: the nearest later button that asks for no explanation, unless it is the only choice.
+ * Several such ways to finish are a decision, in which none is favoured.
+ */
+export function likeliestStep(choices, current) {
+    const easy = choices.filter(
+        ({ order, needsNote }) => order > current.order && (!needsNote || choices.length === 1),
+    );
+    return easy.length > 1 && easy.every(({ isDone }) => isDone) ? undefined : easy[0];
+}
+
 /** Says who may press the buttons that could follow but are closed to this viewer: a sentence for each kind of person. */
 export function whoElseMayPress(context) {
     const { viewer, type, set } = context;

@@ -2,7 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DEFAULT_PERMISSIONS } from './access.js';
 import { buttonSchema } from './schemas/status.js';
-import { hasRules, isStuck, NO_RULES, refusePress, setWarnings, whoElseMayPress, whoseTurn } from './status.js';
+import {
+    hasRules,
+    isStuck,
+    likeliestStep,
+    NO_RULES,
+    refusePress,
+    setWarnings,
+    whoElseMayPress,
+    whoseTurn,
+} from './status.js';
 
 const button = (id, fields) => ({ id, label: id, isDone: false, ...NO_RULES, ...fields });
 const person = (id, level, isGuest = false) => ({ id, level, isGuest, permissions: DEFAULT_PERMISSIONS });
@@ -72,6 +81,20 @@ test('closed buttons are explained together where the same people may press them
     assert.equal(
         whoElseMayPress({ viewer: PEOPLE[0], type: 'topic', item: TOPIC, set: { buttons } }),
         'Only level 7 and above may press “b” or “d”. Only the owner may press “c”.',
+    );
+});
+
+test('the nearest step without a note is the likeliest, but no outcome of a decision is', () => {
+    const likeliest = (...choices) =>
+        likeliestStep(
+            choices.map((each, place) => ({ ...each, order: place + 1 })),
+            { order: 0 },
+        )?.id;
+    const [doing, ask] = [button('doing'), button('ask', { needsNote: true })];
+    const [sage, green] = [button('sage', { isDone: true }), button('green', { isDone: true })];
+    assert.deepEqual(
+        [likeliest(ask, doing, sage), likeliest(ask), likeliest(ask, sage), likeliest(sage, green)],
+        ['doing', 'ask', 'sage', undefined],
     );
 });
 

@@ -192,11 +192,15 @@ test('offline work is pending, a late message says so, and a refused one keeps i
     await sam.page.clock.setSystemTime(Date.now() - 30 * 60_000);
     await sam.say('Pour the slab now');
     await sam.page.clock.setSystemTime(Date.now());
+    await chooseOn(sam, 'Pour the slab', 'Edit');
+    await sam.fill({ Text: 'Pour the slab at noon' });
+    await sam.press('Save');
     await sam.button('Back').click();
     await sam.button(/^Showroom, /).click();
     await sam.say('Too late for this one');
     await team.admin.patch(`/projects/${other.id}`, { removeMemberIds: [team.sam.id] });
     await sam.button('Back').click();
+    await expect(sam.button(/^Riverside fit-out, /)).toContainText('Sending: Pour the slab at noon');
     await sam.setOffline(false);
 
     await sam.button('1 change was not sent').click();

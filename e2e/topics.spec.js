@@ -246,7 +246,7 @@ test('case 11: a guest reports with a photo and signs off, seeing only their spa
     await ana.button('Close').click();
     await ana.field('Comment').pressSequentially('@');
     await expect(ana.button(/Sam Lee/)).toBeVisible();
-    await expect(ana.text(/Tom Oakley|Jo Okafor/)).toBeHidden();
+    await expect(ana.button(/Tom Oakley|Jo Okafor|@Ana Ruiz/)).toBeHidden();
     await ana.field('Comment').clear();
 
     const sam = await open(team.sam, '/waiting');

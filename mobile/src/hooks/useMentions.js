@@ -4,7 +4,7 @@ import { takesEnter } from '../device/inputs';
 import { entriesOf, recordsIn } from '../store/workspace/records';
 import { plainKeyOf } from '../utils/keys';
 import { filterPeople } from '../utils/people';
-import { useWorkspaceState } from './useWorkspace';
+import { useWorkspace, useWorkspaceState } from './useWorkspace';
 
 const MOST_SUGGESTIONS = 4;
 const BEING_TYPED = /(^|[\s(])[@＠]([^\s@]{0,30})$/;
@@ -39,13 +39,18 @@ function suggestionsFor(typed, people) {
         : [...matches.slice(0, MOST_SUGGESTIONS - everyone.length), ...everyone];
 }
 
-/** Suggests `people` while an @name is being typed. Give the input `onChangeText`, and its keys to `takesKey` first. */
+/**
+ * Suggests `people`, other than the writer, while an @name is being typed.
+ * Give the input `onChangeText`, and its keys to `takesKey` first.
+ */
 export function useMentionPicker(text, setText, people = []) {
+    const { memberId } = useWorkspace();
     const [tail, setTail] = useState(null);
     const [place, setPlace] = useState(0);
     const head = tail === null ? '' : text.slice(0, text.length - tail);
     const typed = head.match(BEING_TYPED)?.[2];
-    const suggestions = typed === undefined ? [] : suggestionsFor(typed, people);
+    const isOther = ({ id }) => id !== memberId;
+    const suggestions = typed === undefined ? [] : suggestionsFor(typed, people.filter(isOther));
     const chosen = suggestions[place] ?? suggestions[0];
 
     function pick({ displayName }) {

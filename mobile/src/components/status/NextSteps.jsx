@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { likeliestStep } from '@tcb/domain/status';
 import { space } from '../../constants/theme';
 import { Button } from '../Button';
 
@@ -8,15 +9,9 @@ const DOUBLE_TAP_MS = 500;
 const iconOf = (button) =>
     (button.needsPhoto && 'camera') || (button.needsNote && 'edit-3') || (button.isDone ? 'check' : undefined);
 
-/** The usual way on: the nearest later button that asks for no explanation, unless it is the only choice. */
-function likeliest(choices, current) {
-    const later = choices.filter((button) => button.order > current.order);
-    return later.find((button) => !button.needsNote || choices.length === 1);
-}
-
 /** The `choices` that follow `current`, as large buttons with the likeliest one last and filled. */
 export function NextSteps({ choices, current, onPress }) {
-    const main = likeliest(choices, current);
+    const main = likeliestStep(choices, current);
     // The next step takes this one's place in the same frame, where the second half of a double tap would land.
     const [isSettling, setIsSettling] = useState(false);
     useEffect(() => {

@@ -9,6 +9,7 @@ import { Row } from '../../components/Row';
 import { colors, space, tones } from '../../constants/theme';
 import { useOpenBeside, useOpenScreen } from '../../hooks/useLayout';
 import { useMemberName } from '../../hooks/useMembers';
+import { useRecord } from '../../hooks/useRecords';
 import { useThreadName } from '../../hooks/useThreads';
 import { useWorkspace, useWorkspaceState } from '../../hooks/useWorkspace';
 import { lastActivityOf } from '../../store/workspace/timelines';
@@ -23,12 +24,11 @@ function usePreview({ id, type, lastMessage }) {
     const unsent = useWorkspaceState((state) =>
         state.writes.filter(({ kind, body }) => kind === 'message' && body.threadId === id).pop(),
     );
+    const asEdited = useRecord('message', unsent?.id);
     const senderName = useMemberName(lastMessage?.senderId);
     if (draft) return t('chat.draftPreview', { text: draft });
-    if (unsent)
-        return t(unsent.failure ? 'chat.failedPreview' : 'chat.pendingPreview', {
-            text: summaryOf({ ...unsent.body, ...unsent.patch }),
-        });
+    if (asEdited)
+        return t(unsent.failure ? 'chat.failedPreview' : 'chat.pendingPreview', { text: summaryOf(asEdited) });
     if (!lastMessage) return t('chat.noMessagesTitle');
     const text = summaryOf(lastMessage);
     if (lastMessage.senderId === memberId) return t('chat.myPreview', { text });

@@ -14,9 +14,9 @@ import { ConversationContext } from './messages/ConversationContext';
 import { MessageList } from './messages/MessageList';
 import { NoticeBanner } from './NoticeBanner';
 import { ConversationSheet } from './sheets/ConversationSheet';
-import { useStartMeeting } from './sheets/MeetingSheet';
 import { ThreadComposer } from './ThreadComposer';
 import { useClosedBecause } from './useClosedBecause';
+import { useStartMeeting } from './useMeeting';
 import { useReadingPlace } from './useReadingPlace';
 import { useSubtitle } from './useSubtitle';
 import { withThread } from './withThread';
@@ -29,9 +29,8 @@ function useSteadyIds(ids) {
 
 export const ThreadScreen = withThread(function Conversation({ thread, route }) {
     const { t } = useTranslation();
-    const { memberId, drafts } = useWorkspace();
+    const { drafts } = useWorkspace();
     const members = useActiveMembers(useSteadyIds(thread.memberIds));
-    const people = useMemo(() => members.filter(({ id }) => id !== memberId), [members, memberId]);
     const readPositions = useReadPositions(thread.id);
     const { start, unread, jumpTo, jumpToLatest, onNearEnd } = useReadingPlace(thread, route.params);
     const [sheet, setSheet] = useState(null);
@@ -80,7 +79,7 @@ export const ThreadScreen = withThread(function Conversation({ thread, route }) 
                     ) : (
                         <ThreadComposer
                             threadId={thread.id}
-                            people={people}
+                            people={members}
                             isCovered={Boolean(sheet)}
                             replyToId={replyToId}
                             onReplyDone={() => setReplyToId(undefined)}
@@ -91,7 +90,8 @@ export const ThreadScreen = withThread(function Conversation({ thread, route }) 
             {sheet && (
                 <ConversationSheet
                     {...sheet}
-                    {...{ thread, people, show }}
+                    {...{ thread, show }}
+                    people={members}
                     onReply={({ id }) => setReplyToId(id)}
                     onClose={() => setSheet(null)}
                 />

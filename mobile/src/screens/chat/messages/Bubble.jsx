@@ -27,14 +27,14 @@ function Provenance({ message, color }) {
 function Content({ message, isMine, onLongPress }) {
     const { t } = useTranslation();
     const { jumpTo } = useConversation();
-    const { text, quote, attachments, meetingUrl, deletedAt, unsent } = message;
+    const { text, quote, attachments, meetingUrl, deletedAt, seq } = message;
     if (deletedAt) return <Caption style={[styles.bubble, styles.deleted]}>{t('chat.deleted')}</Caption>;
     if (message.topicId) return <TopicChatCard topicId={message.topicId} />;
     if (meetingUrl) return <MeetingCard url={meetingUrl} text={text} />;
 
     const ink = isMine ? colors.onDark : colors.text;
     return (
-        <View style={[styles.bubble, isMine ? styles.mine : styles.theirs, isMine && unsent?.creates && styles.unsent]}>
+        <View style={[styles.bubble, isMine ? styles.mine : styles.theirs, !seq && styles.unsent]}>
             {Boolean(message.forwardedFromId || message.notice || message.isNotice) && (
                 <Provenance message={message} color={isMine ? ink : colors.primary} />
             )}

@@ -1,42 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { meetingLinkSchema } from '@tcb/domain/schemas/meetings';
-import { meetingsApi } from '../../../api/meetings';
-import { messagesApi } from '../../../api/messages';
 import { threadsApi } from '../../../api/threads';
 import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/forms/ChoiceField';
 import { FormSheet } from '../../../components/forms/FormSheet';
 import { TextField } from '../../../components/forms/TextField';
-import { newId } from '../../../device/ids';
-import { openInBrowser } from '../../../device/links';
 import { useAction } from '../../../hooks/useAction';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
+import { usePostAndOpen } from '../useMeeting';
 
 const schema = meetingLinkSchema.extend({ isKept: z.boolean() });
-
-function usePostAndOpen(threadId) {
-    const { outbox } = useWorkspace();
-    return async (meetingUrl) => {
-        await outbox.add(messagesApi.send(newId(), threadId, { meetingUrl }));
-        await openInBrowser(meetingUrl);
-    };
-}
-
-/** The header's meeting button. With no linked room and no service, it calls `askForLink`. */
-export function useStartMeeting(threadId, askForLink) {
-    const { send } = useWorkspace();
-    const postAndOpen = usePostAndOpen(threadId);
-    return useAction(async () => {
-        try {
-            await postAndOpen((await send(meetingsApi.room(threadId))).data.meetingUrl);
-        } catch (error) {
-            if (error.code !== 'no_meeting_service') throw error;
-            askForLink();
-        }
-    });
-}
 
 export function MeetingSheet({ thread, onClose }) {
     const { t } = useTranslation();
