@@ -5,15 +5,18 @@ import { MenuSheet } from '../../components/MenuSheet';
 import { useAction } from '../../hooks/useAction';
 import { isUnposted } from '../../hooks/useComments';
 import { useCopy } from '../../hooks/useCopy';
+import { useRecord } from '../../hooks/useRecords';
 import { useViewer } from '../../hooks/useViewer';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { CommentSheet } from './CommentSheet';
 import { ReceiptsSheet } from './ReceiptsSheet';
 
-export function CommentMenu({ post: comment, container, show, onClose }) {
+export function CommentMenu({ post, container, show, onClose }) {
     const { t } = useTranslation();
     const { perform, outbox } = useWorkspace();
     const viewer = useViewer();
+    // One that was still on its way may arrive while this is open.
+    const comment = useRecord('comment', post.id) ?? post;
     const isOpen = !container?.archived;
     const isPosted = !isUnposted(comment);
 
