@@ -46,9 +46,9 @@ const HOUR_MS = 3_600_000;
 export const pathOfType = (type) => `/${type.replace(/[A-Z]/g, '-$&').toLowerCase()}s`;
 
 // A task's assignees stand in for a topic's owner, and its creator for the requester.
-export const ownersOf = (item) => item.assigneeIds ?? (item.ownerId ? [item.ownerId] : []);
+const ownersOf = (item) => item.assigneeIds ?? (item.ownerId ? [item.ownerId] : []);
 
-export const requesterOf = (item) => item.requesterId ?? item.createdBy;
+const requesterOf = (item) => item.requesterId ?? item.createdBy;
 
 /** The notifications about an item's presses. */
 export const statusGroup = (itemId) => `status:${itemId}`;

@@ -5,7 +5,7 @@ import { prepared } from '../../platform/database/prepared.js';
 import { groupRows, inChunks } from '../../platform/database/rows.js';
 
 /** How long a notification stays unread before it goes out by mail. */
-export const MAIL_DELAY_MS = 15 * 60_000;
+const MAIL_DELAY_MS = 15 * 60_000;
 
 /** The values that make a row read. Nothing that was read is mailed. */
 export const READ = (eb) => ({ unread: false, mailDueAt: null, version: eb('version', '+', 1) });
