@@ -32,7 +32,8 @@ export async function seedAttendance({ server, people: { mina, sam, jo, jiho } }
     const site = await addPlace(sam, [mina, sam, jo], { name: 'Riverside site', radiusM: 200 });
     const showroom = await addPlace(sam, [sam, jiho], { name: 'Seongsu showroom', radiusM: 120, ...spot });
     const places = [...[mina, sam, jo].map((person) => [person, site]), [jiho, showroom]];
-    await insertRows(server, { attendanceRecords: pastDays(places, jo) });
+    // The past goes straight into the database, which only the server's settings open.
+    if (server.settings) await insertRows(server, { attendanceRecords: pastDays(places, jo) });
 
     await startSharedDay(jo, near(40, -0.0006));
     await startSharedDay(jiho, spot);

@@ -17,7 +17,8 @@ const server = runServer();
 
 let demo;
 beforeAll(async () => {
-    demo = await seedDemo(server.current);
+    // By its address alone, since the server's database code does not load under a phone's preset.
+    demo = await seedDemo({ url: server.current.url });
 });
 
 function expectToCover(tour, { screens, sections = [], linking = createLinking(screens) }) {
