@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +22,8 @@ export function Page({ title, subtitle, actions, below, children }) {
     const { top } = useSafeAreaInsets();
     const goBack = useContext(GoBackContext);
     const isListPane = Boolean(useOpenBeside());
+    // The header answers the tap, and the content follows a frame later.
+    const hasPainted = useDeferredValue(true, false);
     useEffect(() => returnFocus, []);
     return (
         <View style={styles.page}>
@@ -50,7 +52,7 @@ export function Page({ title, subtitle, actions, below, children }) {
                 {below}
             </View>
             {!isListPane && <OfflineBanner />}
-            {children}
+            {hasPainted && children}
         </View>
     );
 }

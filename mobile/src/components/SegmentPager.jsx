@@ -1,4 +1,4 @@
-import { createContext, useContext, useState } from 'react';
+import { createContext, useContext, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pager } from '../device/Pager';
 
@@ -22,6 +22,9 @@ export function SegmentPager({ segments, value, onChange }) {
         if (wanted !== undefined && !mounted.includes(wanted)) setMounted([...mounted, wanted]);
     }
     mount(index);
+    // The control answers the tap, and the pages follow a frame later.
+    const shown = useDeferredValue(index);
+    const pages = useDeferredValue(segments.filter((segment) => mounted.includes(segment.value)));
 
     return (
         <Pager
@@ -32,8 +35,8 @@ export function SegmentPager({ segments, value, onChange }) {
         >
             {segments.map((segment, position) => (
                 <View key={segment.value} aria-hidden={position !== index} style={styles.page}>
-                    <ShownContext value={position === index}>
-                        {mounted.includes(segment.value) && segment.content}
+                    <ShownContext value={position === shown}>
+                        {pages.find((page) => page.value === segment.value)?.content}
                     </ShownContext>
                 </View>
             ))}

@@ -1,6 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+
+/** False inside a screen that another covers. */
+export const OnTopContext = createContext(true);
 
 function subscribe(onChange) {
     const subscription = AppState.addEventListener('change', onChange);
@@ -11,6 +13,6 @@ const isAppInFront = () => !['background', 'inactive'].includes(AppState.current
 
 /** Whether this screen is the one that the person is looking at. */
 export function useIsInFront() {
-    const isFocused = useIsFocused();
-    return useSyncExternalStore(subscribe, isAppInFront) && isFocused;
+    const isOnTop = useContext(OnTopContext);
+    return useSyncExternalStore(subscribe, isAppInFront) && isOnTop;
 }

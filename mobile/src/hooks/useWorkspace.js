@@ -5,4 +5,10 @@ export const WorkspaceContext = createContext(null);
 
 export const useWorkspace = () => useContext(WorkspaceContext);
 
-export const useWorkspaceState = (selector) => useStore(useWorkspace().store, selector);
+/** Inside a screen, the workspace's store as that screen hears it. */
+export const ScreenStoreContext = createContext(null);
+
+export function useWorkspaceState(selector) {
+    const { store } = useWorkspace();
+    return useStore(useContext(ScreenStoreContext) ?? store, selector);
+}

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +6,9 @@ import { OfflineBanner } from '../components/OfflineBanner';
 import { GoBackContext } from '../components/Page';
 import { Prompt } from '../components/Prompt';
 import { colors, radii, shadows, sizes, space } from '../constants/theme';
+import { hasNativeScreens } from '../device/screens';
 import { TabBarRoomContext, useIsWide } from '../hooks/useLayout';
+import { Coverable } from './Coverable';
 import { useAppLayout, useOfferedSections } from './layouts';
 import { RaisedTab } from './RaisedTab';
 import { SectionButton } from './SectionButton';
@@ -16,15 +17,6 @@ const { Navigator, Screen } = createBottomTabNavigator();
 
 /** The narrowest phone on which five labels of the usual size stand apart. */
 const ROOMY_FROM = 385;
-
-/** In a browser, a tab that was visited stays in the page under the open one, where the Tab key would find it. */
-function InertWhileCovered({ children }) {
-    return (
-        <View inert={!useIsFocused()} style={styles.pane}>
-            {children}
-        </View>
-    );
-}
 
 function NothingOpen({ section }) {
     const { t } = useTranslation();
@@ -79,7 +71,8 @@ export function SectionTabs() {
             <Navigator
                 screenOptions={{ headerShown: false }}
                 backBehavior="history"
-                screenLayout={({ children }) => <InertWhileCovered>{children}</InertWhileCovered>}
+                detachInactiveScreens={hasNativeScreens}
+                screenLayout={({ children }) => <Coverable>{children}</Coverable>}
                 tabBar={(props) => !isWide && <TabBar {...props} bottom={bottom} />}
             >
                 {sections.map((section) => (

@@ -1,4 +1,5 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, useNavigation, useRoute } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { GoBackContext } from '../components/Page';
 import { useIsWide } from '../hooks/useLayout';
 import { WorkspaceContext } from '../hooks/useWorkspace';
@@ -10,12 +11,14 @@ import { TabletFrame } from './TabletFrame';
 
 const TABS = { name: 'Sections', component: SectionTabs };
 
-function WithWayBack({ route, navigation, children }) {
+function WithWayBack({ children }) {
+    const route = useRoute();
+    const navigation = useNavigation();
     const depth = navigation.getState().routes.findIndex(({ key }) => key === route.key);
     const { sectionOf } = useAppLayout();
     const isBesideItsList = useIsWide() && depth === 1 && Boolean(sectionOf(route.name));
-    const goBack = route.name === 'Sections' || isBesideItsList ? null : () => navigation.goBack();
-    return <GoBackContext value={goBack}>{children}</GoBackContext>;
+    const goBack = useCallback(() => navigation.goBack(), [navigation]);
+    return <GoBackContext value={route.name === 'Sections' || isBesideItsList ? null : goBack}>{children}</GoBackContext>;
 }
 
 /** What stands outside the screens navigates with the stack itself. */
@@ -39,7 +42,7 @@ export function WorkspaceStack({ workspace, layout }) {
                     onReady={() => useSession.setState({ startPath: null })}
                     UNSTABLE_router={router}
                     layout={(props) => <Frame {...props} listeners={listeners} />}
-                    screenLayout={(props) => <WithWayBack {...props} />}
+                    around={WithWayBack}
                 />
             </LayoutContext>
         </WorkspaceContext>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { mayUpload } from '@tcb/domain/files';
 import { FILE_SORTS } from '@tcb/domain/schemas/files';
-import { fileRequestsApi, filesApi } from '../../api/files';
+import { filesApi } from '../../api/files';
 import { AddButton } from '../../components/AddButton';
 import { Awaiting } from '../../components/Awaiting';
 import { Glyph } from '../../components/Glyph';
@@ -25,8 +25,8 @@ import { useSheet } from '../../hooks/useSheet';
 import { confirm } from '../../store/confirm';
 import { ArchiveProgress, FolderBar } from './FolderBar';
 import { FileRow, FolderRow } from './LibraryRows';
+import { OpenRequests } from './OpenRequests';
 import { QueuedUploads, useQueuedUploads } from './QueuedUploads';
-import { RequestCard } from './RequestCard';
 import { AddMenu, FolderMenu, PlaceMenu } from './sheets/FolderMenus';
 import { FileMenu } from './sheets/FileMenu';
 import { VersionSheet } from './sheets/VersionSheet';
@@ -44,7 +44,6 @@ export function FilesPane(props) {
     const folder = folderOf(chosenId);
     const folderId = folder?.id ?? null;
     const files = useList(filesApi.inFolder(container, folderId, sort));
-    const requests = useList(spaceId && fileRequestsApi.open(spaceId)).items;
     const uploads = useLibraryUploads(library, folderId);
     const queued = useQueuedUploads(({ containerId }) => containerId === container.containerId);
     const { sheet, show } = useSheet({ library, folder });
@@ -80,9 +79,7 @@ export function FilesPane(props) {
     const header = (
         <View style={styles.header}>
             {home?.guestIds?.length > 0 && <SharedBanner spaceId={spaceId} />}
-            {requests.map((request) => (
-                <RequestCard key={request.id} request={request} may={may} />
-            ))}
+            {spaceId && <OpenRequests spaceId={spaceId} may={may} />}
             <QueuedUploads writes={queued} />
             <ArchiveProgress container={container} />
             <FolderBar

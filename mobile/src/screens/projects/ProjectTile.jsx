@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
@@ -8,7 +9,7 @@ import { colors, space } from '../../constants/theme';
 import { useOpenBeside, useOpenScreen } from '../../hooks/useLayout';
 import { doneText } from '../../utils/taskWords';
 
-export function ProjectTile({ project: { id, name, description, memberIds, progress, doneCount, taskCount } }) {
+export const ProjectTile = memo(function ProjectTile({ project: { id, name, description, memberIds, progress, doneCount, taskCount } }) {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
     return (
@@ -28,7 +29,7 @@ export function ProjectTile({ project: { id, name, description, memberIds, progr
             </View>
         </Card>
     );
-}
+});
 
 const styles = StyleSheet.create({
     people: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isOverdue } from '@tcb/domain/tasks';
@@ -15,7 +16,7 @@ import { useToday } from '../../hooks/useToday';
 import { dueText, spanText, unsentText } from '../../utils/taskWords';
 
 /** A task or a shared task. Beside its deadline stand its assignees, or its project if it `showsPlace`. */
-export function TaskRow({ task, showsPlace }) {
+export const TaskRow = memo(function TaskRow({ task, showsPlace }) {
     const { t } = useTranslation();
     const openTask = useOpenTask();
     const tap = useStillTap(() => openTask(task));
@@ -52,7 +53,7 @@ export function TaskRow({ task, showsPlace }) {
             <StatusPill type={isShare(task) ? 'sharedTask' : 'task'} item={task} readOnly={!useCanPress(task)} />
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     row: { paddingHorizontal: space.md },

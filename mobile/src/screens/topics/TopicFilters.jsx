@@ -13,6 +13,8 @@ import { useAnswer } from '../../hooks/useQuery';
 import { useRecords } from '../../hooks/useRecords';
 import { cappedCount } from '../../hooks/useTopics';
 import { useViewer } from '../../hooks/useViewer';
+import { useWorkspaceState } from '../../hooks/useWorkspace';
+import { entriesOf } from '../../store/workspace/records';
 
 const NO_COUNTS = { statuses: [], owners: [] };
 
@@ -20,9 +22,9 @@ const NO_COUNTS = { statuses: [], owners: [] };
 function useOptions({ statuses, owners }) {
     const { t } = useTranslation();
     const sets = useRecords('statusSet');
-    const members = useRecords('member');
+    const members = useWorkspaceState((state) => entriesOf(state, 'member'));
     const hasManySets = new Set(statuses.map(({ statusSetId }) => statusSetId)).size > 1;
-    const nameOf = (id) => members.find((member) => member.id === id)?.displayName ?? t('common.formerMember');
+    const nameOf = (id) => members.get(id)?.record?.displayName ?? t('common.formerMember');
     return {
         statusId: statuses.flatMap(({ statusId, statusSetId, count }) => {
             const set = sets.find(({ id }) => id === statusSetId);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
@@ -17,7 +18,7 @@ import { answersTo } from './conversationRows';
 import { DuePill } from './DuePill';
 import { headingOf } from './wording';
 
-export function TopicTile({ topic, showsContainer }) {
+export const TopicTile = memo(function TopicTile({ topic, showsContainer }) {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
     const container = useContainer(topic);
@@ -66,7 +67,7 @@ export function TopicTile({ topic, showsContainer }) {
             <StatusPill type="topic" item={topic} readOnly={container?.archived} />
         </Card>
     );
-}
+});
 
 const styles = StyleSheet.create({
     card: { paddingVertical: space.sm, paddingRight: space.md, rowGap: 0 },

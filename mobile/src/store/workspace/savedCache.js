@@ -1,11 +1,11 @@
 import { shallow } from 'zustand/shallow';
 import { storage } from '../../device/storage';
 import { prefixOf } from '../storageKeys';
-import { shardsOf, wholeResultsIn } from './shards';
+import { inPieces, shardsOf, wholeResultsIn } from './shards';
 
 // Android allows 6 MB in all and about 2 MB in one value. Most of this is ids and keys, at a byte a character.
 const MOST_CHARACTERS = 2_400_000;
-const LARGEST_SHARD = 800_000;
+const LARGEST_PIECE = 800_000;
 const SAVE_DELAY_MS = 1000;
 const MANIFEST = 'manifest';
 
@@ -13,6 +13,18 @@ const MANIFEST = 'manifest';
 const FORMAT = 1;
 
 const isSame = (a, b) => shallow(a.entries, b.entries) && shallow(a.result, b.result) && a.total === b.total;
+
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+// A changed record gets a new entry, so each is measured only once.
+const entrySizes = new WeakMap();
+
+function sizeOfEntry(entry) {
+    if (!entrySizes.has(entry)) entrySizes.set(entry, JSON.stringify(entry).length);
+    return entrySizes.get(entry);
+}
+
+const sizeOfPiece = ({ entries, ...rest }) => JSON.stringify(rest).length + sum(entries.map(sizeOfEntry));
 
 /** The copy of the cache that a cold or offline start opens. */
 export function createSavedCache(workspace) {
@@ -23,18 +35,17 @@ export function createSavedCache(workspace) {
     let timer = null;
     workspace.onClose(() => clearTimeout(timer));
 
-    function shardsThatFit(state, storedKeys) {
-        const fitting = new Map();
+    /** Part of a list is of no use, so a shard is stored whole or leaves its room to others. */
+    function piecesThatFit(state) {
         let room = MOST_CHARACTERS;
-        for (const shard of shardsOf(state, workspace.queries.isWatched)) {
-            const before = storedKeys.includes(prefix + shard.name) && written.get(shard.name);
-            const json = before && isSame(before.shard, shard) ? null : JSON.stringify(shard);
-            const size = json?.length ?? before.size;
-            if (size > Math.min(room, LARGEST_SHARD)) continue;
-            room -= size;
-            fitting.set(shard.name, { shard, size, json });
-        }
-        return fitting;
+        const fitting = shardsOf(state, workspace.queries.isWatched).flatMap((shard) => {
+            const pieces = inPieces(shard);
+            const sizes = pieces.map(sizeOfPiece);
+            if (sum(sizes) > room || Math.max(...sizes) > LARGEST_PIECE) return [];
+            room -= sum(sizes);
+            return pieces;
+        });
+        return new Map(fitting.map((piece) => [piece.name, piece]));
     }
 
     /** The cursor is stored last, so that the records are never older than it claims. */
@@ -42,13 +53,13 @@ export function createSavedCache(workspace) {
         const storedKeys = await storage.keysUnder(prefix);
         const state = store.getState();
         if (signal.aborted || state.cursor === null) return;
-        const fitting = shardsThatFit(state, storedKeys);
+        const fitting = piecesThatFit(state);
         await storage.remove(
             storedKeys.filter((key) => key !== prefix + MANIFEST && !fitting.has(key.slice(prefix.length))),
         );
         for (const [name, piece] of fitting) {
-            if (piece.json) await storage.writeJson(prefix + name, piece.json);
-            piece.json = null;
+            const before = storedKeys.includes(prefix + name) && written.get(name);
+            if (!before || !isSame(before, piece)) await storage.writeJson(prefix + name, JSON.stringify(piece));
         }
         written = fitting;
         const { cursor, resetAt, refetchAt, changedAt } = state;

@@ -4,14 +4,15 @@ import { byActivity, messagesOf, PAGE_SIZE } from './timelines';
 const MOST_THREADS = 40;
 const ENTRIES_PER_PIECE = 250;
 
-const matches = (record, where = {}) =>
-    Object.entries(where).every(([field, value]) => [record[field]].flat().includes(value));
+const holds = (field, value) => (Array.isArray(field) ? field.includes(value) : field === value);
 
 function idsIn({ query, ids }, entries) {
-    if (query.shape === 'all')
+    if (query.shape === 'all') {
+        const where = Object.entries(query.where ?? {});
         return recordsIn(entries)
-            .filter((record) => matches(record, query.where))
+            .filter((record) => where.every(([name, value]) => holds(record[name], value)))
             .map(({ id }) => id);
+    }
     return query.shape === 'record' ? [query.id] : (ids ?? []);
 }
 
@@ -34,7 +35,7 @@ function threadShard(state, { id }) {
 }
 
 /** A storage value has a size limit, so a long result is cut up. `total` tells on loading whether all of it came back. */
-function inPieces(shard) {
+export function inPieces(shard) {
     const total = shard.entries.length;
     return Array.from({ length: Math.max(1, Math.ceil(total / ENTRIES_PER_PIECE)) }, (_, piece) => ({
         ...shard,
@@ -60,7 +61,7 @@ export function wholeResultsIn(shards) {
     );
 }
 
-/** The cache in pieces, the most useful first. Any of them may be lost. */
+/** The cache in shards, the most useful first. Any of them may be lost. */
 export function shardsOf(state, isWatched) {
     const results = Object.entries(state.queries)
         .filter(([, result]) => result.at >= state.resetAt)
@@ -74,6 +75,5 @@ export function shardsOf(state, isWatched) {
             ...shard,
             entries: shard.entries.filter((entry) => entry?.record && entry.at >= state.resetAt),
         }))
-        .filter((shard) => shard.result || shard.entries.length > 0)
-        .flatMap(inPieces);
+        .filter((shard) => shard.result || shard.entries.length > 0);
 }
