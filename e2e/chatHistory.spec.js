@@ -118,3 +118,20 @@ test('case 7: the text under the eye stays put as a message, an older page and a
         await expectStill(Promise.all([sam.page.waitForResponse(route.request().url()), route.continue()]));
     await scrollTo(sam, 'Message 145.', -300);
 });
+
+test('a reader at the end stays there through a long burst, and may still scroll back @phone', async ({
+    open,
+    team,
+}) => {
+    await fillThread(team.sam, team.threadId, 60, (n) => `Earlier ${n}.`);
+    const sam = await open(team.sam, `/chat/${team.threadId}`);
+    await expect(sam.message('Earlier 60.')).toBeInViewport();
+    for (let burst = 0; burst < 20; burst++)
+        await fillThread(team.admin, team.threadId, 50, (n) => varied(burst * 50 + n));
+    await expect(sam.message('Message 1000.')).toBeInViewport();
+
+    await scrollTo(sam, 'Message 970.', -300);
+    await fillThread(team.admin, team.threadId, 5, (n) => `Later ${n}.`);
+    await expect(sam.button(/^Jump to the latest message/)).toContainText('5');
+    await expect(sam.message('Message 970.')).toBeInViewport();
+});

@@ -206,3 +206,25 @@ test('a project is planned from its empty chart, gains a member, and is left by 
     await expect(leaver.text('No projects yet').last()).toBeVisible();
     expect(await jo.all('/projects')).toEqual([]);
 });
+
+test('a long list under the open screen draws no more rows than before, and keeps its place', async ({
+    open,
+    team,
+}) => {
+    await Promise.all(Array.from({ length: 150 }, (_, n) => addTask(team, { title: `Fixing ${n}` })));
+    const mina = await open(team.admin, `/projects/${team.project.id}`);
+    await mina.cards('task').first().hover();
+    await mina.page.mouse.wheel(0, 3000);
+    await expect(mina.role('heading', 'To do')).toBeHidden();
+    const row = mina.button(/^Fixing/).nth(10);
+    const title = await row.getAttribute('aria-label');
+    await mina.button(title).click();
+    await mina.press('Edit task');
+    await mina.fill({ Notes: 'Use the long screws' });
+    await mina.press('Save');
+    await expect(mina.text('Use the long screws').first()).toBeVisible();
+    expect(await mina.page.getByTestId('task').count()).toBeLessThan(50);
+
+    await mina.press('Back');
+    await expect(mina.button(title)).toBeInViewport();
+});

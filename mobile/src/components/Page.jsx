@@ -1,4 +1,4 @@
-import { createContext, useContext, useDeferredValue, useEffect } from 'react';
+import { createContext, useContext, useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { colors, sizes, space } from '../constants/theme';
 import { keyboardDismissMode } from '../device/inputs';
 import { returnFocus } from '../device/keys';
 import { useFootRoom } from '../hooks/useFootRoom';
+import { useIsOnTop } from '../hooks/useIsInFront';
 import { useIsWide, useOpenBeside } from '../hooks/useLayout';
 import { linesFor, TIGHT_TEXT_SCALE } from '../utils/largeText';
 import { AppText } from './AppText';
@@ -16,14 +17,21 @@ import { RoundButton } from './RoundButton';
 /** The navigator says how to leave a screen, where there is a way. */
 export const GoBackContext = createContext(null);
 
+/** The header answers a tap, and the content follows a frame later. Under a link's screen, it waits to be uncovered. */
+function useHasContent() {
+    const isOnTop = useIsOnTop();
+    const [hasBeenOnTop, setHasBeenOnTop] = useState(isOnTop);
+    if (isOnTop && !hasBeenOnTop) setHasBeenOnTop(true);
+    return useDeferredValue(hasBeenOnTop, false);
+}
+
 /** A screen under the gradient header. `actions` are round buttons; `below` is for segments or a search field. */
 export function Page({ title, subtitle, actions, below, children }) {
     const { t } = useTranslation();
     const { top } = useSafeAreaInsets();
     const goBack = useContext(GoBackContext);
     const isListPane = Boolean(useOpenBeside());
-    // The header answers the tap, and the content follows a frame later.
-    const hasPainted = useDeferredValue(true, false);
+    const hasContent = useHasContent();
     useEffect(() => returnFocus, []);
     return (
         <View style={styles.page}>
@@ -52,7 +60,7 @@ export function Page({ title, subtitle, actions, below, children }) {
                 {below}
             </View>
             {!isListPane && <OfflineBanner />}
-            {hasPainted && children}
+            {hasContent && children}
         </View>
     );
 }

@@ -1,10 +1,16 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { useContext, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { ScreenStoreContext } from './useWorkspace';
 
-/** False inside a screen that another covers. */
-export const OnTopContext = createContext(true);
+const NEVER_COVERED = { subscribe: () => () => {}, isPaused: () => false };
 
-function subscribe(onChange) {
+/** False inside a screen that another covers. It turns true together with whatever changed meanwhile. */
+export function useIsOnTop() {
+    const { subscribe, isPaused } = useContext(ScreenStoreContext) ?? NEVER_COVERED;
+    return !useSyncExternalStore(subscribe, isPaused);
+}
+
+function watchApp(onChange) {
     const subscription = AppState.addEventListener('change', onChange);
     return () => subscription.remove();
 }
@@ -13,6 +19,6 @@ const isAppInFront = () => !['background', 'inactive'].includes(AppState.current
 
 /** Whether this screen is the one that the person is looking at. */
 export function useIsInFront() {
-    const isOnTop = useContext(OnTopContext);
-    return useSyncExternalStore(subscribe, isAppInFront) && isOnTop;
+    const isOnTop = useIsOnTop();
+    return useSyncExternalStore(watchApp, isAppInFront) && isOnTop;
 }

@@ -9,15 +9,14 @@ const CONTEXT_BEFORE = 20;
 const MOST_HELD_AT_THE_END = 8 * PAGE_SIZE;
 
 /**
- * The unbroken run of an open thread's messages around `startSeq`, followed by my unsent ones.
+ * The unbroken run of an open thread's messages around the seq `anchor`, followed by my unsent ones.
  * A message beyond a gap waits until the gap is filled.
  */
-export function useTimeline({ id: threadId, lastSeq }, startSeq) {
+export function useTimeline({ id: threadId, lastSeq }, anchor) {
     const { timelines } = useWorkspace();
     const entries = useWorkspaceState((state) => entriesOf(state, 'message'));
     const isOffline = useWorkspaceState((state) => state.connection === 'offline');
     const writes = useWrites((write) => write.type === 'message');
-    const [anchor, setAnchor] = useState(startSeq);
     const [error, setError] = useState(null);
     const asked = useRef(new Set());
 
@@ -59,11 +58,8 @@ export function useTimeline({ id: threadId, lastSeq }, startSeq) {
         reload,
         loadOlder: () => first?.seq > 1 && fetchPage({ before: first.seq }),
         loadNewer: () => last?.seq < lastSeq && fetchPage({ after: last.seq }),
-        /** For a reader who stays at the end, so that a busy thread does not fill the memory. */
-        forgetEarliest() {
-            if (run.length <= MOST_HELD_AT_THE_END) return;
-            setAnchor(last.seq);
-            timelines.forgetBefore(threadId, last.seq - MOST_HELD_AT_THE_END / 2);
-        },
+        /** For a reader who stays at the end, so that a busy thread does not fill the memory. Says whether it did. */
+        forgetEarliest: () =>
+            run.length > MOST_HELD_AT_THE_END && timelines.forgetBefore(threadId, last.seq - 2 * PAGE_SIZE),
     };
 }

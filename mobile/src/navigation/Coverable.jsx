@@ -1,8 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { coveredStyle } from '../device/screens';
-import { OnTopContext } from '../hooks/useIsInFront';
 import { ScreenStoreContext, useWorkspace } from '../hooks/useWorkspace';
 import { pausable } from '../store/pausable';
 
@@ -12,16 +11,14 @@ import { pausable } from '../store/pausable';
  */
 export function Coverable({ children }) {
     const isFocused = useIsFocused();
+    const workspace = useWorkspace();
+    const [store] = useState(() => workspace && pausable(workspace.store, !isFocused));
     // The screen changes places at once, and catches up a frame later.
-    const isOnTop = useDeferredValue(isFocused);
-    const source = useWorkspace()?.store;
-    const store = useMemo(() => source && pausable(source), [source]);
-    useEffect(() => (isOnTop ? undefined : store?.pause()), [isOnTop, store]);
+    const isAtRest = useDeferredValue(!isFocused);
+    useEffect(() => store?.setPaused(isAtRest), [store, isAtRest]);
     return (
         <View inert={!isFocused} style={[styles.screen, !isFocused && coveredStyle]}>
-            <OnTopContext value={isOnTop}>
-                <ScreenStoreContext value={store}>{children}</ScreenStoreContext>
-            </OnTopContext>
+            <ScreenStoreContext value={store}>{children}</ScreenStoreContext>
         </View>
     );
 }

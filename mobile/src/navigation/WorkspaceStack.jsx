@@ -18,7 +18,9 @@ function WithWayBack({ children }) {
     const { sectionOf } = useAppLayout();
     const isBesideItsList = useIsWide() && depth === 1 && Boolean(sectionOf(route.name));
     const goBack = useCallback(() => navigation.goBack(), [navigation]);
-    return <GoBackContext value={route.name === 'Sections' || isBesideItsList ? null : goBack}>{children}</GoBackContext>;
+    return (
+        <GoBackContext value={route.name === 'Sections' || isBesideItsList ? null : goBack}>{children}</GoBackContext>
+    );
 }
 
 /** What stands outside the screens navigates with the stack itself. */

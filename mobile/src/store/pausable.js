@@ -1,7 +1,6 @@
-/** The same store, with subscribers of its own. They hear nothing from `pause()` until its result is called. */
-export function pausable(store) {
+/** The same store, with subscribers of its own. While it is paused they hear only of that. */
+export function pausable(store, isPaused) {
     const listeners = new Set();
-    let isPaused = false;
     return {
         ...store,
         subscribe(listener) {
@@ -12,12 +11,11 @@ export function pausable(store) {
                 stop();
             };
         },
-        pause() {
-            isPaused = true;
-            return () => {
-                isPaused = false;
-                for (const listener of listeners) listener();
-            };
+        isPaused: () => isPaused,
+        setPaused(value) {
+            if (value === isPaused) return;
+            isPaused = value;
+            for (const listener of listeners) listener();
         },
     };
 }

@@ -16,22 +16,26 @@ import { useChartWindow } from './useChartWindow';
 const TITLES_SHARE = 0.3;
 const WIDEST_TITLES = 220;
 
-const RowTitle = memo(function RowTitle({ task, status }) {
+const RowTitle = memo(function RowTitle({ row: { task, first }, index, status, goTo }) {
+    const { t } = useTranslation();
     return (
-        <>
+        <Tappable
+            label={t('tasks.scrollTo', { title: task.title })}
+            onPress={() => goTo(first)}
+            style={[styles.title, { top: index * ROW_HEIGHT }]}
+        >
             <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {task.title}
             </AppText>
             <Caption variant="tiny" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {dotted(status, unsentText(task))}
             </Caption>
-        </>
+        </Tappable>
     );
 });
 
 /** The scrolling part of `Gantt`, once its size is known. It draws only what is on or near the screen. */
 export function GanttChart({ rows, today, size, scaleName, onScale, buttonOf, footRoom, onOpen, onMove }) {
-    const { t } = useTranslation();
     const scale = SCALES[scaleName];
     const { dayWidth } = scale;
     const titlesWidth = Math.round(Math.min(WIDEST_TITLES, size.width * TITLES_SHARE));
@@ -70,15 +74,14 @@ export function GanttChart({ rows, today, size, scaleName, onScale, buttonOf, fo
             >
                 <View style={[styles.body, { minHeight: rows.length * ROW_HEIGHT + footRoom }]}>
                     <View style={[styles.titles, { width: titlesWidth }]}>
-                        {nearRows.map(({ task, first }, offset) => (
-                            <Tappable
-                                key={task.id}
-                                label={t('tasks.scrollTo', { title: task.title })}
-                                onPress={() => goTo(first)}
-                                style={[styles.title, { top: (firstRow + offset) * ROW_HEIGHT }]}
-                            >
-                                <RowTitle task={task} status={buttonOf(task)?.label} />
-                            </Tappable>
+                        {nearRows.map((row, offset) => (
+                            <RowTitle
+                                key={row.task.id}
+                                row={row}
+                                index={firstRow + offset}
+                                status={buttonOf(row.task)?.label}
+                                goTo={goTo}
+                            />
                         ))}
                     </View>
                     <Animated.ScrollView

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space, tones } from '../../constants/theme';
 import { AppText, Caption } from '../AppText';
@@ -7,7 +8,7 @@ import { formatDay, isWeekend, ticksIn } from './timeline';
 
 const boxOf = (tick, origin, { dayWidth }) => ({ left: (tick.first - origin) * dayWidth, width: tick.days * dayWidth });
 
-export function AxisLabels({ days, origin, scale, today }) {
+export const AxisLabels = memo(function AxisLabels({ days, origin, scale, today }) {
     return ticksIn(days, scale).map((tick) => {
         const isNow = today >= tick.first && today < tick.first + tick.days;
         return (
@@ -31,9 +32,9 @@ export function AxisLabels({ days, origin, scale, today }) {
             </View>
         );
     });
-}
+});
 
-export function GridLines({ days, origin, scale }) {
+export const GridLines = memo(function GridLines({ days, origin, scale }) {
     return ticksIn(days, scale).map((tick) => (
         <View
             key={tick.first}
@@ -44,7 +45,7 @@ export function GridLines({ days, origin, scale }) {
             ]}
         />
     ));
-}
+});
 
 export const TodayLine = ({ left }) => <View testID="gantt-today" style={[styles.today, { left: left - 1 }]} />;
 

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { startTransition, useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 import { ROW_HEIGHT } from './GanttBar';
 import { extentOf, focusOf, rangeAround } from './timeline';
@@ -9,6 +9,8 @@ const STEP = 4 * ROW_HEIGHT;
 /** A day that the chart is sent to lands this far from its left edge. */
 const LEAD = 40;
 
+const topRowFor = (index, rowsShown) => Math.max(0, index - Math.floor(rowsShown / 2));
+
 /** Follows the chart's two scroll views, and says which days and rows are near enough to draw. */
 export function useChartWindow({ rows, today, dayWidth, width, height }) {
     const sideways = useAnimatedRef();
@@ -18,11 +20,10 @@ export function useChartWindow({ rows, today, dayWidth, width, height }) {
     const extent = useMemo(() => extentOf(rows), [rows]);
     const [lead, stepDays, shownDays] = [LEAD, STEP, width].map((points) => Math.ceil(points / dayWidth));
     const rowsShown = Math.ceil(height / ROW_HEIGHT);
-    const topRowFor = (index) => Math.max(0, index - Math.floor(rowsShown / 2));
     const [destination, setDestination] = useState(() => {
         // It opens with a little of the past in view, where there is one.
         const { index, day } = focusOf(rows, today);
-        return { index: topRowFor(index), day: Math.max(extent.first, day - Math.floor(shownDays / 3)) };
+        return { index: topRowFor(index, rowsShown), day: Math.max(extent.first, day - Math.floor(shownDays / 3)) };
     });
     const [near, setNear] = useState(destination);
     const range = rangeAround(destination.day, extent, shownDays + lead);
@@ -48,9 +49,21 @@ export function useChartWindow({ rows, today, dayWidth, width, height }) {
     useLayoutEffect(() => void align(), [destination, origin, dayWidth]);
     /* eslint-enable react-hooks/exhaustive-deps */
 
-    const moveNear = (part, value) => setNear((now) => (now[part] === value ? now : { ...now, [part]: value }));
-    const firstDay = Math.floor((near.day - lead) / stepDays) * stepDays - stepDays;
+    /** Brings a day into view, and the row at `index` if there is one. */
+    const goTo = useCallback(
+        (day, index) => {
+            setDestination({ day, index: index === undefined ? undefined : topRowFor(index, rowsShown) });
+            setNear((now) => ({ ...now, day }));
+        },
+        [rowsShown],
+    );
 
+    // A step is drawn before it comes into view, so the work may be spread over several frames.
+    const moveNear = (part, value) =>
+        startTransition(() => setNear((now) => (now[part] === value ? now : { ...now, [part]: value })));
+    const firstDay = Math.floor((near.day - lead) / stepDays) * stepDays - stepDays;
+    const [first, last] = [Math.max(origin, firstDay), Math.min(range.last, firstDay + shownDays + 3 * stepDays)];
+    const days = useMemo(() => ({ first, last }), [first, last]);
     const firstRow = Math.max(0, Math.min(near.index, rows.length - rowsShown) - STEP / ROW_HEIGHT);
 
     return {
@@ -58,15 +71,10 @@ export function useChartWindow({ rows, today, dayWidth, width, height }) {
         contentWidth,
         scrolled,
         dayInView: near.day,
-        days: { first: Math.max(origin, firstDay), last: Math.min(range.last, firstDay + shownDays + 3 * stepDays) },
+        days,
         firstRow,
         endRow: firstRow + rowsShown + (3 * STEP) / ROW_HEIGHT,
-
-        /** Brings a day into view, and the row at `index` if there is one. */
-        goTo(day, index) {
-            setDestination({ day, index: index === undefined ? undefined : topRowFor(index) });
-            moveNear('day', day);
-        },
+        goTo,
         sidewaysProps: {
             ref: sideways,
             // A phone cannot scroll to a place until the content has been laid out.

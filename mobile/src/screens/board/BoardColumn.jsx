@@ -1,5 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
 import { Awaiting } from '../../components/Awaiting';
 import { RoundButton } from '../../components/RoundButton';
@@ -7,6 +8,10 @@ import { ButtonPill } from '../../components/status/ButtonPill';
 import { colors, radii, sizes, space, tones } from '../../constants/theme';
 import { useBoardColumn } from '../../hooks/useBoard';
 import { BoardCard } from './BoardCard';
+
+const keyOf = (topic) => topic.id;
+
+const CardGap = () => <View style={styles.gap} />;
 
 /** The topics at one button. While a card is dragged, `isClosed` says that it may not land here. */
 export function BoardColumn(props) {
@@ -42,9 +47,9 @@ export function BoardColumn(props) {
                     />
                 )}
             </View>
-            <FlatList
+            <FlashList
                 data={list.items}
-                extraData={selectedIds}
+                keyExtractor={keyOf}
                 renderItem={({ item }) => (
                     <BoardCard
                         topic={item}
@@ -56,8 +61,8 @@ export function BoardColumn(props) {
                 )}
                 ListEmptyComponent={list.isLoaded ? empty : <Awaiting query={list} />}
                 onEndReached={list.loadMore}
-                initialNumToRender={6}
-                windowSize={3}
+                ItemSeparatorComponent={CardGap}
+                maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={styles.cards}
             />
         </View>
@@ -82,6 +87,7 @@ const styles = StyleSheet.create({
     },
     pill: { flexShrink: 1 },
     count: { flexGrow: 1, marginRight: space.sm },
-    cards: { gap: space.sm, padding: space.sm, paddingTop: space.xxs },
+    gap: { height: space.sm },
+    cards: { padding: space.sm, paddingTop: space.xxs },
     empty: { padding: space.xl },
 });

@@ -9,7 +9,9 @@ import { colors, space } from '../../constants/theme';
 import { useOpenBeside, useOpenScreen } from '../../hooks/useLayout';
 import { doneText } from '../../utils/taskWords';
 
-export const ProjectTile = memo(function ProjectTile({ project: { id, name, description, memberIds, progress, doneCount, taskCount } }) {
+export const ProjectTile = memo(function ProjectTile({
+    project: { id, name, description, memberIds, progress, doneCount, taskCount },
+}) {
     const { t } = useTranslation();
     const openScreen = useOpenScreen();
     return (

@@ -1,6 +1,7 @@
 import { workspacesApi } from '../../api/workspaces';
 
 const REFRESH_DELAY_MS = 150;
+const GATHERING_MS = 100;
 
 /** Keeps the cache in step with the change feed: live frames while connected, and catch-up for the rest. */
 export function createSync(workspace) {
@@ -8,7 +9,9 @@ export function createSync(workspace) {
     let catchingUp = null;
     let isBehind = true;
     let refreshTimer = null;
-    workspace.onClose(() => clearTimeout(refreshTimer));
+    const arrivals = [];
+    let gatheringTimer = null;
+    workspace.onClose(() => [refreshTimer, gatheringTimer].forEach(clearTimeout));
 
     async function refreshNow() {
         await workspace.queries.refreshWatched();
@@ -69,11 +72,21 @@ export function createSync(workspace) {
         return (catchingUp ??= readAllMissed());
     }
 
+    /** A message shows at once, and those that follow it closely show together. */
+    function putArrivals() {
+        clearTimeout(gatheringTimer);
+        gatheringTimer = null;
+        if (arrivals.length === 0) return;
+        workspace.records.put(arrivals.splice(0));
+        gatheringTimer = setTimeout(putArrivals, GATHERING_MS);
+        refreshSoon();
+    }
+
     const frameHandlers = {
         changes: ({ items, at }) => applyChanges(items, at),
         'message.new'({ message, at }) {
-            workspace.records.put([{ type: 'message', id: message.id, record: message, at }]);
-            refreshSoon();
+            arrivals.push({ type: 'message', id: message.id, record: message, at });
+            if (!gatheringTimer) putArrivals();
         },
         pong({ cursor }) {
             // Frames come in order, so everything up to this cursor has been applied.
@@ -86,7 +99,10 @@ export function createSync(workspace) {
     return {
         catchUp,
         hasCursor: () => store.getState().cursor !== null || (catchingUp ?? catchUp()),
-        applyFrame: (frame) => frameHandlers[frame.type]?.(frame),
+        applyFrame(frame) {
+            if (['changes', 'pong'].includes(frame.type)) putArrivals();
+            frameHandlers[frame.type]?.(frame);
+        },
 
         /** A write's answer is its record, or nothing if that is gone or out of sight. */
         applyAnswer({ type, id }, record, at, alongWith) {

@@ -107,8 +107,9 @@ export function createTimelines(workspace) {
         fetchPage,
 
         forgetBefore(threadId, seq) {
-            if (requestsInFlight > 0) return;
+            if (requestsInFlight > 0) return false;
             workspace.records.drop(({ record }) => record?.threadId === threadId && record.seq < seq, 'message');
+            return true;
         },
 
         watch(threadId) {

@@ -51,7 +51,7 @@ function Rows({ thread, timeline, rows, start, onJumpToLatest, onNearEnd }) {
     const [startIndex] = useState(() =>
         start.isEnd ? -1 : rows.findIndex(({ message }) => message.seq === start.seq),
     );
-    const { isNearEnd, listProps } = useEndOfList(list, !timeline.hasNewer);
+    const { isNearEnd, listProps } = useEndOfList(list, { isWhole: !timeline.hasNewer, opensAtEnd: startIndex < 0 });
     const heldPlace = useHeldPlace(list, rows);
     const isAtLatest = isNearEnd && !timeline.hasNewer;
     useEffect(() => onNearEnd(isNearEnd), [onNearEnd, isNearEnd]);
@@ -63,7 +63,8 @@ function Rows({ thread, timeline, rows, start, onJumpToLatest, onNearEnd }) {
     const onNewestChanged = useEffectEvent(() => {
         if (newest.id !== shownNewestId.current && !newest.seq) toLatest();
         shownNewestId.current = newest.id;
-        if (isAtLatest) timeline.forgetEarliest();
+        // A list that loses most of its rows loses its place too, so a new one opens at the end.
+        if (isAtLatest && timeline.forgetEarliest()) onJumpToLatest();
     });
     useEffect(() => onNewestChanged(), [newest.id]);
 

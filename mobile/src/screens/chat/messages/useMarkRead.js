@@ -3,7 +3,7 @@ import { threadsApi } from '../../../api/threads';
 import { useIsInFront } from '../../../hooks/useIsInFront';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 
-/** Moves the read position to the newest message on screen. Returns the list's viewability callback. */
+/** Moves the read position to the newest message that has been on screen. Returns the list's viewability callback. */
 export function useMarkRead({ id, readSeq }) {
     const { outbox } = useWorkspace();
     const [visibleSeq, setVisibleSeq] = useState(0);
@@ -16,7 +16,8 @@ export function useMarkRead({ id, readSeq }) {
 
     // An unsent message is viewable before it has a `seq`; the server counts my own as read.
     return useCallback(
-        ({ viewableItems }) => setVisibleSeq(Math.max(0, ...viewableItems.map(({ item }) => item?.message.seq ?? 0))),
+        ({ viewableItems }) =>
+            setVisibleSeq((seq) => Math.max(seq, ...viewableItems.map(({ item }) => item?.message.seq ?? 0))),
         [],
     );
 }
