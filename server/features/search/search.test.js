@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { audiences } from '@tcb/domain/audiences';
 import { smallTeam } from '../../testing/client.js';
+import { upload } from '../../testing/files.js';
 import { useServer } from '../../testing/server.js';
-import { postTopic } from '../../testing/topics.js';
+import { addComment, postTopic } from '../../testing/topics.js';
 
 const server = useServer();
 
@@ -27,6 +28,18 @@ test('hidden hits do not crowd out visible ones, and a type gives its newest 50'
     assert.deepEqual(await messagesFor(jo, 'INVO'), ['Invoice for Jo']);
     const newest = await messagesFor(admin, 'invoice');
     assert.deepEqual([newest.length, newest[0], newest[49]], [50, 'invoice 149', 'invoice 100']);
+});
+
+test('comments on topics and on files share their 50 by age', async () => {
+    const { admin, project } = await smallTeam(server);
+    const topic = await postTopic(admin, project, { title: 'Doors' });
+    const file = await upload(admin, { containerType: 'project', containerId: project.id });
+    const onFile = (body) => admin.post(`/files/${file.id}/comments`, { body });
+    for (let n = 0; n < 50; n++) await onFile(`Hinge ${n}`);
+    for (let n = 50; n < 100; n++) await addComment(admin, topic, `Hinge ${n}`);
+    await onFile('Hinge 100');
+    const bodies = (await search(admin, 'hinge')).comments.map(({ body }) => body);
+    assert.deepEqual([bodies.length, bodies[0], bodies[49]], [50, 'Hinge 100', 'Hinge 51']);
 });
 
 test('an old hit is found behind thousands of newer entries, after the new hits', async () => {

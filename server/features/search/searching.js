@@ -20,17 +20,18 @@ function describeHit(scope, type, row, query) {
     return { title, excerpt: excerptAround(rest, query), link };
 }
 
+const madeAt = ({ row }) => Date.parse(row.createdAt ?? row.at);
+
 async function findGroup(scope, group, query) {
-    const hits = [];
-    for (const type of scope.services.records.types.filter(({ searchGroup }) => searchGroup === group)) {
-        if (hits.length === HITS_PER_TYPE) break;
-        const rows = await findRows(scope, type, query);
+    const types = scope.services.records.types.filter(({ searchGroup }) => searchGroup === group);
+    const found = [];
+    for (const type of types) {
+        for (const row of await findRows(scope, type, query)) found.push({ type, row });
         await giveWay();
-        for (const row of rows.slice(0, HITS_PER_TYPE - hits.length)) {
-            hits.push({ ...scope.present(type.name, row), hit: describeHit(scope, type, row, query) });
-        }
     }
-    return [group, hits];
+    if (types.length > 1) found.sort((a, b) => madeAt(b) - madeAt(a));
+    const hitOf = ({ type, row }) => ({ ...scope.present(type.name, row), hit: describeHit(scope, type, row, query) });
+    return [group, found.slice(0, HITS_PER_TYPE).map(hitOf)];
 }
 
 export const searchEverything = async (scope, { query: { q } }) =>
