@@ -15,6 +15,8 @@ const CardGap = () => <View style={styles.gap} />;
 export function QueryList({ list, renderRow, empty, header, footer, isCards, hasAddButton, ...props }) {
     const refresh = useAction(list.reload);
     const paddingBottom = useFootRoom(hasAddButton);
+    // The cache may hold some of the rows before the list has been read.
+    const isPartial = !list.isLoaded && list.items.length > 0;
     return (
         <View style={styles.column}>
             {list.isLoaded && list.error && <StaleBanner query={list} />}
@@ -24,7 +26,7 @@ export function QueryList({ list, renderRow, empty, header, footer, isCards, has
                 renderItem={({ item }) => renderRow(item)}
                 ItemSeparatorComponent={isCards ? CardGap : undefined}
                 ListHeaderComponent={header}
-                ListFooterComponent={footer}
+                ListFooterComponent={isPartial ? <Awaiting query={list} /> : footer}
                 ListEmptyComponent={list.isLoaded ? empty : <Awaiting query={list} />}
                 onEndReached={list.loadMore}
                 onRefresh={refresh.onPress}

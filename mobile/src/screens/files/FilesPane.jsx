@@ -5,7 +5,6 @@ import { mayUpload } from '@tcb/domain/files';
 import { FILE_SORTS } from '@tcb/domain/schemas/files';
 import { filesApi } from '../../api/files';
 import { AddButton } from '../../components/AddButton';
-import { Awaiting } from '../../components/Awaiting';
 import { Glyph } from '../../components/Glyph';
 import { MenuSheet } from '../../components/MenuSheet';
 import { Prompt } from '../../components/Prompt';
@@ -116,7 +115,6 @@ export function FilesPane(props) {
                 getItemType={kindOf}
                 header={header}
                 renderRow={renderRow}
-                footer={!files.isLoaded && entries.length > 0 ? <Awaiting query={files} /> : null}
                 empty={
                     <Prompt
                         icon="folder"

@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { membersApi } from '../../api/members';
 import { AddButton } from '../../components/AddButton';
-import { Awaiting } from '../../components/Awaiting';
 import { SearchBox } from '../../components/forms/TextBox';
 import { Page } from '../../components/Page';
 import { Prompt } from '../../components/Prompt';
@@ -41,7 +40,6 @@ export function MembersScreen() {
             <QueryList
                 hasAddButton={isAdmin}
                 list={{ ...members, items: shown }}
-                footer={!members.isLoaded && shown.length > 0 ? <Awaiting query={members} /> : null}
                 header={isAdmin && !query ? <OpenInvites /> : null}
                 renderRow={(member) => (
                     <MemberRow member={member} placement={placementOf(member)} onPress={() => setChosen(member)} />
