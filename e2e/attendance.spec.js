@@ -125,7 +125,7 @@ test("a large team's first rows show before the whole day has come @phone", asyn
     const mina = await open(team.admin, '/attendance');
     await mina.tab('Team').click();
     const held = [];
-    await mina.page.route('**/api/attendance/records?limit=*', (route) => held.push(route));
+    await mina.page.route(`**/api/attendance/records?limit=*${yesterday}*`, (route) => held.push(route));
     await mina.button('Previous day').click();
     await expect(mina.button(/^Jo Okafor Done/)).toBeVisible();
     await expect(mina.role('checkbox', /^Out/)).toHaveCount(0);

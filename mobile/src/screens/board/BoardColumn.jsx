@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText, Caption } from '../../components/AppText';
 import { Awaiting } from '../../components/Awaiting';
 import { RoundButton } from '../../components/RoundButton';
@@ -8,10 +7,6 @@ import { ButtonPill } from '../../components/status/ButtonPill';
 import { colors, radii, sizes, space, tones } from '../../constants/theme';
 import { useBoardColumn } from '../../hooks/useBoard';
 import { BoardCard } from './BoardCard';
-
-const keyOf = (topic) => topic.id;
-
-const CardGap = () => <View style={styles.gap} />;
 
 /** The topics at one button. While a card is dragged, `isClosed` says that it may not land here. */
 export function BoardColumn(props) {
@@ -47,9 +42,9 @@ export function BoardColumn(props) {
                     />
                 )}
             </View>
-            <FlashList
+            <FlatList
                 data={list.items}
-                keyExtractor={keyOf}
+                extraData={selectedIds}
                 renderItem={({ item }) => (
                     <BoardCard
                         topic={item}
@@ -61,8 +56,9 @@ export function BoardColumn(props) {
                 )}
                 ListEmptyComponent={list.isLoaded ? empty : <Awaiting query={list} />}
                 onEndReached={list.loadMore}
-                ItemSeparatorComponent={CardGap}
-                maintainVisibleContentPosition={{ disabled: true }}
+                initialNumToRender={6}
+                maxToRenderPerBatch={2}
+                windowSize={3}
                 contentContainerStyle={styles.cards}
             />
         </View>
@@ -87,7 +83,6 @@ const styles = StyleSheet.create({
     },
     pill: { flexShrink: 1 },
     count: { flexGrow: 1, marginRight: space.sm },
-    gap: { height: space.sm },
-    cards: { padding: space.sm, paddingTop: space.xxs },
+    cards: { gap: space.sm, padding: space.sm, paddingTop: space.xxs },
     empty: { padding: space.xl },
 });

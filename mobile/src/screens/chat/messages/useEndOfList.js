@@ -5,6 +5,7 @@ const AT_THE_END = 24;
 const A_MOMENT_MS = 1000;
 
 const distance = ({ offset, content, viewport }) => content - viewport - offset;
+const isMeasured = ({ isLoaded, content, viewport }) => isLoaded && content > 0 && viewport > 0;
 const wasJustNow = (time) => Date.now() - time < A_MOMENT_MS;
 
 /**
@@ -17,13 +18,13 @@ export function useEndOfList(list, { isWhole, opensAtEnd }) {
     const isHeld = useRef(opensAtEnd);
 
     function holdEnd() {
-        if (!measures.current.isLoaded || !isHeld.current || !isWhole || distance(measures.current) <= 0) return;
+        if (!isMeasured(measures.current) || !isHeld.current || !isWhole || distance(measures.current) <= 0) return;
         measures.current.offset += distance(measures.current);
         list.current?.getNativeScrollRef().scrollToEnd({ animated: false });
     }
 
     function resize(change) {
-        isHeld.current ||= measures.current.isLoaded && isWhole && distance(measures.current) < AT_THE_END;
+        isHeld.current ||= isMeasured(measures.current) && isWhole && distance(measures.current) < AT_THE_END;
         Object.assign(measures.current, change, { changedAt: Date.now() });
         holdEnd();
     }
