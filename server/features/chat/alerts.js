@@ -1,21 +1,26 @@
 import { audiences } from '@tcb/domain/audiences';
 import { MUTE } from '@tcb/domain/chat';
 import { membersOfAudience } from '../../platform/audiences.js';
+import { prepared } from '../../platform/database/prepared.js';
 import { inChunks } from '../../platform/database/rows.js';
 import { mentionedIn } from '../members/mentions.js';
 import { notify } from '../notifications/notify.js';
 import { aboutMessage, alertGroupOf } from './messageRow.js';
 
+const selectListening = prepared((db, p) =>
+    db
+        .selectFrom('threadStates')
+        .select('memberId')
+        .where('threadId', '=', p.threadId)
+        .where('memberId', 'in', p.memberIds)
+        .where('mute', 'in', p.mutes),
+);
+
 /** Notifies those of `memberIds` who have not muted the thread for this kind. */
 export async function alert(tx, kind, message, memberIds) {
     if (memberIds.length === 0) return;
-    const listening = await tx.db
-        .selectFrom('threadStates')
-        .select('memberId')
-        .where('threadId', '=', message.threadId)
-        .where('memberId', 'in', memberIds)
-        .where('mute', 'in', ['direct', 'meeting'].includes(kind) ? [MUTE.off] : [MUTE.off, MUTE.exceptMentions])
-        .execute();
+    const mutes = ['direct', 'meeting'].includes(kind) ? [MUTE.off] : [MUTE.off, MUTE.exceptMentions];
+    const listening = await selectListening(tx.db, { threadId: message.threadId, memberIds, mutes });
     const to = listening.map(({ memberId }) => memberId);
     await notify(tx, { kind, to, about: aboutMessage(message), group: alertGroupOf(message.threadId) });
 }

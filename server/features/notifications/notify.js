@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { audiences } from '@tcb/domain/audiences';
 import { NOTIFICATION_KINDS } from '@tcb/domain/notifications';
-import { prepared } from '../../platform/database/prepared.js';
-import { groupRows, inChunks } from '../../platform/database/rows.js';
+import { insertRows, prepared } from '../../platform/database/prepared.js';
+import { groupRows } from '../../platform/database/rows.js';
 
 /** How long a notification stays unread before it goes out by mail. */
 const MAIL_DELAY_MS = 15 * 60_000;
@@ -28,14 +28,32 @@ async function thoseWhoSee(tx, memberIds, about) {
 }
 
 // Only the same kind or the same record gives way, so that a later comment never swallows a mention.
-const deleteReplaced = (tx, memberIds, { kind, about, group }) =>
-    tx.db
+const deleteReplaced = prepared((db, p) =>
+    db
         .deleteFrom('notifications')
-        .where((eb) => eb.and({ group, unread: true }))
-        .where('memberId', 'in', memberIds)
-        .where((eb) => eb.or({ kind, aboutId: about.id }))
-        .returning(['id', 'memberId', 'mailDueAt', 'version'])
-        .execute();
+        .where('group', '=', p.group)
+        .where('unread', '=', true)
+        .where('memberId', 'in', p.memberIds)
+        .where((eb) => eb('kind', '=', p.kind).or('aboutId', '=', p.aboutId))
+        .returning(['id', 'memberId', 'mailDueAt', 'version']),
+);
+
+const COLUMNS = {
+    id: 'text',
+    workspaceId: 'text',
+    memberId: 'text',
+    kind: 'text',
+    aboutType: 'text',
+    aboutId: 'text',
+    seenThrough: 'text',
+    group: 'text',
+    unread: 'boolean',
+    mailDueAt: 'text',
+    createdAt: 'text',
+    version: 'integer',
+};
+
+const insertNotifications = prepared((db, p) => insertRows(db, 'notifications', p.rows, COLUMNS));
 
 /**
  * Puts a pointer to the record `about` into the inboxes of the members `to`, skipping the actor and anyone
@@ -49,7 +67,7 @@ export async function notify(tx, { kind, to, about, group = null, includeActor =
     if (readers.length === 0) return;
 
     const readerIds = readers.map((reader) => reader.memberId);
-    const replaced = group ? await deleteReplaced(tx, readerIds, { kind, about, group }) : [];
+    const replaced = group ? await deleteReplaced(tx.db, { memberIds: readerIds, kind, aboutId: about.id, group }) : [];
     const replacedOf = groupRows(replaced, 'memberId');
     const mailDueAt = tx.services.mailer.enabled ? new Date(Date.parse(tx.now) + MAIL_DELAY_MS).toISOString() : null;
     const rows = readers.map((reader) => {
@@ -69,7 +87,7 @@ export async function notify(tx, { kind, to, about, group = null, includeActor =
             version: (earlier?.version ?? 0) + 1,
         };
     });
-    for (const chunk of inChunks(rows)) await tx.db.insertInto('notifications').values(chunk).execute();
+    await insertNotifications(tx.db, { rows });
     tellOwners(tx, [...replaced, ...rows]);
     // The record follows as a change. This tells a new one, which deserves an alert, from one that was edited.
     for (const { id, memberId } of rows) tx.announce(audiences.member(memberId), { type: 'notification.new', id });
