@@ -46,3 +46,10 @@ test('a copy takes sight of the file, and a place in an open project', async () 
     await admin.patch(`/projects/${project.id}`, { archived: true });
     assert.equal(await tryCopy(sam, { projectId: project.id }), 403);
 });
+
+test("a copy cannot become a version of another space's file", async () => {
+    const { admin, guest, space, drawing } = await withPartnersDrawing();
+    const theirs = await upload(admin, { ...placeOf(space), name: 'Counter.txt', bytes: 'for the customer' });
+    assert.equal((await admin.request('POST', `/files/${drawing.id}/copies`, { versionOf: theirs.id })).status, 400);
+    assert.equal(await textOf(guest, theirs), 'for the customer');
+});

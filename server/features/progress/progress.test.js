@@ -109,6 +109,17 @@ test('only the assigned guest changes the status or reports', async () => {
     assert.deepEqual([stale.status, stale.body.current], [409, await partner.get(`/shared-tasks/${partnerShare.id}`)]);
 });
 
+test("a guest's note on a shared task mentions nobody in its project", async () => {
+    const { admin, sam, partner, project, task, partnerShare } = await teamWithPartner(server);
+    const press = { statusId: (await buttonIds(admin, project)).Doing, fromStatusId: task.statusId, note: '@all look' };
+    await partner.post(`/shared-tasks/${partnerShare.id}/status`, press);
+    const notices = [...(await inbox(admin)), ...(await inbox(sam))];
+    assert.deepEqual(
+        notices.filter((notice) => notice.startsWith('mention')),
+        [],
+    );
+});
+
 test('a report is sent back, sent again and published, and neither outsider learns of the other', async () => {
     const team = await teamWithPartner(server);
     const { admin, sam, guest, partner, space, partnerSpace, task, partnerShare } = team;

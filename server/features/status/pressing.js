@@ -40,6 +40,8 @@ export async function tellOfMove(tx, type, item, button, { id, overruledId, note
     const others = [...followers, ...standIns, overruledId].filter((each) => each && !waitedOn.includes(each));
     await notify(tx, { ...notice, kind: 'turn', to: waitedOn });
     await notify(tx, { ...notice, kind: 'status', to: others });
+    // A guest may press a project's shared task, but has no word with that project's people.
+    if (!tx.viewer.audiences.has(item.audience)) return;
     await notify(tx, { ...notice, kind: 'mention', to: await mentionedIn(tx, note, item.audience) });
 }
 

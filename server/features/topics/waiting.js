@@ -1,8 +1,7 @@
 import { audienceKind, audiences as audienceOf } from '@tcb/domain/audiences';
+import { LIMITS } from '@tcb/domain/limits';
 import { topicAudiences, topicsOf } from './listing.js';
 import { NO_OWNER } from './tallies.js';
-
-const MOST_WAITING = 50;
 
 const audiencesOf = (containers) => containers.map(({ audience }) => audience);
 
@@ -71,7 +70,7 @@ export async function waitingTopicIds(scope) {
             .select(['id', 'statusAt as since'])
             .where('statusId', 'in', statusIdsFor(turn))
             .orderBy('statusAt')
-            .limit(MOST_WAITING);
+            .limit(LIMITS.waitingPerType);
     const staffedSpaces = containers.filter(({ audience }) => !viewer.isGuest && audienceKind(audience) === 'space');
     const staffsTurn = onTurnOf('owner', audiencesOf(staffedSpaces));
     const departed = await departedOwners(scope, staffedSpaces);
@@ -87,7 +86,7 @@ export async function waitingTopicIds(scope) {
         ...(await onTurnOf('requester').where(isRequester).execute()),
         ...(await onTurnOf('requester').where(isOwner).where(lacks('requesterId')).execute()),
     ];
-    return oldestFirst(found).slice(0, MOST_WAITING);
+    return oldestFirst(found).slice(0, LIMITS.waitingPerType);
 }
 
 /** Gathers from every record type that has `waitingIds(scope)`. `isPartial` says that one of them may have more. */
@@ -97,7 +96,7 @@ export async function listWaiting(scope) {
     let isPartial = false;
     for (const { name: type, waitingIds } of records.types.filter((each) => each.waitingIds)) {
         const sinceOf = new Map((await waitingIds(scope)).map(({ id, since }) => [id, since]));
-        isPartial ||= sinceOf.size >= MOST_WAITING;
+        isPartial ||= sinceOf.size >= LIMITS.waitingPerType;
         for (const row of await scope.rows(type, [...sinceOf.keys()])) {
             items.push({ ...records.describe(scope.viewer, type, row), type, id: row.id, since: sinceOf.get(row.id) });
         }
