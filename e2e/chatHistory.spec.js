@@ -119,6 +119,19 @@ test('case 7: the text under the eye stays put as a message, an older page and a
     await scrollTo(sam, 'Message 145.', -300);
 });
 
+test('a quote opens its message when hundreds are held @phone', async ({ open, team }) => {
+    const { admin, threadId } = team;
+    const messages = await fillThread(admin, threadId, 480);
+    await admin.post(`/threads/${threadId}/messages`, { text: 'About that', replyToId: messages[199].id });
+    await team.sam.post(`/threads/${threadId}/read`, { seq: 481 });
+    const sam = await open(team.sam, `/chat/${threadId}`);
+    await scrollTo(sam, 'Message 50.', -600);
+    await sam.button('Jump to the latest message').click();
+    await sam.message('About that').getByText('Message 200.').click();
+    await expect(sam.message('Message 201.')).toBeInViewport();
+    await expect(sam.button('Jump to the latest message')).toBeVisible();
+});
+
 test('a reader at the end stays there through a long burst, and may still scroll back @phone', async ({
     open,
     team,

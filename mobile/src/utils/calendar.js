@@ -12,7 +12,8 @@ export const monthOf = (day) => ({ from: dayOf(moment(day).startOf('month')), to
 /** Its first and last day. One that ends at midnight does not touch the day that then begins. */
 export function daysOf({ allDay, start, end }) {
     if (allDay) return [start, end];
-    return [dayOf(start), dayOf(Math.max(Date.parse(start), Date.parse(end) - 1))];
+    const [first, last] = [Date.parse(start), Date.parse(end) - 1];
+    return [dayOf(first), dayOf(Math.max(first, last))];
 }
 
 export function whenOf({ allDay, start, end }) {

@@ -51,7 +51,10 @@ function Rows({ thread, timeline, rows, start, onJumpToLatest, onNearEnd }) {
     const [startIndex] = useState(() =>
         start.isEnd ? -1 : rows.findIndex(({ message }) => message.seq === start.seq),
     );
-    const { isNearEnd, listProps } = useEndOfList(list, { isWhole: !timeline.hasNewer, opensAtEnd: startIndex < 0 });
+    const { isNearEnd, isHeld, listProps } = useEndOfList(list, {
+        isWhole: !timeline.hasNewer,
+        opensAtEnd: startIndex < 0,
+    });
     const heldPlace = useHeldPlace(list, rows);
     const isAtLatest = isNearEnd && !timeline.hasNewer;
     useEffect(() => onNearEnd(isNearEnd), [onNearEnd, isNearEnd]);
@@ -61,10 +64,11 @@ function Rows({ thread, timeline, rows, start, onJumpToLatest, onNearEnd }) {
     const newest = rows[rows.length - 1].message;
     const shownNewestId = useRef(newest.id);
     const onNewestChanged = useEffectEvent(() => {
-        if (newest.id !== shownNewestId.current && !newest.seq) toLatest();
+        if (newest.id === shownNewestId.current) return;
         shownNewestId.current = newest.id;
+        if (!newest.seq) toLatest();
         // A list that loses most of its rows loses its place too, so a new one opens at the end.
-        if (isAtLatest && timeline.forgetEarliest()) onJumpToLatest();
+        if (isHeld() && isAtLatest && timeline.forgetEarliest()) onJumpToLatest();
     });
     useEffect(() => onNewestChanged(), [newest.id]);
 

@@ -43,7 +43,9 @@ export function useEndOfList(list, { isWhole, opensAtEnd }) {
             Object.assign(measures.current, { isLoaded: true, offset: list.current.getAbsoluteLastScrollOffset() }),
         onLayout: ({ nativeEvent }) => resize({ viewport: nativeEvent.layout.height }),
         onContentSizeChange: (width, content) => resize({ content }),
-        ...{ onScrollBeginDrag: onHand, onPointerDown: onHand, onWheel: onHand, onKeyDown: onHand },
+        ...{ onPointerDown: onHand, onWheel: onHand, onKeyDown: onHand, onScrollEndDrag: onHand },
+        // A drag may last for any time.
+        onScrollBeginDrag: () => (measures.current.handledAt = Infinity),
         onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
             const now = { offset: contentOffset.y, content: contentSize.height, viewport: layoutMeasurement.height };
             measures.current.offset = now.offset;
@@ -54,5 +56,5 @@ export function useEndOfList(list, { isWhole, opensAtEnd }) {
             setIsNearEnd(isHeld.current || distance(now) < NEAR_THE_END);
         },
     };
-    return { isNearEnd, listProps };
+    return { isNearEnd, isHeld: () => isHeld.current, listProps };
 }

@@ -11,7 +11,7 @@ import { sizeLabel } from '../../../utils/files';
 import { ApprovalPill } from '../ApprovalPill';
 
 /** "Sam Lee · Today · 2.4 MB" */
-export function useVersionLine({ uploaderId, createdAt, sizeBytes }) {
+function useVersionLine({ uploaderId, createdAt, sizeBytes }) {
     return dotted(useMemberName(uploaderId), dayName(createdAt), sizeLabel(sizeBytes));
 }
 

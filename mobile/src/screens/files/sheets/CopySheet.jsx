@@ -38,7 +38,7 @@ function CopyButton({ file, copies, project, show, openScreen, onClose }) {
         show(NextVersionSheet, {
             file: earlier,
             content: file,
-            notice: t('files.copyExists', project),
+            notice: t(copies.includes(earlier) ? 'files.copyExists' : 'files.copyNamesake', project),
             action: 'files.copyAsVersion',
             save: (note) => copy({ versionOf: earlier.id, note }),
             keepBoth: copyAsNew,
