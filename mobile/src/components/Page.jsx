@@ -1,10 +1,11 @@
-import { createContext, useContext, useDeferredValue, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '../constants/theme';
 import { keyboardDismissMode } from '../device/inputs';
 import { returnFocus } from '../device/keys';
+import { useAfterPaint } from '../hooks/useAfterPaint';
 import { useFootRoom } from '../hooks/useFootRoom';
 import { useIsOnTop } from '../hooks/useIsInFront';
 import { useIsWide, useOpenBeside } from '../hooks/useLayout';
@@ -22,7 +23,7 @@ function useHasContent() {
     const isOnTop = useIsOnTop();
     const [hasBeenOnTop, setHasBeenOnTop] = useState(isOnTop);
     if (isOnTop && !hasBeenOnTop) setHasBeenOnTop(true);
-    return useDeferredValue(hasBeenOnTop, false);
+    return useAfterPaint(hasBeenOnTop, false);
 }
 
 /** A screen under the gradient header. `actions` are round buttons; `below` is for segments or a search field. */

@@ -1,6 +1,7 @@
-import { createContext, useContext, useDeferredValue, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pager } from '../device/Pager';
+import { useAfterPaint } from '../hooks/useAfterPaint';
 
 const ShownContext = createContext(true);
 
@@ -16,15 +17,16 @@ export function SegmentPager({ segments, value, onChange }) {
         0,
         segments.findIndex((segment) => segment.value === value),
     );
-    const [mounted, setMounted] = useState([]);
+    const [mounted, setMounted] = useState([segments[index]?.value]);
     function mount(position) {
         const wanted = segments[position]?.value;
         if (wanted !== undefined && !mounted.includes(wanted)) setMounted([...mounted, wanted]);
     }
     mount(index);
     // The control answers the tap, and the pages follow a frame later.
-    const shown = useDeferredValue(index);
-    const pages = useDeferredValue(segments.filter((segment) => mounted.includes(segment.value)));
+    const shown = useAfterPaint(index);
+    const [lateSegments, lateMounted] = [useAfterPaint(segments), useAfterPaint(mounted)];
+    const pages = lateSegments.filter((segment) => lateMounted.includes(segment.value));
 
     return (
         <Pager

@@ -6,25 +6,22 @@ const ENTRIES_PER_PIECE = 250;
 
 const holds = (field, value) => (Array.isArray(field) ? field.includes(value) : field === value);
 
-function idsIn({ query, ids }, entries) {
-    if (query.shape === 'all') {
-        const where = Object.entries(query.where ?? {});
-        return recordsIn(entries)
-            .filter((record) => where.every(([name, value]) => holds(record[name], value)))
-            .map(({ id }) => id);
-    }
-    return query.shape === 'record' ? [query.id] : (ids ?? []);
+function entriesFor({ query, ids = [] }, entries) {
+    if (query.shape !== 'all') return (query.shape === 'record' ? [query.id] : ids).map((id) => entries.get(id));
+    return Object.entries(query.where ?? {}).reduce(
+        (kept, [name, value]) => kept.filter(({ record }) => holds(record?.[name], value)),
+        [...entries.values()],
+    );
 }
 
 function queryShard(state, key, result) {
     const { query, at, ids, next, answer, usedAt } = result;
-    const entries = entriesOf(state, query.type);
     return {
         name: `query|${key}`,
         key,
         result: { query, at, ids, next, answer, usedAt },
         type: query.type,
-        entries: idsIn(result, entries).map((id) => entries.get(id)),
+        entries: entriesFor(result, entriesOf(state, query.type)),
     };
 }
 
