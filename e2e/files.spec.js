@@ -250,3 +250,19 @@ test('a request for a file is taken back only after a question @phone', async ({
     await mina.press('Stop asking for Your logo', 'Stop asking');
     await expect(mina.text('Your logo')).toBeHidden();
 });
+
+test('the three requests that are due first stand above the files, and the rest on request @phone', async ({
+    open,
+    server,
+}) => {
+    const { admin, guest, space } = await teamWithSpace(server);
+    for (const day of [4, 3, 2, 1]) {
+        const request = { title: `Permit ${day}`, guestId: guest.id, dueDate: `2099-01-0${day}` };
+        await admin.post(`/spaces/${space.id}/file-requests`, request);
+    }
+    const mina = await open(admin, `/spaces/${space.id}?segment=files`);
+    await expect(mina.text(/^Permit/)).toHaveText(['Permit 1', 'Permit 2', 'Permit 3']);
+    await mina.press('Show more requested files');
+    await expect(mina.text(/^Permit/)).toHaveCount(4);
+    await expect(mina.button('Show more requested files')).toBeHidden();
+});
