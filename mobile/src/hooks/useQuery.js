@@ -6,7 +6,10 @@ import { useWorkspace, useWorkspaceState } from './useWorkspace';
 
 const NO_IDS = [];
 
-/** Leaves out when it was last used, which changes whenever any screen starts to watch it. */
+/**
+ * Leaves out when it was last used, which changes whenever any screen starts to watch it.
+ * `isLoading` stays so that `useEveryPage` runs again when a read ends.
+ */
 const shownPartOf = ({ at, ids, next, answer, error, isLoading } = {}) => ({
     isLoaded: at !== undefined,
     ids,
